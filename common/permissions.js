@@ -1,0 +1,5 @@
+// What a share can allow beyond viewing and downloading.
+
+export const PERMISSIONS = ['upload', 'delete', 'rename', 'reshare']
+
+export const VIEW_ONLY = { upload: false, delete: false, rename: false, reshare: false }
