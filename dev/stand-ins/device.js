@@ -1,0 +1,123 @@
+// A whole phone in memory. `device` has the shape that index.js builds from src/device/, and
+// `controls` plays the person and the world around it. It runs in Node, Jest and the browser.
+
+import { createSocketPush } from '#core/notifications/socket-push.js'
+
+import { startAppRun } from './app-run.js'
+import { createAppStateStandIn } from './app-state.js'
+import { createBillingStandIn } from './billing.js'
+import { createChannel } from './channel.js'
+import { clockForRun, createMovableClock } from './clock.js'
+import { createDisk } from './disk.js'
+import { createFileSystemStandIn } from './file-system.js'
+import { createGalleryStandIn } from './gallery.js'
+import { createBiometricsStandIn, createSecretsStandIn } from './keychain.js'
+import { createNetworkStandIn } from './network.js'
+import { createNotificationsStandIn } from './notifications.js'
+import { createPickerStandIn, createShareSheetStandIn } from './picker.js'
+import { openStandInSocket } from './socket.js'
+import { createStorageStandIn } from './storage.js'
+import {
+  createBackgroundStandIn,
+  createCameraStandIn,
+  createClipboardStandIn,
+  createCrashReportsStandIn,
+  createLinkingStandIn,
+  createScreenPrivacyStandIn
+} from './system-services.js'
+import { openTransferStandIn } from './transfer.js'
+
+const PHONE_NAMES = { ios: 'iPhone', android: 'Google Pixel 8' }
+
+function mapValues (object, change) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]))
+}
+
+/** Each part is `{ open(run), controls, reinstall? }`, and keeps its state between runs. */
+function createParts ({ platform, clock, disk, fetch, changed }) {
+  const appState = createAppStateStandIn({ platform, changed })
+  const network = createNetworkStandIn({ fetch, changed })
+  const gallery = createGalleryStandIn({ platform, clock, disk, networkKind: network.controls.kind })
+
+  return {
+    appState,
+    network,
+    gallery,
+    fileSystem: createFileSystemStandIn({ platform, disk, contentOfAsset: gallery.controls.contentOf }),
+    storage: createStorageStandIn(),
+    secrets: createSecretsStandIn({ platform }),
+    biometrics: createBiometricsStandIn({ changed }),
+    screenPrivacy: createScreenPrivacyStandIn(),
+    picker: createPickerStandIn({ disk, appState }),
+    shareSheet: createShareSheetStandIn({ disk, appState }),
+    clipboard: createClipboardStandIn(),
+    linking: createLinkingStandIn(),
+    notifications: createNotificationsStandIn({ platform, appState, changed }),
+    background: createBackgroundStandIn(),
+    crashReports: createCrashReportsStandIn(),
+    camera: createCameraStandIn(),
+    billing: createBillingStandIn()
+  }
+}
+
+export function createStandInDevice ({
+  platform = 'android',
+  serverUrl,
+  name = PHONE_NAMES[platform],
+  clock = createMovableClock(),
+  fetch = globalThis.fetch,
+  WebSocket = globalThis.WebSocket,
+  createPushService = createSocketPush,
+  components
+}) {
+  const changed = createChannel()
+  const disk = createDisk({ platform, clock })
+  const parts = createParts({ platform, clock, disk, fetch, changed })
+  const { network } = parts
+  let currentRun = null
+
+  function restart (launch) {
+    currentRun?.end()
+    disk.moveContainer()
+
+    const run = startAppRun(launch)
+    currentRun = run
+
+    return {
+      platform,
+      name,
+      serverUrl,
+      createPushService,
+      clock: clockForRun({ clock, run }),
+      fetch: network.openFetch(run),
+      openSocket: (url) => openStandInSocket({ url, WebSocket, network, run }),
+      transfer: openTransferStandIn({ disk, network, run }),
+      ...mapValues(parts, (part) => part.open(run)),
+      ...components
+    }
+  }
+
+  function reinstall () {
+    currentRun.end()
+    disk.remove(disk.documentsDir())
+    disk.remove(disk.cacheDir())
+    for (const part of Object.values(parts)) part.reinstall?.()
+
+    return restart()
+  }
+
+  const { fileSystem: files, ...controls } = mapValues(parts, (part) => part.controls)
+
+  return {
+    device: restart(),
+    controls: {
+      ...controls,
+      files,
+      clock,
+      restart,
+      reinstall,
+      kill: () => currentRun.end(),
+      onChange: changed.subscribe
+    }
+  }
+}

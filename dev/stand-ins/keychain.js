@@ -1,0 +1,60 @@
+// Stands in for src/device/secrets.js and src/device/biometrics.js. A biometric prompt stays open
+// until a test, or the preview's panel, answers it.
+
+export function createSecretsStandIn ({ platform }) {
+  let token = null
+
+  return {
+    open: (run) => run.nativeCalls({
+      readToken: () => token,
+      saveToken (newToken) { token = newToken },
+      clear () { token = null }
+    }),
+
+    // The iOS keychain outlives the app.
+    reinstall () {
+      if (platform === 'android') token = null
+    },
+
+    controls: { token: () => token }
+  }
+}
+
+export function createBiometricsStandIn ({ changed }) {
+  let enrolled = true
+  let prompt = null
+
+  function showPrompt (newPrompt) {
+    prompt = newPrompt
+    changed.emit()
+  }
+
+  return {
+    open (run) {
+      run.onEnd(() => showPrompt(null))
+
+      return run.nativeCalls({
+        isEnrolled: () => enrolled,
+
+        confirm ({ title, allowPasscode = false }) {
+          if (!enrolled && !allowPasscode) return false
+
+          return new Promise((resolve) => showPrompt({ title, allowPasscode, resolve }))
+        }
+      })
+    },
+
+    controls: {
+      prompt: () => prompt,
+      setEnrolled (isEnrolled) { enrolled = isEnrolled },
+
+      /** `proof` is 'face', 'passcode' or 'cancel'. */
+      answer (proof) {
+        const { allowPasscode, resolve } = prompt
+
+        showPrompt(null)
+        resolve((proof === 'face' && enrolled) || (proof === 'passcode' && allowPasscode))
+      }
+    }
+  }
+}

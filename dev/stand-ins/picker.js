@@ -1,0 +1,69 @@
+// Stands in for src/device/picker.js and src/device/share-sheet.js: the system screens that take
+// files in and hand them out.
+
+import { allBytes, toContent } from './content.js'
+
+export function createPickerStandIn ({ disk, appState }) {
+  const saved = []
+  let nextPick = []
+  let cancelsSave = false
+  let copyCount = 0
+
+  function keepCopy ({ name = null, content, intoDir }) {
+    if (content.sizeBytes > disk.freeBytes()) return { name, path: null }
+
+    copyCount += 1
+    const path = `${intoDir}/picked-${copyCount}`
+    disk.write(path, content)
+
+    return { name, path }
+  }
+
+  return {
+    open: (run) => run.nativeCalls({
+      async pickDocuments ({ intoDir }) {
+        const picked = nextPick
+        nextPick = []
+        await appState.showSystemScreen()
+
+        return picked.map((file) => keepCopy({ ...file, content: toContent(file.content), intoDir }))
+      },
+
+      async saveFile ({ path, name, mime }) {
+        const bytes = allBytes(disk.read(path))
+        const accepted = !cancelsSave
+        cancelsSave = false
+        await appState.showSystemScreen()
+
+        if (accepted) saved.push({ name, mime, bytes })
+
+        return accepted
+      }
+    }),
+
+    controls: {
+      saved,
+      willPick (files) { nextPick = files },
+      willCancelSave () { cancelsSave = true }
+    }
+  }
+}
+
+export function createShareSheetStandIn ({ disk, appState }) {
+  const shared = []
+
+  function share (item) {
+    shared.push(item)
+
+    return appState.showSystemScreen()
+  }
+
+  return {
+    open: (run) => run.nativeCalls({
+      file: ({ path, name, mime }) => share({ name, mime, bytes: allBytes(disk.read(path)) }),
+      text: (text) => share({ text })
+    }),
+
+    controls: { shared }
+  }
+}
