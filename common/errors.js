@@ -8,6 +8,7 @@ export const ERRORS = {
   size_mismatch: { status: 400, message: 'The bytes sent are not of the stated size' },
   hash_mismatch: { status: 400, message: 'The bytes sent do not have the stated hash' },
   self_share: { status: 400, message: 'You cannot share with yourself' },
+  share_with_owner: { status: 400, message: 'This person owns the item' },
   not_media: { status: 400, message: 'Only photos and videos can have a public link' },
   signed_out: { status: 401, message: 'Sign in first' },
   no_access: { status: 403, message: 'No access' },

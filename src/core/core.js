@@ -1,0 +1,41 @@
+// Everything that the app does, with no screen. The root view and the background task share one.
+
+import { createApi } from './api/api.js'
+import { networkChanged } from './connection/slice.js'
+import { createSession } from './session/session.js'
+import { signedOut } from './session/slice.js'
+import { createStore } from './store.js'
+
+export function createCore ({ device }) {
+  const store = createStore()
+  const api = createApi({ device })
+  const session = createSession({ device, store, api })
+  let starting = null
+  let stopWatchingNetwork = null
+
+  async function start () {
+    stopWatchingNetwork = device.network.subscribe((network) => store.dispatch(networkChanged(network)))
+
+    try {
+      store.dispatch(networkChanged(await device.network.current()))
+      await session.restore()
+    } catch (error) {
+      // A keychain that cannot be read must not leave the app on its launch screen.
+      device.crashReports.record(error)
+      store.dispatch(signedOut())
+    }
+  }
+
+  function startOnce () {
+    starting ??= start()
+
+    return starting
+  }
+
+  async function stop () {
+    stopWatchingNetwork?.()
+    await session.stop()
+  }
+
+  return { device, store, api, session, account: session.account, start: startOnce, stop }
+}

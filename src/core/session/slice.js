@@ -1,0 +1,17 @@
+// Who is signed in on this phone.
+
+import { createSlice } from '@reduxjs/toolkit'
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { status: 'starting', user: null },
+  reducers: {
+    signedIn: (state, { payload: user }) => ({ status: 'signedIn', user }),
+    userRefreshed: (state, { payload: user }) => {
+      if (state.user?.uid === user.uid) state.user = user
+    },
+    signedOut: () => ({ status: 'signedOut', user: null })
+  }
+})
+
+export const { signedIn, userRefreshed, signedOut } = sessionSlice.actions
