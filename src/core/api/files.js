@@ -1,0 +1,36 @@
+// The calls for folders, files, search and Trash.
+
+import { ROOT_ID } from '#core/files/root-id.js'
+
+const pathOf = (item) => `/${item.type}s/${item.id}`
+
+// A path names the top 'root', and a body names it null.
+const idInBody = (folderId) => (folderId === ROOT_ID ? null : folderId)
+
+export function fileCalls ({ request }) {
+  function move ({ item, folderId }) {
+    const field = item.type === 'folder' ? 'parentId' : 'folderId'
+
+    return request({ method: 'PATCH', path: pathOf(item), body: { [field]: idInBody(folderId) } })
+  }
+
+  return {
+    folder: (folderId) => request({ path: `/folders/${folderId}` }),
+    file: (fileId) => request({ path: `/files/${fileId}` }),
+    items: ({ folderId, signal, ...query }) => request({ path: `/folders/${folderId}/items`, query, signal }),
+
+    createFolder: ({ name, parentId }) =>
+      request({ method: 'POST', path: '/folders', body: { name, parentId: idInBody(parentId) } }),
+    rename: ({ item, name }) => request({ method: 'PATCH', path: pathOf(item), body: { name } }),
+    move,
+    remove: (item) => request({ method: 'DELETE', path: pathOf(item) }),
+
+    search: ({ query, cursor, signal }) => request({ path: '/search', query: { q: query, cursor }, signal }),
+    recents: ({ cursor, signal }) => request({ path: '/recents', query: { cursor }, signal }),
+
+    trash: ({ cursor, signal }) => request({ path: '/trash', query: { cursor }, signal }),
+    restore: (itemId) => request({ method: 'POST', path: `/trash/${itemId}/restore` }),
+    purge: (itemId) => request({ method: 'DELETE', path: `/trash/${itemId}` }),
+    emptyTrash: () => request({ method: 'DELETE', path: '/trash' })
+  }
+}

@@ -1,0 +1,71 @@
+// Numbers, sizes and names as they stand inside an Arabic sentence. Without isolates, the
+// right-to-left line around them would scramble "0 B / 50 GB".
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066'
+const FIRST_STRONG_ISOLATE = '\u2068'
+const END_OF_ISOLATE = '\u2069'
+
+const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB']
+const UNIT_STEP = 1024
+const WHOLE_NUMBERS_FROM = 100
+const SECONDS_IN_MINUTE = 60
+const SECONDS_IN_HOUR = 3600
+
+// For a name, which runs the way its first letter does.
+export function isolate (text) {
+  return FIRST_STRONG_ISOLATE + text + END_OF_ISOLATE
+}
+
+export function isolateLtr (text) {
+  return LEFT_TO_RIGHT_ISOLATE + text + END_OF_ISOLATE
+}
+
+export function quoted (name) {
+  return `«${isolate(name)}»`
+}
+
+export function joinDetails (details) {
+  return details.filter(Boolean).join(' · ')
+}
+
+export function formatNumber (number) {
+  return number.toLocaleString('en-US')
+}
+
+export function formatSize (bytes) {
+  return isolateLtr(sizeText(bytes))
+}
+
+export function formatSizeOf ({ part, whole }) {
+  return isolateLtr(`${sizeText(part)} / ${sizeText(whole)}`)
+}
+
+// Rounded down, so that unfinished work never reads 100%.
+export function formatPercent (fraction) {
+  return isolateLtr(`${Math.floor(fraction * 100)}%`)
+}
+
+export function formatDuration (totalSeconds) {
+  const rounded = Math.round(totalSeconds)
+  const hours = Math.floor(rounded / SECONDS_IN_HOUR)
+  const minutes = Math.floor((rounded % SECONDS_IN_HOUR) / SECONDS_IN_MINUTE)
+  const seconds = twoDigits(rounded % SECONDS_IN_MINUTE)
+
+  return hours > 0 ? `${hours}:${twoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`
+}
+
+export function twoDigits (number) {
+  return String(number).padStart(2, '0')
+}
+
+function sizeText (bytes) {
+  let amount = bytes
+  let unit = 0
+  while (Math.round(amount) >= UNIT_STEP && unit < SIZE_UNITS.length - 1) {
+    amount /= UNIT_STEP
+    unit += 1
+  }
+
+  const decimals = amount < WHOLE_NUMBERS_FROM ? 1 : 0
+  return `${Number(amount.toFixed(decimals))} ${SIZE_UNITS[unit]}`
+}

@@ -1,0 +1,17 @@
+// What is said about files and folders wherever they are listed.
+
+import { isolate, quoted } from './format.js'
+import { plural } from './plural.js'
+
+export const itemStrings = {
+  locked: 'محمي بكلمة مرور',
+  actionsOf: (name) => `خيارات ${quoted(name)}`,
+  uploadedBy: (name) => `بواسطة ${isolate(name)}`,
+  sharedWith: (count) => plural(count, {
+    one: 'مشارَك مع شخص واحد',
+    two: 'مشارَك مع شخصين',
+    few: 'مشارَك مع # أشخاص',
+    many: 'مشارَك مع # شخصًا',
+    other: 'مشارَك مع # شخص'
+  })
+}

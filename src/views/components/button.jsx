@@ -1,0 +1,52 @@
+// A button with a text. A screen has one primary button at most: its main action.
+
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { colors, radius, sizes, space } from '#styles/tokens.js'
+
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+const KINDS = {
+  primary: { frame: 'filled', tone: 'onAccent', variant: 'body' },
+  secondary: { frame: 'outlined', tone: 'text', variant: 'body' },
+  danger: { frame: 'outlined', tone: 'error', variant: 'body' },
+  text: { frame: 'bare', tone: 'text', variant: 'label' },
+  accentText: { frame: 'bare', tone: 'accent', variant: 'label' },
+  dangerText: { frame: 'bare', tone: 'error', variant: 'label' }
+}
+
+export function Button ({ label, onPress, kind = 'primary', busy, disabled, accessibilityLabel, style }) {
+  const { frame, tone, variant } = KINDS[kind]
+
+  return (
+    <Touchable
+      label={accessibilityLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.button, styles[frame], style]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
+      <Text strong variant={variant} tone={tone} align='center' style={styles.label}>{label}</Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    overflow: 'hidden'
+  },
+  filled: { backgroundColor: colors.accent },
+  outlined: { borderWidth: sizes.hairline, borderColor: colors.outline },
+  bare: { paddingHorizontal: space.sm },
+  label: { flexShrink: 1 }
+})

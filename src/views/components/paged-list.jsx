@@ -1,0 +1,73 @@
+// A list of a query's items that mounts only what is on screen. It loads the next page near the
+// end, pulls to refresh, and has a loading, an empty, an error and an offline state.
+
+import { FlashList } from '@shopify/flash-list'
+import { useMemo } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import { common } from '#strings/common.js'
+import { errorText } from '#strings/errors.js'
+import { useRefreshControl } from '#views/hooks/use-refresh-control.jsx'
+
+import { LoadingState } from './loading-state.jsx'
+import { Notice } from './notice.jsx'
+import { QueryState } from './query-state.jsx'
+
+// Left on, the list would hold its first row in place and hide new rows above the top.
+const NO_ANCHOR = { disabled: true }
+
+const idOf = (item) => item.id
+
+/** The items in the data of a paged query, or of a plain one that gives `{ items }`. */
+export function loadedItems (data) {
+  return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? []
+}
+
+export function PagedList ({ query, items, empty, ...listProps }) {
+  const rows = useMemo(() => items ?? loadedItems(query.data), [items, query.data])
+  const refreshControl = useRefreshControl(query.refetch)
+
+  // Asking for a page would cancel a refetch under way and leave stale rows, so that goes first.
+  async function loadMore () {
+    const latest = query.isRefetching ? await query.refetch({ cancelRefetch: false }) : query
+    if (latest.hasNextPage) await latest.fetchNextPage({ cancelRefetch: false })
+  }
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps='handled'
+        contentContainerStyle={styles.state}
+      >
+        {query.data ? empty : <QueryState query={query} />}
+      </ScrollView>
+    )
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={idOf}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      keyboardShouldPersistTaps='handled'
+      keyboardDismissMode='on-drag'
+      ListFooterComponent={<NextPageState query={query} onRetry={loadMore} />}
+      {...listProps}
+    />
+  )
+}
+
+function NextPageState ({ query, onRetry }) {
+  if (query.isFetchingNextPage) return <LoadingState />
+  if (!query.isFetchNextPageError) return null
+
+  return <Notice text={errorText(query.error)} action={{ label: common.retry, onPress: onRetry }} />
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1 }
+})

@@ -1,0 +1,82 @@
+// A bottom sheet, shown for as long as it is mounted. Its rows run from edge to edge.
+
+import { useState } from 'react'
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { common } from '#strings/common.js'
+import { colors, radius, sizes, space } from '#styles/tokens.js'
+import { useDragAway } from '#views/hooks/use-drag-away.js'
+import { useEntrance } from '#views/hooks/use-entrance.js'
+
+import { Dialog } from './dialog.jsx'
+import { Overlay } from './overlay.jsx'
+import { Text } from './text.jsx'
+
+/** `guarded` says that it holds typed text, so that dismissing it asks first. */
+export function Sheet ({ title, onClose, guarded, children }) {
+  const [asking, setAsking] = useState(false)
+  const dismiss = guarded ? () => setAsking(true) : onClose
+
+  return (
+    <>
+      <Overlay onDismiss={dismiss} style={styles.overlay}>
+        <Panel title={title} onDismiss={dismiss}>{children}</Panel>
+      </Overlay>
+      {asking && (
+        <Dialog
+          title={common.discardTitle}
+          onClose={() => setAsking(false)}
+          actions={[
+            { label: common.keepTyping, onPress: () => setAsking(false) },
+            { label: common.discard, kind: 'danger', onPress: onClose }
+          ]}
+        />
+      )}
+    </>
+  )
+}
+
+function Panel ({ title, onDismiss, children }) {
+  const insets = useSafeAreaInsets()
+  const { height } = useWindowDimensions()
+  const rise = useEntrance({ from: height / 2, to: 0 })
+  const drag = useDragAway({ distanceOf: (gesture) => gesture.dy, onAway: onDismiss })
+  const transform = [{ translateY: rise }, { translateY: drag.distance }]
+
+  return (
+    <Animated.View style={[styles.panel, { transform }]}>
+      <View {...drag.handlers} style={styles.header}>
+        <View style={styles.handle} />
+        <Text role='heading' variant='heading' numberOfLines={2}>{title}</Text>
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps='handled'
+        contentContainerStyle={{ paddingBottom: insets.bottom + space.sm }}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.hairline,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: colors.raised
+  },
+  header: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  handle: {
+    alignSelf: 'center',
+    width: space.xl,
+    height: space.xs,
+    borderRadius: space.xs / 2,
+    backgroundColor: colors.outline
+  }
+})

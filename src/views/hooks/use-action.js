@@ -1,0 +1,34 @@
+// Runs something that a person asked for, so that a failure is always shown and the lists that
+// it changed are fetched again.
+
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+
+import { errorText } from '#strings/errors.js'
+
+import { useToast } from './use-toast.js'
+
+/**
+ * `stale` lists the query keys that it changes. `done` is the toast for a success, or a function
+ * of the result and the input that gives it. With `inlineError`, the caller shows `error` itself.
+ */
+export function useAction ({ run, stale = [], done, onDone, inlineError }) {
+  const queryClient = useQueryClient()
+  const toast = useToast()
+
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationFn: (input) => run(input),
+    onSuccess (result, input) {
+      for (const queryKey of stale) queryClient.invalidateQueries({ queryKey })
+
+      const text = typeof done === 'function' ? done(result, input) : done
+      if (text) toast(text)
+
+      onDone?.(result, input)
+    },
+    onError (failure) {
+      if (!inlineError) toast(errorText(failure))
+    }
+  })
+
+  return { start: mutate, busy: isPending, error, reset }
+}

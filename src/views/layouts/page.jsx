@@ -1,0 +1,57 @@
+// The frame of every page: its title bar, the offline banner, and room for the system's bars.
+
+import { createContext, useContext } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { common } from '#strings/common.js'
+import { colors, sizes, space } from '#styles/tokens.js'
+import { IconButton } from '#views/components/icon-button.jsx'
+import { OfflineBanner } from '#views/components/offline-banner.jsx'
+import { Text } from '#views/components/text.jsx'
+import { useGoBack } from '#views/hooks/use-go-back.js'
+
+// True under a tab bar, which then keeps clear of the home bar in the page's place.
+export const AboveTabs = createContext(false)
+
+/** `back` is true for the usual back arrow, or what the arrow should do in its place. */
+export function Page ({ title, back, actions, scroll, footer, children }) {
+  const insets = useSafeAreaInsets()
+  const aboveTabs = useContext(AboveTabs)
+  const goBack = useGoBack()
+
+  return (
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+      <View style={styles.bar}>
+        {back && <IconButton icon='back' label={common.back} onPress={back === true ? goBack : back} />}
+        <Text role='heading' variant='title' numberOfLines={1} style={[styles.title, !back && styles.first]}>
+          {title}
+        </Text>
+        {actions}
+      </View>
+      <OfflineBanner />
+      {scroll
+        ? (
+          <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrolled}>
+            {children}
+          </ScrollView>
+          )
+        : <View style={styles.body}>{children}</View>}
+      {footer}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.surface },
+  bar: {
+    minHeight: sizes.touch + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs
+  },
+  title: { flex: 1, marginStart: space.xs, marginEnd: space.xs },
+  first: { marginStart: space.md - space.xs },
+  body: { flex: 1 },
+  scrolled: { flexGrow: 1, paddingBottom: space.md }
+})
