@@ -1,0 +1,30 @@
+// The calls for a file's bytes and pictures, for archives, and for the Photos timeline.
+// A file's `part` is its 'content', 'thumbnail' or 'preview'.
+
+// Without this the phone's HTTP client may keep the answer in a cache of its own.
+const NO_STORE = { 'Cache-Control': 'no-store' }
+
+export function contentCalls (client) {
+  const pathOf = ({ fileId, part }) => `/files/${fileId}/${part}`
+
+  return {
+    // Unless `withGrants` is set, the server refuses whatever is under a lock, even an open one.
+    download: ({ fileId, part, withGrants = false, ...transfer }) =>
+      client.download({ path: pathOf({ fileId, part }), withGrants, ...transfer }),
+    read: ({ fileId, part, signal }) =>
+      client.read({ path: pathOf({ fileId, part }), headers: NO_STORE, signal }),
+    readRange: ({ fileId, start, length, signal }) => client.read({
+      path: pathOf({ fileId, part: 'content' }),
+      headers: { ...NO_STORE, Range: `bytes=${start}-${start + length - 1}` },
+      signal
+    }),
+    stream: (fileId) => client.source({ path: pathOf({ fileId, part: 'content' }) }),
+
+    archivePlan: ({ folderId, signal }) => client.request({ path: `/folders/${folderId}/archive/plan`, signal }),
+    downloadArchive: ({ folderId, ...transfer }) =>
+      client.download({ path: `/folders/${folderId}/archive`, ...transfer }),
+
+    photoMonths: ({ signal }) => client.request({ path: '/photos/months', signal }),
+    photos: ({ signal, ...query }) => client.request({ path: '/photos', query, signal })
+  }
+}

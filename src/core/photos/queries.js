@@ -1,0 +1,61 @@
+// The Photos timeline: how many photos each month holds, and then each month's photos as they are needed.
+
+import { MAX_PAGE_SIZE } from '@khizana/common/limits.js'
+
+import { pagedQuery } from '#core/queries/paged-query.js'
+
+// A few screens' worth, so that a month draws quickly. Whoever scrolls past it gets whole pages.
+const FIRST_PAGE_SIZE = 120
+
+const monthKey = (month) => ['photos', 'month', month]
+
+function fetchMonthPage ({ api, month, cursor, signal }) {
+  return api.content.photos({ month, cursor, limit: cursor ? MAX_PAGE_SIZE : FIRST_PAGE_SIZE, signal })
+}
+
+export function photoMonthsQuery ({ api }) {
+  return { queryKey: ['photos', 'months'], queryFn: ({ signal }) => api.content.photoMonths({ signal }) }
+}
+
+export function monthPhotosQuery ({ api, month }) {
+  return pagedQuery({
+    queryKey: monthKey(month),
+    fetchPage: ({ cursor, signal }) => fetchMonthPage({ api, month, cursor, signal }),
+    // Every row that scrolls in asks for its month, so only an event may make it stale.
+    staleTime: Infinity
+  })
+}
+
+/**
+ * One list that runs on through the months, for the Viewer. It opens with the photos already loaded
+ * up to and in `month`. `months` are all of the timeline's, newest first.
+ */
+export function timelineQuery ({ api, queryClient, months, month }) {
+  const loadedPages = (name) => queryClient.getQueryData(monthKey(name))?.pages ?? []
+  const isWhole = (name) => loadedPages(name).at(-1)?.nextCursor === null
+
+  const last = months.indexOf(month)
+  let first = last
+  while (first > 0 && isWhole(months[first - 1])) first -= 1
+
+  const pages = months.slice(first, last + 1).flatMap((name) => {
+    return loadedPages(name).map((page) => ({ ...page, month: name }))
+  })
+
+  function getNextPageParam (page) {
+    if (page.nextCursor) return { month: page.month, cursor: page.nextCursor }
+
+    const older = months[months.indexOf(page.month) + 1]
+    return older ? { month: older } : null
+  }
+
+  return {
+    queryKey: ['timeline', month],
+    queryFn: async ({ pageParam, signal }) => {
+      return { ...await fetchMonthPage({ api, ...pageParam, signal }), month: pageParam.month }
+    },
+    initialPageParam: { month },
+    initialData: { pages, pageParams: pages.map(() => null) },
+    getNextPageParam
+  }
+}

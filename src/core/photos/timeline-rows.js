@@ -1,0 +1,16 @@
+// Lays the whole timeline out from its months' counts alone, so that the list can jump to any month
+// before a photo of it is loaded.
+
+/** Gives a 'month' row for each month, then its 'photos' rows, which hold photos `start` to `end`. */
+export function timelineRows ({ months, columns }) {
+  const rows = []
+
+  for (const { month, count } of months) {
+    rows.push({ id: month, kind: 'month', month })
+    for (let start = 0; start < count; start += columns) {
+      rows.push({ id: `${month}/${start}`, kind: 'photos', month, start, end: Math.min(start + columns, count) })
+    }
+  }
+
+  return rows
+}

@@ -1,0 +1,5 @@
+// Downloads a folder as a zip.
+
+export function ArchiveSheet () {
+  return null
+}

@@ -1,0 +1,5 @@
+// Marks an item that is kept offline.
+
+export function OfflineBadge () {
+  return null
+}

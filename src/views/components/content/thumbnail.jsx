@@ -1,0 +1,5 @@
+// An item's picture, or the icon of its kind.
+
+export function Thumbnail () {
+  return null
+}

@@ -1,0 +1,5 @@
+// What is kept offline.
+
+export function OfflineFilesPage () {
+  return null
+}

@@ -1,0 +1,5 @@
+// Photos and videos by month.
+
+export function PhotosPage () {
+  return null
+}

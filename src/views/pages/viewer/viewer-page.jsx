@@ -1,0 +1,5 @@
+// Shows one file.
+
+export function ViewerPage () {
+  return null
+}
