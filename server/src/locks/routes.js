@@ -1,0 +1,5 @@
+import { OpenAPIHono } from '@hono/zod-openapi'
+
+export function lockRoutes () {
+  return new OpenAPIHono()
+}
