@@ -1,0 +1,110 @@
+// The signed-in sockets that this process holds.
+
+import { SECOND_MS } from '@khizana/common/time.js'
+import { sql } from 'drizzle-orm'
+
+import { devices } from '#server/db/schema/accounts.js'
+
+export const SIGNED_OUT = { kind: 'signedOut' }
+
+export const CLOSE_CODES = { goingAway: 1001, badMessage: 1008, tryAgain: 1013, signedOut: 4401 }
+
+const HEARTBEAT_MS = 25 * SECOND_MS
+const MAX_UNREAD_BYTES = 256 * 1024
+
+const READY = JSON.stringify({ kind: 'ready' })
+const PONG = JSON.stringify({ kind: 'pong' })
+
+export function createSockets ({ db, log }) {
+  /** Each is `{ socket, uid, deviceId, answered }`, and is filed under both of its ids. */
+  const connections = new Set()
+  const byAddress = new Map()
+  let heartbeatTimer = null
+
+  function add ({ socket, uid, deviceId }) {
+    if (heartbeatTimer === null) return socket.close(CLOSE_CODES.goingAway)
+    if (socket.readyState !== socket.OPEN) return
+
+    const connection = { socket, uid, deviceId, answered: true }
+    connections.add(connection)
+    for (const address of [uid, deviceId]) {
+      if (!byAddress.has(address)) byAddress.set(address, new Set())
+      byAddress.get(address).add(connection)
+    }
+
+    socket.on('pong', () => { connection.answered = true })
+    socket.once('close', () => remove(connection))
+
+    // An app cannot see the protocol's own pings, so it sends `{ kind: 'ping' }`, and nothing else.
+    socket.on('message', () => send(socket, PONG))
+
+    send(socket, READY)
+  }
+
+  function remove (connection) {
+    connections.delete(connection)
+    for (const address of [connection.uid, connection.deviceId]) {
+      byAddress.get(address).delete(connection)
+      if (byAddress.get(address).size === 0) byAddress.delete(address)
+    }
+  }
+
+  function deliver ({ to, event }) {
+    const message = JSON.stringify(event)
+
+    for (const { socket } of to.flatMap((address) => [...byAddress.get(address) ?? []])) {
+      if (event.kind === SIGNED_OUT.kind) socket.close(CLOSE_CODES.signedOut)
+      else send(socket, message)
+    }
+  }
+
+  // The word of a sign-out is lost if its process dies between the commit and the announcement.
+  async function closeSignedOut () {
+    const deviceIds = [...connections].map(({ deviceId }) => deviceId)
+    if (deviceIds.length === 0) return
+
+    try {
+      const { rows } = await db.execute(sql`
+        select unnest(${sql.param(deviceIds)}::uuid[]) as id
+        except select id from ${devices} where id = any(${sql.param(deviceIds)}::uuid[])
+      `)
+      deliver({ to: rows.map(({ id }) => id), event: SIGNED_OUT })
+    } catch (error) {
+      log.warn({ error }, 'sockets could not be checked for sign-outs')
+    }
+  }
+
+  // An app refetches on `ready`, which makes up for whatever events it has missed.
+  async function catchUp () {
+    await closeSignedOut()
+    for (const { socket } of connections) send(socket, READY)
+  }
+
+  async function heartbeat () {
+    for (const connection of connections) {
+      if (connection.answered) connection.socket.ping()
+      else connection.socket.terminate()
+
+      connection.answered = false
+    }
+
+    await closeSignedOut()
+  }
+
+  function start () {
+    heartbeatTimer = setInterval(heartbeat, HEARTBEAT_MS)
+  }
+
+  function stop () {
+    clearInterval(heartbeatTimer)
+    heartbeatTimer = null
+    for (const { socket } of connections) socket.close(CLOSE_CODES.goingAway)
+  }
+
+  return { add, deliver, catchUp, heartbeat, start, stop }
+}
+
+function send (socket, message) {
+  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate()
+  else socket.send(message)
+}
