@@ -1,0 +1,50 @@
+// Reads a video: what it holds, and a frame for its poster.
+
+import { inputFrom, runTool } from './ffmpeg.js'
+import { PREVIEW_SIDE } from './picture-sizes.js'
+import { videoTakenAt } from './taken-at.js'
+import { UnreadableMedia } from './unreadable-media.js'
+
+// A little way in, since many videos open on black.
+const POSTER_AT_SECONDS = 1
+
+/** `picture` and `sound` are streams as ffprobe describes them. `sound` may be missing. */
+export async function probeVideo ({ url, signal }) {
+  const args = ['-print_format', 'json', '-show_format', '-show_streams', ...inputFrom(url)]
+  const { format, streams } = JSON.parse(await runTool('ffprobe', { args, signal }))
+
+  const picture = streams.find((stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic)
+  if (!picture) throw new UnreadableMedia('The video has no picture')
+
+  return {
+    picture,
+    sound: streams.find((stream) => stream.codec_type === 'audio' && stream.codec_name),
+    takenAt: videoTakenAt(format.tags),
+    durationSeconds: Number(format.duration) || null
+  }
+}
+
+/** Gives an upright PNG. */
+export async function posterFrame ({ url, signal }) {
+  // Seeking past the last frame gives no bytes and no error.
+  for (const atSeconds of [POSTER_AT_SECONDS, 0]) {
+    const frame = await frameAt({ url, atSeconds, signal })
+    if (frame.length > 0) return frame
+  }
+
+  throw new UnreadableMedia('The video has no frame that can be decoded')
+}
+
+function frameAt ({ url, atSeconds, signal }) {
+  const squarePixels = 'scale=iw*sar:ih'
+  const fitPreview =
+    `scale='min(iw,${PREVIEW_SIDE})':'min(ih,${PREVIEW_SIDE})':force_original_aspect_ratio=decrease`
+
+  const args = [
+    '-ss', String(atSeconds), ...inputFrom(url),
+    '-map', '0:V:0', '-frames:v', '1', '-vf', `${squarePixels},${fitPreview}`,
+    '-pix_fmt', 'rgb24', '-c:v', 'png', '-compression_level', '0', '-f', 'image2pipe', 'pipe:1'
+  ]
+
+  return runTool('ffmpeg', { args, signal })
+}
