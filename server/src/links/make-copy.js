@@ -1,0 +1,63 @@
+// The jobs that make the cleaned copy behind a public link. The original is only read.
+
+import { mkdir, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { and, eq, inArray } from 'drizzle-orm'
+
+import { blobs } from '#server/db/schema/blobs.js'
+import { items } from '#server/db/schema/items.js'
+import { publicLinks } from '#server/db/schema/links.js'
+import { cleanVideo } from '#server/media/clean-video.js'
+import { lendContent } from '#server/media/lend-content.js'
+import { findOriginal, readPhoto } from '#server/media/original.js'
+import { UnreadableMedia } from '#server/media/unreadable-media.js'
+import { findContent } from '#server/storage/content.js'
+import { saveDerived } from '#server/storage/derived.js'
+import { PUBLIC_COPY } from './public-copy.js'
+
+export async function makePublicPhoto (services, { blobId, signal }) {
+  if (await findContent(services, { blobId, kind: PUBLIC_COPY })) return
+
+  const photo = await readPhoto(services, await findOriginal(services, blobId))
+  const { mime, bytes } = await services.decoder.cleanPhoto({ bytes: photo, signal })
+
+  await saveDerived(services, { blobId, kind: PUBLIC_COPY, mime, bytes: Buffer.from(bytes) })
+  await tellOwner(services, blobId)
+}
+
+export async function makePublicVideo (services, { blobId, leaseId, signal }) {
+  if (await findContent(services, { blobId, kind: PUBLIC_COPY })) return
+  if (!services.hasFfmpeg) throw new UnreadableMedia('A video cannot be cleaned without ffmpeg')
+
+  const original = await findOriginal(services, blobId)
+
+  // Named after the content, so that the next try also clears what a killed one left.
+  const folder = join(tmpdir(), `khizana-${blobId}`)
+  const path = join(folder, `${leaseId}.mp4`)
+  await mkdir(folder, { recursive: true, mode: 0o700 })
+
+  try {
+    await lendContent(services, original, (url) => cleanVideo({ url, path, signal }))
+    await saveDerived(services, { blobId, kind: PUBLIC_COPY, mime: 'video/mp4', path })
+  } finally {
+    await rm(folder, { recursive: true, force: true })
+  }
+
+  await tellOwner(services, blobId)
+}
+
+export async function failLinks (services, { blobId }) {
+  const { db } = services
+  const files = db.select({ id: items.id }).from(items).where(eq(items.blobId, blobId))
+
+  await db.update(publicLinks).set({ failed: true })
+    .where(and(inArray(publicLinks.fileId, files), publicLinks.active))
+  await tellOwner(services, blobId)
+}
+
+async function tellOwner ({ db, events }, blobId) {
+  const [blob] = await db.select({ ownerUid: blobs.ownerUid }).from(blobs).where(eq(blobs.id, blobId))
+
+  if (blob) events.toUser(blob.ownerUid, { kind: 'linksChanged' })
+}
