@@ -1,0 +1,67 @@
+// Works out what the screens show of the backup.
+
+import { mayReadGallery } from './scanner.js'
+import { createTimeLeft } from './time-left.js'
+
+const MAX_FAILURES_LISTED = 50
+
+export function createProgress (backup) {
+  const { device, settings, tally, queue, room, galleryUploads, scanner } = backup
+  const timeLeft = createTimeLeft({ clock: device.clock, queue })
+
+  function phaseOf ({ waitingCount, queued, failed }) {
+    const { isScanning, hasFailed, permission } = scanner.status()
+    if (!settings.current().isOn) return 'off'
+    if (permission && !mayReadGallery(permission)) return 'denied'
+    if (hasFailed) return 'scanFailed'
+
+    if (waitingCount > 0) {
+      const isFull = queued.length > 0 && !queued.some(room.mayFit)
+      return backup.waitReason() ?? (isFull ? 'storageFull' : 'running')
+    }
+
+    if (isScanning || !permission) return 'scanning'
+    return failed.length > 0 ? 'incomplete' : 'done'
+  }
+
+  // The largest, since small photos come and go too fast to read.
+  function currentFile (queued) {
+    const travelling = queued.filter((upload) => upload.status === 'uploading' && upload.contentHash)
+    const [upload] = travelling.sort((first, second) => second.sizeBytes - first.sizeBytes)
+    if (!upload) return null
+
+    return { name: upload.name, sizeBytes: upload.sizeBytes, sentBytes: queue.sentBytesOf(upload) }
+  }
+
+  function timeLeftMs ({ phase, waiting, queued }) {
+    if (phase !== 'running') {
+      timeLeft.forgetSpeed()
+      return null
+    }
+
+    return timeLeft.estimate({ waiting, queued })
+  }
+
+  return function progress () {
+    const { stored, deleted, pendingPhotos, pendingVideos } = tally.counts()
+    const queued = galleryUploads.queued()
+    const failed = galleryUploads.failed()
+    const failedVideos = failed.filter((upload) => upload.asset.isVideo).length
+    const failedPhotos = failed.length - failedVideos
+    const waiting = { photos: pendingPhotos - failedPhotos, videos: pendingVideos - failedVideos }
+    const phase = phaseOf({ waitingCount: waiting.photos + waiting.videos, queued, failed })
+
+    return {
+      ...settings.current(),
+      phase,
+      isLimited: scanner.status().permission === 'limited',
+      doneCount: stored,
+      totalCount: stored + pendingPhotos + pendingVideos,
+      deletedCount: deleted,
+      failedCount: failed.length,
+      failures: failed.slice(0, MAX_FAILURES_LISTED).map((upload) => ({ ...upload })),
+      current: currentFile(queued),
+      timeLeftMs: timeLeftMs({ phase, waiting, queued })
+    }
+  }
+}

@@ -1,0 +1,85 @@
+// Compares the whole gallery with the ledger, by id and version and never by date, and offers what
+// differs to the feeders. Scans never overlap: one asked for during another follows it.
+
+import { forEachGalleryPage } from './gallery-pages.js'
+
+export function mayReadGallery (permission) {
+  return permission === 'granted' || permission === 'limited'
+}
+
+export function createScanner (backup) {
+  const { device, settings, ledger, tally, galleryUploads, feeders, onChange } = backup
+  const status = { isScanning: false, hasFailed: false, permission: null }
+  let controller = null
+  let isScanWanted = false
+  let missedLastTime = new Set()
+
+  function notePage (assets) {
+    for (const asset of assets) {
+      const outcome = ledger.outcomeOf(asset)
+      tally.note(asset, outcome)
+      if (!outcome) backup.offer(asset)
+    }
+    onChange()
+  }
+
+  // A deletion between two pages makes a scan skip other assets, so one miss proves nothing.
+  async function dropUploadsMissedTwice (seenIds) {
+    const missed = galleryUploads.all().filter((upload) => !seenIds.has(upload.key))
+    const missedTwice = missed.filter((upload) => missedLastTime.has(upload))
+
+    missedLastTime = new Set(missed)
+    if (missed.length > missedTwice.length) isScanWanted = true
+    await Promise.all(missedTwice.map(galleryUploads.drop))
+  }
+
+  async function scan (signal) {
+    status.permission = await device.gallery.permission()
+    if (!mayReadGallery(status.permission)) return
+
+    await ledger.load()
+    for (const feeder of Object.values(feeders)) feeder.startOver()
+
+    const { albums } = settings.current()
+    const seenIds = new Set()
+    await forEachGalleryPage({ gallery: device.gallery, albums, signal }, (assets) => {
+      for (const asset of assets) seenIds.add(asset.id)
+      notePage(assets)
+    })
+    if (signal.aborted) return
+
+    tally.keepOnly(seenIds)
+    await dropUploadsMissedTwice(seenIds)
+    await settings.change({ lastRunAt: device.clock.now() })
+  }
+
+  async function scanWhileWanted () {
+    status.isScanning = true
+    while (isScanWanted) {
+      isScanWanted = false
+      status.hasFailed = false
+      controller = new AbortController()
+      await scan(controller.signal).catch((error) => {
+        status.hasFailed = true
+        device.crashReports.record(error)
+      })
+    }
+    status.isScanning = false
+    onChange()
+  }
+
+  function request () {
+    if (!settings.current().isOn || backup.lifetime.aborted) return
+
+    isScanWanted = true
+    if (!status.isScanning) scanWhileWanted()
+    onChange()
+  }
+
+  function cancel () {
+    isScanWanted = false
+    controller?.abort()
+  }
+
+  return { request, cancel, status: () => status, isBusy: () => status.isScanning }
+}

@@ -1,0 +1,52 @@
+// The backup's switches, its albums and its check against the server.
+
+import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+
+import { backupStrings } from '#strings/backup.js'
+import { ListRow } from '#views/components/list-row.jsx'
+import { SwitchRow } from '#views/components/switch-row.jsx'
+import { useAction } from '#views/hooks/use-action.js'
+import { useAccount } from '#views/hooks/use-core.js'
+
+export function BackupChoices () {
+  const { backup } = useAccount()
+  const navigate = useNavigate()
+  const isOn = useSelector((state) => state.backup.isOn)
+  const wifiOnly = useSelector((state) => state.backup.wifiOnly)
+  const albums = useSelector((state) => state.backup.albums)
+  const setOn = useAction({ run: (value) => value ? backup.turnOn() : backup.turnOff() })
+  const setWifiOnly = useAction({ run: backup.setWifiOnly })
+  const recheck = useAction({ run: backup.recheck, done: backupStrings.rechecked })
+
+  return (
+    <>
+      <SwitchRow
+        title={backupStrings.automatic}
+        detail={albums ? backupStrings.chosenAlbumsOnly : backupStrings.everything}
+        value={isOn}
+        onChange={(value) => setOn.start(value)}
+      />
+      <SwitchRow
+        title={backupStrings.wifiOnly}
+        detail={wifiOnly ? backupStrings.noMobileData : backupStrings.usesMobileData}
+        value={wifiOnly}
+        onChange={(value) => setWifiOnly.start(value)}
+      />
+      <ListRow
+        chevron
+        title={backupStrings.albums}
+        detail={albums ? backupStrings.albumCount(albums.length) : backupStrings.allAlbums}
+        onPress={() => navigate('/backup/albums')}
+      />
+      {isOn && (
+        <ListRow
+          title={backupStrings.recheck}
+          detail={recheck.busy ? backupStrings.rechecking : backupStrings.recheckDetail}
+          disabled={recheck.busy}
+          onPress={() => recheck.start()}
+        />
+      )}
+    </>
+  )
+}
