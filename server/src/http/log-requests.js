@@ -1,0 +1,21 @@
+// Logs each request by its route's pattern. The address itself can hold a file name, a search or
+// a link's slug, so it is left out.
+
+import { routePath } from 'hono/route'
+
+export function logRequests (log) {
+  return async (context, next) => {
+    const startedAt = performance.now()
+
+    await next()
+
+    log.info({
+      method: context.req.method,
+      route: routePath(context, -1),
+      status: context.res.status,
+      code: context.error?.code,
+      uid: context.get('caller')?.uid,
+      ms: Math.round(performance.now() - startedAt)
+    }, 'request')
+  }
+}

@@ -1,0 +1,42 @@
+// Opens the one object that the whole server is handed.
+
+import { createSmtpMailer } from './accounts/smtp-mailer.js'
+import { openDatabase } from './db/database.js'
+import { migrateDatabase } from './db/migrate.js'
+import { createEvents } from './events/events.js'
+import { createJobs } from './jobs/jobs.js'
+import { createLog } from './log.js'
+import { createSocketPushSender } from './notifications/socket-push-sender.js'
+import { checkMasterKey } from './storage/master-keys.js'
+import { openStore } from './storage/open-store.js'
+
+/** Migrates the database and checks the key. Whatever is not handed in is the real thing. */
+export async function openServices ({
+  settings,
+  mailer = createSmtpMailer(settings),
+  clock = { now: Date.now },
+  log = createLog({ level: settings.logLevel }),
+  pushSender
+}) {
+  const store = await openStore(settings)
+  const { pool, db } = openDatabase({ url: settings.databaseUrl, log })
+
+  try {
+    await migrateDatabase(pool)
+    await checkMasterKey({ db, settings })
+  } catch (error) {
+    await pool.end()
+    throw error
+  }
+
+  const jobs = createJobs()
+  const events = createEvents({ settings, db, clock, log })
+  pushSender ??= createSocketPushSender(events)
+
+  async function close () {
+    await events.stop()
+    await pool.end()
+  }
+
+  return { settings, db, pool, store, mailer, pushSender, clock, log, events, jobs, close }
+}
