@@ -1,0 +1,63 @@
+// Deleting an account, and the two ways on for someone who signs in again while it can be restored.
+
+import { and, eq, gt, isNotNull } from 'drizzle-orm'
+
+import { devices, users } from '#server/db/schema/accounts.js'
+import { inTransaction } from '#server/db/transaction.js'
+import { lockOwner } from '#server/files/lock-owner.js'
+import { ApiError } from '#server/http/api-error.js'
+import { disableAccountLinks } from '#server/links/disable-links.js'
+import { endSharesOfAccount } from '#server/shares/end-shares.js'
+import { purgeAccount } from './purge-accounts.js'
+import { spendOwnCode } from './sign-in-codes.js'
+import { findOrCreateUser, readUser, RESTORE_WINDOW_MS } from './users.js'
+
+export async function deleteAccount (services, { caller, requestId, code }) {
+  const { clock, events } = services
+  const { uid } = caller
+  await spendOwnCode(services, { caller, requestId, code })
+
+  const { signedOut, affectedUids } = await inTransaction(services, async (tx) => {
+    await lockOwner(tx, uid)
+    await tx.update(users).set({ deletedAt: new Date(clock.now()) }).where(eq(users.uid, uid))
+    await disableAccountLinks(tx, { ownerUid: uid })
+
+    return {
+      affectedUids: await endSharesOfAccount(tx, uid),
+      signedOut: await tx.delete(devices).where(eq(devices.uid, uid)).returning({ id: devices.id })
+    }
+  })
+
+  events.devicesSignedOut(signedOut.map((device) => device.id))
+  events.sharesChanged(affectedUids)
+}
+
+// Brings the files back. Shares and links stay ended.
+export async function restoreAccount (services, { caller }) {
+  const { db, clock } = services
+
+  await db.update(users).set({ deletedAt: null })
+    .where(and(eq(users.uid, caller.uid), gt(users.deletedAt, new Date(clock.now() - RESTORE_WINDOW_MS))))
+
+  const user = await readUser(services, caller)
+  if (user.restorableUntil) throw new ApiError('signed_out')
+
+  return user
+}
+
+// Swaps the deleted account for an empty one with a new ID. The caller's device stays signed in.
+export function startOver (services, { caller }) {
+  return inTransaction(services, async (tx) => {
+    const [device] = await tx.select().from(devices).where(eq(devices.id, caller.deviceId))
+    if (!device) throw new ApiError('signed_out')
+
+    const condition = isNotNull(users.deletedAt)
+    const deleted = await purgeAccount(tx, { uid: caller.uid, condition, now: services.clock.now() })
+    if (!deleted) throw new ApiError('no_access')
+
+    const { user } = await findOrCreateUser({ ...services, db: tx }, deleted.email)
+    await tx.insert(devices).values({ ...device, uid: user.uid })
+
+    return readUser({ db: tx }, user)
+  })
+}
