@@ -1,0 +1,32 @@
+// A file or a folder as clients see it. Fields are picked one by one, so a new column stays private.
+
+/** `parentId` replaces the row's own where that folder lies above the caller's share. */
+export function itemJson (row, { can, sharedWith = row.sharedWith ?? 0, parentId = row.parentId }) {
+  const json = {
+    id: row.id,
+    type: row.type,
+    name: row.name,
+    ownerUid: row.ownerUid,
+    uploaderUid: row.uploaderUid,
+    uploaderName: row.uploaderName,
+    underLock: row.underLock,
+    deleted: row.trashId !== null,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+    sharedWith: can.own ? sharedWith : 0,
+    can
+  }
+
+  if (row.type === 'folder') return Object.assign(json, { parentId, locked: row.passwordHash !== null })
+
+  return Object.assign(json, {
+    folderId: parentId,
+    mime: row.mime,
+    sizeBytes: row.sizeBytes,
+    contentHash: row.contentHash,
+    source: row.source,
+    deviceAssetId: can.own ? row.deviceAssetId : null,
+    takenAt: row.takenAt,
+    durationSeconds: row.durationSeconds
+  })
+}
