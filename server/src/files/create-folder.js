@@ -1,7 +1,7 @@
 // Makes a folder. Inside a share it belongs to the share's owner.
 
+import { changeItem } from '#server/access/change-item.js'
 import { childRights } from '#server/access/rights.js'
-import { changeTree } from './change-tree.js'
 import { requireDepth } from './depth.js'
 import { insertItem } from './insert-item.js'
 import { itemJson } from './item-json.js'
@@ -13,7 +13,7 @@ export async function createFolder (services, { caller, parentId, name: typedNam
   const name = checkedName({ name: typedName, type })
   const request = { caller, itemId: parentId, type, need: 'upload' }
 
-  const folder = await changeTree(services, request, async ({ tx, access }) => {
+  const folder = await changeItem(services, request, async ({ tx, access }) => {
     await requireDepth(tx, { parentId })
 
     const { ownerUid } = access

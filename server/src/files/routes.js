@@ -5,11 +5,11 @@ import { OpenAPIHono } from '@hono/zod-openapi'
 import { route } from '#server/http/route.js'
 import { IdParams, listOf } from '#server/http/schemas.js'
 import { deleteItem } from '#server/trash/delete-item.js'
-import { changeItem } from './change-item.js'
 import { createFolder } from './create-folder.js'
 import { hashRoutes } from './hash-routes.js'
 import { listItems } from './list-items.js'
 import { readItem } from './read-item.js'
+import { renameAndMove } from './rename-and-move.js'
 import {
   ChangedFileJson, ChangedFolderJson, FileChanges, FileJson, FolderChanges, FolderJson, FolderParams,
   ItemJson, ListingQuery, NewFolder, OpenedFolderJson
@@ -61,7 +61,7 @@ export function fileRoutes (services) {
     gives: ChangedFolderJson
   }), async (context) => {
     const { name, parentId } = context.req.valid('json')
-    return context.json(await changeItem(services, { ...subjectOf(context, 'folder'), name, parentId }))
+    return context.json(await renameAndMove(services, { ...subjectOf(context, 'folder'), name, parentId }))
   })
 
   routes.openapi(route({
@@ -91,7 +91,7 @@ export function fileRoutes (services) {
     gives: ChangedFileJson
   }), async (context) => {
     const { name, folderId: parentId } = context.req.valid('json')
-    return context.json(await changeItem(services, { ...subjectOf(context, 'file'), name, parentId }))
+    return context.json(await renameAndMove(services, { ...subjectOf(context, 'file'), name, parentId }))
   })
 
   routes.openapi(route({

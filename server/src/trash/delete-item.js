@@ -4,10 +4,10 @@
 import { and, eq, inArray, isNull, notExists, sql, sum } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
+import { changeItem } from '#server/access/change-item.js'
 import { users } from '#server/db/schema/accounts.js'
 import { deletedHashes, items, trashEntries } from '#server/db/schema/items.js'
 import { announceChange } from '#server/files/announce-change.js'
-import { changeTree } from '#server/files/change-tree.js'
 import { subtreeIds } from '#server/files/subtree.js'
 import { disableHiddenLinks } from '#server/links/disable-links.js'
 import { endSharesOfTrashed } from '#server/shares/end-shares.js'
@@ -16,7 +16,7 @@ import { trimTrash } from './trim.js'
 export async function deleteItem (services, { caller, itemId, type, ignoreLocks }) {
   const request = { caller, itemId, type, need: 'delete', ignoreLocks }
 
-  const deleted = await changeTree(services, request, async ({ tx, owner, access: { item, isOwner } }) => {
+  const deleted = await changeItem(services, request, async ({ tx, owner, access: { item, isOwner } }) => {
     const ownerUid = owner.uid
     const sizeBytes = await markTrashed(tx, item)
 

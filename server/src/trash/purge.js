@@ -5,12 +5,12 @@ import { DAY_MS } from '@khizana/common/time.js'
 import { and, eq, exists, inArray, isNotNull, isNull, lte, ne, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
+import { changeItem } from '#server/access/change-item.js'
 import { isAtOrAbove } from '#server/access/lineage.js'
 import { isAnyOf } from '#server/db/is-any-of.js'
 import { users } from '#server/db/schema/accounts.js'
 import { items, trashEntries } from '#server/db/schema/items.js'
 import { inTransaction } from '#server/db/transaction.js'
-import { changeTree } from '#server/files/change-tree.js'
 import { lockOwner } from '#server/files/lock-owner.js'
 import { ApiError } from '#server/http/api-error.js'
 import { outsideClosedLocks } from '#server/locks/closed-locks.js'
@@ -22,7 +22,7 @@ export function isExpired (clock) {
 }
 
 export async function deleteForGood (services, { caller, itemId }) {
-  await changeTree(services, { caller, itemId, need: 'own', inTrash: true }, async ({ tx, access }) => {
+  await changeItem(services, { caller, itemId, need: 'own', inTrash: true }, async ({ tx, access }) => {
     // Something that went to Trash inside a folder has no entry of its own.
     if (access.item.trashId !== itemId) throw new ApiError('no_access')
 

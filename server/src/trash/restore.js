@@ -2,9 +2,9 @@
 
 import { and, desc, eq, inArray, isNotNull, isNull, not, or, sql } from 'drizzle-orm'
 
+import { changeItem } from '#server/access/change-item.js'
 import { isAtOrAbove, lineageOf } from '#server/access/lineage.js'
 import { deletedHashes, items, trashEntries } from '#server/db/schema/items.js'
-import { changeTree } from '#server/files/change-tree.js'
 import { requireDepth } from '#server/files/depth.js'
 import { placeItem } from '#server/files/place-item.js'
 import { readItem } from '#server/files/read-item.js'
@@ -18,7 +18,7 @@ export async function restoreItem (services, { caller, itemId }) {
   const ownerUid = caller.uid
   const request = { caller, itemId, need: 'own', inTrash: true }
 
-  const { type, folderId } = await changeTree(services, request, async ({ tx, access: { item } }) => {
+  const { type, folderId } = await changeItem(services, request, async ({ tx, access: { item } }) => {
     const [entry] = await tx.delete(trashEntries)
       .where(and(eq(trashEntries.id, itemId), not(isExpired(clock))))
       .returning()

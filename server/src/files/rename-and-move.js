@@ -1,18 +1,18 @@
 // Renames an item, moves it, or both in one step.
 
+import { changeItem } from '#server/access/change-item.js'
 import { requireAccess } from '#server/access/gate.js'
 import { ApiError } from '#server/http/api-error.js'
 import { settleLocks } from '#server/locks/settle-locks.js'
 import { recheckSharesAfterMove } from '#server/shares/end-shares.js'
 import { announceChange } from './announce-change.js'
-import { changeTree } from './change-tree.js'
 import { requireDepth } from './depth.js'
 import { checkedName } from './item-name.js'
 import { placeItem } from './place-item.js'
 import { readItem } from './read-item.js'
 
 /** An undefined `parentId` leaves the item where it is, and null moves it to the top. */
-export async function changeItem (services, { caller, itemId, type, name: typedName, parentId }) {
+export async function renameAndMove (services, { caller, itemId, type, name: typedName, parentId }) {
   const subject = { caller, itemId, type }
   const name = typedName === undefined ? undefined : checkedName({ name: typedName, type })
 
@@ -24,7 +24,7 @@ export async function changeItem (services, { caller, itemId, type, name: typedN
 }
 
 async function renameItem (services, subject, { name }) {
-  const item = await changeTree(services, { ...subject, need: 'rename' }, async ({ tx, access }) => {
+  const item = await changeItem(services, { ...subject, need: 'rename' }, async ({ tx, access }) => {
     await placeItem(tx, { item: access.item, name, now: services.clock.now() })
     return access.item
   })
@@ -36,7 +36,7 @@ async function renameItem (services, subject, { name }) {
 async function moveItem (services, subject, { parentId, name }) {
   const { clock, events } = services
 
-  const moved = await changeTree(services, { ...subject, need: 'move' }, async ({ tx, access: { item } }) => {
+  const moved = await changeItem(services, { ...subject, need: 'move' }, async ({ tx, access: { item } }) => {
     await requireDestination({ ...services, db: tx }, { caller: subject.caller, item, parentId })
     await placeItem(tx, { item, parentId, name, now: clock.now() })
 
