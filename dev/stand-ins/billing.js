@@ -1,22 +1,19 @@
 // A fake BillingService. It knows the free plan, and fails a purchase on demand.
 
-import { FREE_QUOTA_BYTES } from '@khizana/common/limits.js'
-
-const PLAN = { id: 'free', quotaBytes: FREE_QUOTA_BYTES }
+import { freeBilling } from '#core/billing/free-billing.js'
 
 export function createBillingStandIn () {
   let failsNextPurchase = false
 
   function purchase (planId) {
-    const fails = failsNextPurchase || planId !== PLAN.id
-    failsNextPurchase = false
-    if (fails) throw new Error('The purchase failed')
+    if (!failsNextPurchase) return freeBilling.purchase(planId)
 
-    return PLAN
+    failsNextPurchase = false
+    throw new Error('The purchase failed')
   }
 
   return {
-    open: (run) => run.nativeCalls({ getPlan: () => PLAN, purchase, restore: () => PLAN }),
+    open: (run) => run.nativeCalls({ ...freeBilling, purchase }),
     controls: { failNextPurchase () { failsNextPurchase = true } }
   }
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { createStandInComponents } from './components.jsx'
 
-const DOCUMENT_PAGE = '/document-page/dist/document-page.html'
+const DOCUMENT_PAGE = '/dev/document-page'
 const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0 }
 const BRIDGE = '<script>ReactNativeWebView = { postMessage: (text) => parent.postMessage(text, "*") }</script>'
 

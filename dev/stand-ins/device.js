@@ -88,6 +88,7 @@ export function createStandInDevice ({
       name,
       serverUrl,
       createPushService,
+      newId: () => crypto.randomUUID(),
       clock: clockForRun({ clock, run }),
       fetch: network.openFetch(run),
       openSocket: (url) => openStandInSocket({ url, WebSocket, network, run }),

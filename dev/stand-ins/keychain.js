@@ -22,6 +22,7 @@ export function createSecretsStandIn ({ platform }) {
 
 export function createBiometricsStandIn ({ changed }) {
   let enrolled = true
+  let hasPasscode = true
   let prompt = null
 
   function showPrompt (newPrompt) {
@@ -35,9 +36,10 @@ export function createBiometricsStandIn ({ changed }) {
 
       return run.nativeCalls({
         isEnrolled: () => enrolled,
+        hasPasscode: () => hasPasscode,
 
         confirm ({ title, allowPasscode = false }) {
-          if (!enrolled && !allowPasscode) return false
+          if (!enrolled && !(allowPasscode && hasPasscode)) return false
 
           return new Promise((resolve) => showPrompt({ title, allowPasscode, resolve }))
         }
@@ -47,6 +49,7 @@ export function createBiometricsStandIn ({ changed }) {
     controls: {
       prompt: () => prompt,
       setEnrolled (isEnrolled) { enrolled = isEnrolled },
+      setPasscode (isSet) { hasPasscode = isSet },
 
       /** `proof` is 'face', 'passcode' or 'cancel'. */
       answer (proof) {

@@ -1,0 +1,120 @@
+// Locks the screens behind a face or a fingerprint, at launch and after a minute away. The setting
+// belongs to the account, so signing out and in again does not get round it.
+
+import { MINUTE_MS } from '@khizana/common/time.js'
+
+import { reportUnexpected } from '#core/report-unexpected.js'
+import { appLockStrings } from '#strings/app-lock.js'
+
+import { createSensor } from './sensor.js'
+import { appLockChanged } from './slice.js'
+
+const MAX_AWAY_MS = MINUTE_MS
+
+export function createAppLock ({ device, store, openStorage, profile, userAtOpening, justSignedIn }) {
+  const { appState, biometrics, clock, screenPrivacy } = device
+  const sensor = createSensor({ biometrics, storage: openStorage('app-lock') })
+  const report = reportUnexpected(device)
+  const current = () => store.getState().appLock
+  const change = (changes) => store.dispatch(appLockChanged(changes))
+
+  let subscriptions = []
+  let phone = null
+  let leftAt = null
+  let openPrompt = null
+  let promptIsDue = false
+  // So that a broken sensor shuts nobody out. It lasts until the app next locks itself.
+  let passcodePasses = justSignedIn
+
+  async function start () {
+    await checkPhone()
+    subscriptions = [appState.subscribe(onAppState), store.subscribe(followSetting)]
+
+    if (current().enabled) lock()
+    onAppState(appState.current())
+  }
+
+  function stop () {
+    for (const unsubscribe of subscriptions.splice(0)) unsubscribe()
+    screenPrivacy.setHidden(false)
+  }
+
+  async function checkPhone () {
+    phone = await sensor.check()
+    change({ enrolled: phone.enrolled })
+    followSetting()
+  }
+
+  function followSetting () {
+    const { status, user } = store.getState().session
+    if (status === 'signedOut' && subscriptions.length > 0) return
+
+    const enabled = Boolean((user ?? userAtOpening).biometricLock) && phone.canLock
+    if (enabled === current().enabled) return
+
+    change({ enabled })
+    screenPrivacy.setHidden(enabled)
+  }
+
+  function lock () {
+    promptIsDue = true
+    change({ locked: true, failed: false })
+  }
+
+  function onAppState (state) {
+    if (state === 'background') onLeave()
+    if (state !== 'active') return
+
+    if (leftAt !== null) onReturn()
+    if (promptIsDue) unlock().catch(report)
+  }
+
+  function onLeave () {
+    leftAt ??= clock.now()
+    // Android's passcode prompt is a screen of its own, and coming back from it must not reopen it.
+    promptIsDue = current().locked && !openPrompt
+    change({ away: true })
+  }
+
+  function onReturn () {
+    const awayMs = clock.now() - leftAt
+    leftAt = null
+
+    if (current().enabled && (awayMs > MAX_AWAY_MS || awayMs < 0)) {
+      passcodePasses = false
+      lock()
+    }
+    change({ away: false })
+    checkPhone().catch(report)
+  }
+
+  function recognise (title) {
+    openPrompt ??= biometrics
+      .confirm({ title, allowPasscode: passcodePasses || phone.unsure })
+      .finally(() => { openPrompt = null })
+
+    return openPrompt
+  }
+
+  async function unlock () {
+    promptIsDue = false
+    const recognised = await recognise(appLockStrings.unlockPrompt)
+    // The store is shared with whoever signs in next.
+    if (subscriptions.length === 0) return
+
+    change({ locked: !recognised, failed: !recognised })
+    if (!recognised || !phone.unsure) return
+
+    await sensor.settleAfterPasscode()
+    await checkPhone()
+  }
+
+  // Turning it on asks too, so that nobody locks the app behind a face that is not theirs.
+  async function setEnabled (enabled) {
+    const title = enabled ? appLockStrings.turnOnPrompt : appLockStrings.turnOffPrompt
+
+    if (await recognise(title)) await profile.update({ biometricLock: enabled })
+  }
+
+  return { start, stop, unlock, setEnabled }
+}

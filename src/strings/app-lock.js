@@ -1,0 +1,17 @@
+// The app lock: its screen, its row in Settings and the system's prompt.
+
+export const appLockStrings = {
+  title: 'خِزانة مقفلة',
+  hint: 'افتحها ببصمة الوجه أو الإصبع',
+  failed: 'تعذّر التحقق من هويتك',
+  brokenSensor: 'إن تعطّل مستشعر البصمة فسجّل الخروج ثم ادخل من جديد، وافتح القفل برمز الهاتف.',
+  unlock: 'فتح القفل',
+
+  unlockPrompt: 'فتح خِزانة',
+  turnOnPrompt: 'تفعيل قفل التطبيق',
+  turnOffPrompt: 'إيقاف قفل التطبيق',
+
+  row: 'قفل التطبيق',
+  rowHint: 'يطلب بصمة الوجه أو الإصبع عند الفتح',
+  notEnrolled: 'سجّل بصمة الوجه أو الإصبع في إعدادات الهاتف أولًا'
+}

@@ -1,0 +1,34 @@
+// Gives a folder a password, or offers what can be done with the one it has.
+
+import { useState } from 'react'
+
+import { folderLockStrings } from '#strings/folder-locks.js'
+import { ListRow } from '#views/components/list-row.jsx'
+import { Sheet } from '#views/components/sheet.jsx'
+
+import { ForgottenPasswordSheet } from './forgotten-password-sheet.jsx'
+import { NewPasswordSheet } from './new-password-sheet.jsx'
+import { RemovePasswordSheet } from './remove-password-sheet.jsx'
+
+export function FolderPasswordSheet ({ folder, onClose }) {
+  const [choice, setChoice] = useState(folder.locked ? null : 'new')
+
+  if (choice === 'new') return <NewPasswordSheet folder={folder} onClose={onClose} />
+  if (choice === 'remove') return <RemovePasswordSheet folder={folder} onClose={onClose} />
+  if (choice === 'forgot') {
+    return <ForgottenPasswordSheet folder={folder} onDeleted={onClose} onClose={onClose} />
+  }
+
+  return (
+    <Sheet title={folderLockStrings.manageTitle(folder.name)} onClose={onClose}>
+      <ListRow icon='key-outline' title={folderLockStrings.change} onPress={() => setChoice('new')} />
+      <ListRow icon='lock-open-outline' title={folderLockStrings.remove} onPress={() => setChoice('remove')} />
+      <ListRow
+        icon='lock-alert-outline'
+        title={folderLockStrings.forgot}
+        divider={false}
+        onPress={() => setChoice('forgot')}
+      />
+    </Sheet>
+  )
+}
