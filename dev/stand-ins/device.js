@@ -55,7 +55,7 @@ function createParts ({ platform, clock, disk, fetch, changed }) {
     notifications: createNotificationsStandIn({ platform, appState, changed }),
     background: createBackgroundStandIn(),
     crashReports: createCrashReportsStandIn(),
-    camera: createCameraStandIn(),
+    camera: createCameraStandIn({ platform }),
     billing: createBillingStandIn()
   }
 }

@@ -29,13 +29,14 @@ export function createLinkingStandIn () {
   }
 }
 
-export function createCameraStandIn () {
+export function createCameraStandIn ({ platform }) {
   let status = 'undetermined'
   let promptAnswer = 'granted'
 
   return {
     open: (run) => run.nativeCalls({
-      permission: () => status,
+      // Android says 'denied' before it has ever been asked.
+      permission: () => platform === 'android' && status === 'undetermined' ? 'denied' : status,
 
       requestPermission () {
         if (status === 'undetermined') status = promptAnswer

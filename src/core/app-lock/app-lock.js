@@ -6,13 +6,14 @@ import { MINUTE_MS } from '@khizana/common/time.js'
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { appLockStrings } from '#strings/app-lock.js'
 
+import { hideFromSwitcher } from './hide-from-switcher.js'
 import { createSensor } from './sensor.js'
 import { appLockChanged } from './slice.js'
 
 const MAX_AWAY_MS = MINUTE_MS
 
 export function createAppLock ({ device, store, openStorage, profile, userAtOpening, justSignedIn }) {
-  const { appState, biometrics, clock, screenPrivacy } = device
+  const { appState, biometrics, clock } = device
   const sensor = createSensor({ biometrics, storage: openStorage('app-lock') })
   const report = reportUnexpected(device)
   const current = () => store.getState().appLock
@@ -28,7 +29,11 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
 
   async function start () {
     await checkPhone()
-    subscriptions = [appState.subscribe(onAppState), store.subscribe(followSetting)]
+    subscriptions = [
+      appState.subscribe(onAppState),
+      store.subscribe(followSetting),
+      hideFromSwitcher({ device, store })
+    ]
 
     if (current().enabled) lock()
     onAppState(appState.current())
@@ -36,7 +41,6 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
 
   function stop () {
     for (const unsubscribe of subscriptions.splice(0)) unsubscribe()
-    screenPrivacy.setHidden(false)
   }
 
   async function checkPhone () {
@@ -46,14 +50,10 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
   }
 
   function followSetting () {
-    const { status, user } = store.getState().session
-    if (status === 'signedOut' && subscriptions.length > 0) return
+    const user = store.getState().session.user ?? userAtOpening
+    const enabled = Boolean(user.biometricLock) && phone.canLock
 
-    const enabled = Boolean((user ?? userAtOpening).biometricLock) && phone.canLock
-    if (enabled === current().enabled) return
-
-    change({ enabled })
-    screenPrivacy.setHidden(enabled)
+    if (enabled !== current().enabled) change({ enabled })
   }
 
   function lock () {
