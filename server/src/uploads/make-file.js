@@ -1,0 +1,102 @@
+// The one transaction that turns checked bytes into a file. The blob, the item, the charge to the
+// quota and the end of the upload are committed together or not at all.
+
+import { childRights } from '#server/access/rights.js'
+import { inTransaction } from '#server/db/transaction.js'
+import { ensureGalleryFolder } from '#server/files/gallery-folder.js'
+import { insertItem } from '#server/files/insert-item.js'
+import { lockOwner } from '#server/files/lock-owner.js'
+import { ApiError } from '#server/http/api-error.js'
+import { registerMedia } from '#server/media/register-media.js'
+import { discardParts } from '#server/storage/parts.js'
+import { findAlreadyStored } from './already-stored.js'
+import { keepOneBlob } from './keep-one-blob.js'
+import { chargeQuota } from './quota.js'
+import { findUpload, finishUpload, requireSameFile, requireUploadAccess } from './upload-rows.js'
+
+/**
+ * `received` is `{ blob, mime, newParts }`, where `newParts` are those with no row yet, or null when
+ * the bytes are not all there. Gives `{ fileId }`, with `row` and `can` when the file is new.
+ */
+export async function makeFile (services, { caller, upload, received }) {
+  const { events, jobs, clock } = services
+  const { made, changedFolderIds = [], hasMediaJob, unusedParts } = await inTransaction(
+    services, (tx) => writeRows({ db: tx, clock }, { caller, upload, received })
+  )
+
+  for (const folderId of changedFolderIds) events.folderChanged({ ownerUid: upload.ownerUid, folderId })
+  if (hasMediaJob) jobs.wake()
+  await discardParts(services, unusedParts)
+
+  return made
+}
+
+async function writeRows ({ db: tx, clock }, { caller, upload, received }) {
+  const owner = await lockOwner(tx, upload.ownerUid)
+  const access = await requireUploadAccess({ db: tx, clock }, { caller, folderId: upload.folderId })
+
+  const known = await findUpload(tx, { caller, id: upload.id, lock: true })
+  if (known) requireSameFile({ known, asked: upload })
+  if (known?.fileId) return { made: { fileId: known.fileId }, unusedParts: received?.newParts ?? [] }
+
+  const stored = await findAlreadyStored(tx, upload)
+  if (!stored.needsNoBytes) requireBytes({ known, upload, received })
+
+  const now = clock.now()
+  const { blob, unusedParts } = await keepOneBlob(tx, { upload, known, received, stored, now })
+  const media = await registerMedia(tx, { blobId: blob.id, mime: blob.mime, now })
+  const { made, changedFolderIds } = stored.twin
+    ? { made: { fileId: stored.twin.id } }
+    : await addFile(tx, { caller, owner, access, upload, blob, media, now })
+
+  // This ends the upload's own hold, which the charge would otherwise count a second time.
+  await finishUpload(tx, { ...upload, fileId: made.fileId, lastActiveAt: new Date(now) })
+  if (!stored.twin) await chargeQuota(tx, { ownerUid: owner.uid, bytes: upload.sizeBytes, now })
+
+  return { made, changedFolderIds, hasMediaJob: media?.waiting, unusedParts }
+}
+
+// Parts are checked before the transaction, and may have been cancelled or thrown away since.
+function requireBytes ({ known, upload, received }) {
+  if (received?.newParts.length > 0) return
+  if (!known) throw new ApiError('no_such_upload')
+  if (received && known.blobId === upload.blobId) return
+
+  throw new ApiError(known.mismatched ? 'hash_mismatch' : 'parts_missing')
+}
+
+async function addFile (tx, { caller, owner, access, upload, blob, media, now }) {
+  const gallery = upload.source === 'gallerySync' && await ensureGalleryFolder(tx, { owner, caller, now })
+  const parentId = gallery ? gallery.id : upload.folderId
+
+  const row = await insertItem(tx, {
+    type: 'file',
+    ownerUid: owner.uid,
+    parentId,
+    name: upload.name,
+    uploader: caller,
+    blobId: blob.id,
+    mime: blob.mime,
+    sizeBytes: upload.sizeBytes,
+    contentHash: upload.contentHash,
+    source: upload.source,
+    deviceAssetId: upload.deviceAssetId,
+    takenAt: media?.takenAt ?? upload.takenAt,
+    durationSeconds: media?.durationSeconds ?? null,
+    now
+  })
+
+  return {
+    made: {
+      fileId: row.id,
+      row: access.isOwner ? row : asIfFirstSeen({ row, upload }),
+      can: childRights(access, 'file')
+    },
+    changedFolderIds: gallery.created ? [null, parentId] : [parentId]
+  }
+}
+
+// Facts already read from equal content would tell a recipient that the owner has it elsewhere.
+function asIfFirstSeen ({ row, upload }) {
+  return { ...row, takenAt: row.takenAt && (upload.takenAt ?? row.createdAt), durationSeconds: null }
+}

@@ -1,0 +1,80 @@
+// Opens an upload, or resumes one, and holds room for it in its owner's quota.
+
+import { MAX_OPEN_UPLOADS } from '@khizana/common/limits.js'
+import { eq } from 'drizzle-orm'
+
+import { devices } from '#server/db/schema/accounts.js'
+import { uploads } from '#server/db/schema/uploads.js'
+import { inTransaction } from '#server/db/transaction.js'
+import { lockOwner } from '#server/files/lock-owner.js'
+import { ApiError } from '#server/http/api-error.js'
+import { findAlreadyStored } from './already-stored.js'
+import { holdEnd, isHeld, requireRoom } from './quota.js'
+import {
+  askedUpload, findUpload, isUpload, requireSameFile, requireUpload, requireUploadAccess, uploadJson
+} from './upload-rows.js'
+
+const RETRY_AFTER_SECONDS = 60
+
+export async function openUpload (services, { caller, ...fields }) {
+  const isResumed = Boolean(await findUpload(services.db, { caller, id: fields.id }))
+  const asked = await askedUpload(services, { caller, ...fields, ignoreLocks: isResumed })
+
+  return inTransaction(services, async (tx) => {
+    await lockOwner(tx, asked.ownerUid)
+    await tx.insert(uploads).values(asked).onConflictDoNothing()
+
+    const known = await requireUpload(tx, { caller, id: asked.id, lock: true })
+    requireSameFile({ known, asked })
+
+    const upload = { ...known, keepBoth: known.keepBoth || asked.keepBoth }
+    return takeHold({ ...services, db: tx }, { caller, upload })
+  })
+}
+
+/** Takes again a hold that ended with an idle hour, a sign-out or a revoke. */
+export async function renewHold (services, { caller, upload: { id, ownerUid } }) {
+  await inTransaction(services, async (tx) => {
+    await lockOwner(tx, ownerUid)
+
+    const upload = await requireUpload(tx, { caller, id, lock: true })
+    await takeHold({ ...services, db: tx }, { caller, upload })
+  })
+}
+
+async function takeHold ({ db: tx, clock }, { caller, upload }) {
+  if (upload.fileId) return uploadJson(upload)
+
+  await requireUploadAccess({ db: tx, clock }, { caller, folderId: upload.folderId })
+  if (upload.deviceId !== caller.deviceId) await requireFreeSlot(tx, caller.deviceId)
+
+  // An upload that ends with a file the owner already has takes no room.
+  const now = clock.now()
+  const { twin, needsNoBytes } = await findAlreadyStored(tx, upload)
+  if (!twin && !isHeld(upload, now)) {
+    await requireRoom(tx, { ownerUid: upload.ownerUid, bytes: upload.sizeBytes, now })
+  }
+
+  await tx.update(uploads).set({
+    deviceId: caller.deviceId,
+    keepBoth: upload.keepBoth,
+    heldUntil: twin ? null : holdEnd(now),
+    lastActiveAt: new Date(now)
+  }).where(isUpload(upload))
+
+  return uploadJson(needsNoBytes ? { ...upload, confirmedBytes: upload.sizeBytes } : upload)
+}
+
+// The device's row is locked because uploads to different owners share no other lock.
+async function requireFreeSlot (tx, deviceId) {
+  const [device] = await tx.select({ id: devices.id }).from(devices)
+    .where(eq(devices.id, deviceId)).for('no key update')
+  if (!device) throw new ApiError('signed_out')
+
+  if (await tx.$count(uploads, eq(uploads.deviceId, deviceId)) >= MAX_OPEN_UPLOADS) {
+    throw new ApiError('rate_limited', {
+      message: `A device can have at most ${MAX_OPEN_UPLOADS} open uploads`,
+      retryAfter: RETRY_AFTER_SECONDS
+    })
+  }
+}
