@@ -8,11 +8,10 @@ const MIB = 1024 * 1024
 // The web view holds a whole document in memory.
 const MAX_DOCUMENT_BYTES = { pdf: 100 * MIB, text: 5 * MIB }
 
-// The server tells a type from a file's first bytes, and plain text has no such signature.
-const TEXT_EXTENSIONS = [
-  '.txt', '.text', '.md', '.csv', '.tsv', '.log', '.srt', '.vtt', '.vcf', '.ics', '.json', '.xml', '.svg',
-  '.yaml', '.yml', '.toml', '.ini', '.conf', '.html', '.htm', '.css', '.js', '.py', '.sh', '.sql'
-]
+// The server tells a type from a file's bytes. It does not take UTF-16 without a byte order mark for
+// text, nor a file with control characters, so these names count too.
+const TEXT_EXTENSIONS = ['.txt', '.csv', '.tsv', '.log', '.srt']
+const TEXT_TYPE = /^text\/|[/+]xml$/
 
 export function extensionOf (file) {
   return splitExtension(file.name).extension.toLowerCase()
@@ -23,7 +22,7 @@ export function fileKind (file) {
   const media = mediaKind(file.mime)
   if (media) return media
   if (file.mime === 'application/pdf') return 'pdf'
-  if (file.mime.startsWith('text/') || TEXT_EXTENSIONS.includes(extensionOf(file))) return 'text'
+  if (TEXT_TYPE.test(file.mime) || TEXT_EXTENSIONS.includes(extensionOf(file))) return 'text'
 
   return 'other'
 }

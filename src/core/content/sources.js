@@ -20,8 +20,9 @@ export async function pictureUri (account, { file, part, signal }) {
 
 export async function videoSource ({ api, device, offline }, file) {
   const path = await offline.find({ file, part: 'content' })
+  const source = path ? { uri: device.fileSystem.uriOf(path) } : api.content.stream(file.id)
 
-  return path ? { uri: device.fileSystem.uriOf(path) } : api.content.stream(file.id)
+  return { source, isStreamed: !path }
 }
 
 /** Gives a function from `{ start, length }` to those bytes of the file, in base64. */

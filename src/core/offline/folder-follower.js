@@ -3,6 +3,8 @@
 import { MAX_PAGE_SIZE } from '@khizana/common/limits.js'
 import { HOUR_MS } from '@khizana/common/time.js'
 
+import { allItems } from '#core/files/all-items.js'
+
 // Listing a whole gallery takes megabytes, and a backup changes it every second.
 const LARGE_FOLDER_REST_MS = HOUR_MS
 
@@ -33,7 +35,7 @@ export function createFolderFollower ({ api, device }, { kept, onAdded, onFailur
   }
 
   async function follow (folderId) {
-    const items = (await listWhole(folderId)).filter((item) => !item.locked && !item.underLock)
+    const items = (await allItems({ api, folderId })).filter((item) => !item.locked && !item.underLock)
     const folder = kept.get(folderId)
     if (!folder) return
 
@@ -63,19 +65,6 @@ export function createFolderFollower ({ api, device }, { kept, onAdded, onFailur
 
     // Two folders that swapped places would hold each other until both are listed again.
     return !kept.treeOf(record).includes(kept.get(folderId))
-  }
-
-  // By date, since a rename between two pages would move an item past the cursor.
-  async function listWhole (folderId) {
-    const items = []
-    let cursor = null
-    do {
-      const page = await api.files.items({ folderId, sort: 'date', order: 'asc', limit: MAX_PAGE_SIZE, cursor })
-      items.push(...page.items)
-      cursor = page.nextCursor
-    } while (cursor && kept.get(folderId))
-
-    return items
   }
 
   return { markStale: (folderId) => staleIds.add(folderId), catchUp, stop: () => staleIds.clear() }

@@ -7,6 +7,7 @@ import { pagedQuery } from '#core/queries/paged-query.js'
 // A few screens' worth, so that a month draws quickly. Whoever scrolls past it gets whole pages.
 const FIRST_PAGE_SIZE = 120
 
+const MONTHS_KEY = ['photos', 'months']
 const monthKey = (month) => ['photos', 'month', month]
 
 function fetchMonthPage ({ api, month, cursor, signal }) {
@@ -14,7 +15,7 @@ function fetchMonthPage ({ api, month, cursor, signal }) {
 }
 
 export function photoMonthsQuery ({ api }) {
-  return { queryKey: ['photos', 'months'], queryFn: ({ signal }) => api.content.photoMonths({ signal }) }
+  return { queryKey: MONTHS_KEY, queryFn: ({ signal }) => api.content.photoMonths({ signal }) }
 }
 
 export function monthPhotosQuery ({ api, month }) {
@@ -28,9 +29,10 @@ export function monthPhotosQuery ({ api, month }) {
 
 /**
  * One list that runs on through the months, for the Viewer. It opens with the photos already loaded
- * up to and in `month`. `months` are all of the timeline's, newest first.
+ * up to and in `month`.
  */
-export function timelineQuery ({ api, queryClient, months, month }) {
+export function timelineQuery ({ api, queryClient, month }) {
+  const months = queryClient.getQueryData(MONTHS_KEY).items.map((counted) => counted.month)
   const loadedPages = (name) => queryClient.getQueryData(monthKey(name))?.pages ?? []
   const isWhole = (name) => loadedPages(name).at(-1)?.nextCursor === null
 

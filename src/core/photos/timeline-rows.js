@@ -4,13 +4,15 @@
 /** Gives a 'month' row for each month, then its 'photos' rows, which hold photos `start` to `end`. */
 export function timelineRows ({ months, columns }) {
   const rows = []
+  const headingIndexes = []
 
   for (const { month, count } of months) {
+    headingIndexes.push(rows.length)
     rows.push({ id: month, kind: 'month', month })
     for (let start = 0; start < count; start += columns) {
       rows.push({ id: `${month}/${start}`, kind: 'photos', month, start, end: Math.min(start + columns, count) })
     }
   }
 
-  return rows
+  return { rows, headingIndexes }
 }

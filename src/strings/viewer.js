@@ -1,0 +1,52 @@
+// The Viewer, and saving or sending a file from it.
+
+import { formatNumber } from './format.js'
+
+export const viewerStrings = {
+  title: 'الملف',
+  previous: 'السابق',
+  next: 'التالي',
+  play: 'تشغيل الفيديو',
+  saveOrSend: 'تنزيل أو إرسال',
+  details: 'التفاصيل',
+  opening: 'جارٍ فتح الملف',
+  pageOf: ({ number, count }) => `صفحة ${formatNumber(number)} من ${formatNumber(count)}`,
+
+  noPreview: 'لا تتوفر معاينة لهذا الملف',
+  tooLarge: 'الملف أكبر من أن يُعرض هنا',
+  unreadable: 'تعذّر عرض هذا الملف',
+  unplayable: 'تعذّر تشغيل هذا الفيديو',
+  emptyFile: 'هذا الملف فارغ',
+  downloadHint: 'نزّله لتفتحه بتطبيق آخر.',
+  notKept: 'هذا الملف غير متاح دون اتصال',
+  notKeptHint: 'سيُفتح حين يعود الاتصال.',
+  lowQuality: 'تظهر الصورة بدقة منخفضة إلى أن يعود الاتصال',
+
+  protectedPdf: 'هذا الملف محمي بكلمة مرور',
+  password: 'كلمة مرور الملف',
+  wrongPassword: 'كلمة المرور غير صحيحة',
+
+  facts: {
+    name: 'الاسم',
+    type: 'النوع',
+    size: 'الحجم',
+    duration: 'المدة',
+    taken: 'تاريخ الالتقاط',
+    uploaded: 'تاريخ الرفع',
+    uploader: 'رفعه'
+  },
+  kinds: { photo: 'صورة', video: 'فيديو', pdf: 'مستند', text: 'نص', other: 'ملف' }
+}
+
+export const exportStrings = {
+  destinations: {
+    gallery: 'الحفظ في المعرض',
+    files: 'الحفظ في ملفات الهاتف',
+    app: 'الإرسال إلى تطبيق آخر'
+  },
+  delivered: { gallery: 'حُفظ في المعرض', files: 'حُفظ في ملفات الهاتف' },
+  downloading: 'جارٍ التنزيل',
+  stayHint: 'أبقِ التطبيق مفتوحًا حتى يكتمل التنزيل.',
+  cancel: 'إلغاء التنزيل',
+  galleryDenied: 'اسمح لخِزانة بالحفظ في المعرض من إعدادات الهاتف.'
+}
