@@ -8,15 +8,15 @@ import { ApiError } from './api-error.js'
 
 const ARRIVAL_LIMIT_MS = 30 * SECOND_MS
 
-// Not a 413, which the app reads as a full account.
-export const limitJsonSize = bodyLimit({
-  maxSize: MAX_JSON_BYTES,
-  onError () {
-    throw new ApiError('invalid_request', {
-      message: `A JSON body can hold at most ${MAX_JSON_BYTES / 1024} KiB`
-    })
-  }
-})
+const limitUnknownLength = bodyLimit({ maxSize: MAX_JSON_BYTES, onError: refuseAsTooLarge })
+
+export function limitJsonSize (context, next) {
+  // Hono's limit wraps the body in a web stream, which is slow, and needless when a length is given.
+  const length = context.req.header('Content-Length')
+  if (length === undefined) return limitUnknownLength(context, next)
+
+  return Number(length) > MAX_JSON_BYTES ? refuseAsTooLarge(context) : next()
+}
 
 export async function cutStalledJson (context, next) {
   const { incoming } = context.env
@@ -26,4 +26,14 @@ export async function cutStalledJson (context, next) {
 
   await next()
   clearTimeout(deadline)
+}
+
+// Not a 413, which the app reads as a full account.
+function refuseAsTooLarge (context) {
+  // The rest of the body is not read, so the connection cannot carry another request.
+  context.header('Connection', 'close')
+
+  throw new ApiError('invalid_request', {
+    message: `A JSON body can hold at most ${MAX_JSON_BYTES / 1024} KiB`
+  })
 }
