@@ -46,6 +46,7 @@ export function createListener ({ databaseUrl, log, onDelivery, onReconnect }) {
   async function connect () {
     const next = new pg.Client({
       connectionString: databaseUrl,
+      application_name: CHANNEL,
       connectionTimeoutMillis: ANSWER_WITHIN_MS,
       query_timeout: ANSWER_WITHIN_MS
     })

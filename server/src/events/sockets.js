@@ -1,8 +1,8 @@
 // The signed-in sockets that this process holds.
 
 import { SECOND_MS } from '@khizana/common/time.js'
-import { sql } from 'drizzle-orm'
 
+import { isAnyOf } from '#server/db/is-any-of.js'
 import { devices } from '#server/db/schema/accounts.js'
 
 export const SIGNED_OUT = { kind: 'signedOut' }
@@ -64,11 +64,10 @@ export function createSockets ({ db, log }) {
     if (deviceIds.length === 0) return
 
     try {
-      const { rows } = await db.execute(sql`
-        select unnest(${sql.param(deviceIds)}::uuid[]) as id
-        except select id from ${devices} where id = any(${sql.param(deviceIds)}::uuid[])
-      `)
-      deliver({ to: rows.map(({ id }) => id), event: SIGNED_OUT })
+      const rows = await db.select({ id: devices.id }).from(devices).where(isAnyOf(devices.id, deviceIds))
+      const signedIn = new Set(rows.map(({ id }) => id))
+
+      deliver({ to: deviceIds.filter((id) => !signedIn.has(id)), event: SIGNED_OUT })
     } catch (error) {
       log.warn({ error }, 'sockets could not be checked for sign-outs')
     }

@@ -38,6 +38,7 @@ export async function replacePassword (services, { caller, folderId, password, c
 
   services.events.folderChanged({ ownerUid: folder.ownerUid, folderId: folder.parentId })
   services.events.sharesChanged(uids)
+  if (linksDisabled > 0) services.events.toUser(folder.ownerUid, { kind: 'linksChanged' })
 
   return linksDisabled
 }

@@ -1,10 +1,11 @@
 // The two lists of shares: the participants of an item, and what was shared with the caller.
 
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 
 import { requireAccess } from '#server/access/gate.js'
 import { isAtOrAbove, lineageOf } from '#server/access/lineage.js'
 import { recipientRights } from '#server/access/rights.js'
+import { isAnyOf } from '#server/db/is-any-of.js'
 import { shares } from '#server/db/schema/shares.js'
 import { itemJson } from '#server/files/item-json.js'
 import { keyset } from '#server/http/paging.js'
@@ -46,10 +47,8 @@ export async function listIncoming ({ db }, { caller, cursor, limit }) {
 
   // Shares add up, so an item's rights may come partly from shares that are on another page.
   const coveredIds = rows.flatMap(({ lineageIds }) => lineageIds)
-  const heldShares = await db.select().from(shares).where(and(
-    eq(shares.granteeUid, caller.uid),
-    sql`${shares.itemId} = any(${sql.param(coveredIds)})`
-  ))
+  const heldShares = await db.select().from(shares)
+    .where(and(eq(shares.granteeUid, caller.uid), isAnyOf(shares.itemId, coveredIds)))
 
   const { items, nextCursor } = page.result(rows, ({ share }) => [share.arrival])
   return {
