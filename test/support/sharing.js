@@ -1,0 +1,84 @@
+// Steps for tests about shares and folder locks. Each takes the person who acts first.
+
+import { createHash, randomUUID } from 'node:crypto'
+
+import { bodyOf } from './http-client.js'
+
+export const PASSWORD = '1234'
+
+/** Gives the response, so that a test can look at a refusal. */
+export function tryShare (person, item, recipient, perms = {}) {
+  const { publicId } = recipient.user
+
+  return person.post('/shares', { itemType: item.type, itemId: item.id, publicId, perms })
+}
+
+export async function share (person, item, recipient, perms) {
+  return bodyOf(await tryShare(person, item, recipient, perms))
+}
+
+export function tryAddFile (person, folder, { name = 'عقد.txt', bytes = Buffer.from(randomUUID()) } = {}) {
+  const query = new URLSearchParams({ ...describeBytes(bytes), name, ...(folder && { folderId: folder.id }) })
+
+  return person.put(`/uploads/${randomUUID()}?${query}`, bytes)
+}
+
+export async function addFile (person, folder, file) {
+  return bodyOf(await tryAddFile(person, folder, file))
+}
+
+/** Opens an upload in one part, and gives the steps that are left. */
+export async function beginUpload (person, folder, bytes = Buffer.from(randomUUID())) {
+  const id = randomUUID()
+  bodyOf(await person.post('/uploads', { ...describeBytes(bytes), id, name: 'مسودة.txt', folderId: folder.id }))
+
+  return {
+    id,
+    sendPart: () => person.put(`/uploads/${id}/parts/1`, bytes),
+    complete: () => person.post(`/uploads/${id}/complete`)
+  }
+}
+
+/** An owner's folder with one file in it, shared with a recipient. */
+export async function sharedFolder (server, perms) {
+  const [owner, recipient] = await Promise.all([server.signUp(), server.signUp()])
+  const folder = await owner.createFolder('عمل')
+  const file = await addFile(owner, folder)
+
+  return { owner, recipient, folder, file, given: await share(owner, folder, recipient, perms) }
+}
+
+export function pathOf (item) {
+  return `/${item.type}s/${item.id}`
+}
+
+export async function rightsOver (person, item) {
+  return bodyOf(await person.get(pathOf(item))).can
+}
+
+export async function listed (person, path) {
+  return bodyOf(await person.get(path)).items
+}
+
+export async function lock (owner, folder, password = PASSWORD) {
+  bodyOf(await owner.put(`/folders/${folder.id}/password`, { password }))
+}
+
+export function tryUnlock (person, folder, password = PASSWORD) {
+  return person.post(`/folders/${folder.id}/unlock`, { password })
+}
+
+/** The person's later requests carry the grant, until `forgetGrants`. */
+export async function unlock (person, folder, password) {
+  person.grants.push(bodyOf(await tryUnlock(person, folder, password)).grant)
+}
+
+export function forgetGrants (person) {
+  person.grants.length = 0
+}
+
+function describeBytes (bytes) {
+  const contentHash = createHash('sha256').update(bytes).digest('hex')
+
+  return { contentHash, sizeBytes: bytes.length, source: 'upload' }
+}
