@@ -52,7 +52,8 @@ function firstBelievable (dates) {
   return dates.map(believable).find(Boolean) ?? null
 }
 
-function believable (text) {
+/** Gives the date in its stored form, or null if no clock that was set could have written it. */
+export function believable (text) {
   const [, day, minute, second = ':00', zone = ''] = text?.match(DATE_AND_TIME) ?? []
   if (!day || UNSET_CLOCK.test(day)) return null
 
