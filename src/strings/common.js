@@ -12,6 +12,7 @@ export const common = {
   delete: 'حذف',
   undo: 'تراجع',
   done: 'تم',
+  ok: 'حسنًا',
   open: 'فتح',
   openSettings: 'فتح الإعدادات',
   loading: 'جارٍ التحميل',

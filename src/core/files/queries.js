@@ -2,6 +2,11 @@
 
 import { pagedQuery } from '#core/queries/paged-query.js'
 
+// What is stale once an item has been made, renamed, moved, deleted or restored.
+export const TREE_KEYS = [
+  'items', 'folder', 'file', 'photos', 'search', 'recents', 'trash', 'shares', 'links', 'lockedFolders', 'me'
+].map((name) => [name])
+
 export function folderQuery ({ api, folderId }) {
   return { queryKey: ['folder', folderId], queryFn: () => api.files.folder(folderId) }
 }
@@ -15,6 +20,18 @@ export function itemsQuery ({ api, folderId, sort = 'name', order = 'asc' }) {
     queryKey: ['items', folderId, sort, order],
     fetchPage: (page) => api.files.items({ folderId, sort, order, ...page })
   })
+}
+
+// A listing puts folders first, so the first file ends it.
+export function subfoldersQuery ({ api, folderId }) {
+  async function fetchPage (page) {
+    const { items, nextCursor } = await api.files.items({ folderId, ...page })
+    const folders = items.filter((item) => item.type === 'folder')
+
+    return { items: folders, nextCursor: folders.length === items.length ? nextCursor : null }
+  }
+
+  return pagedQuery({ queryKey: ['items', folderId, 'folders'], fetchPage, meta: { persist: false } })
 }
 
 export function searchQuery ({ api, text }) {

@@ -1,8 +1,8 @@
 // What sheets and dialogs share: a scrim over the app that a tap or the back button dismisses.
 // They are drawn through a portal, since a native modal would cover the app lock and toasts.
 
-import { createContext, useContext, useEffect, useId, useState } from 'react'
-import { Animated, Pressable, StyleSheet, View } from 'react-native'
+import { createContext, useContext, useEffect, useId, useLayoutEffect, useState } from 'react'
+import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -28,6 +28,9 @@ export function OverlayHost ({ children }) {
 }
 
 export function Overlay (props) {
+  // This runs before the portal has drawn anything, so a field inside can still take the focus.
+  useLayoutEffect(() => { Keyboard.dismiss() }, [])
+
   return useInFront() ? <Portal><Layer {...props} /></Portal> : null
 }
 

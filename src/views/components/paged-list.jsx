@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
+import { recordsOf } from '#core/queries/paged-query.js'
 import { common } from '#strings/common.js'
 import { errorText } from '#strings/errors.js'
 import { useRefreshControl } from '#views/hooks/use-refresh-control.jsx'
@@ -18,13 +19,8 @@ const NO_ANCHOR = { disabled: true }
 
 const idOf = (item) => item.id
 
-/** The items in the data of a paged query, or of a plain one that gives `{ items }`. */
-export function loadedItems (data) {
-  return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? []
-}
-
 export function PagedList ({ query, items, empty, ...listProps }) {
-  const rows = useMemo(() => items ?? loadedItems(query.data), [items, query.data])
+  const rows = useMemo(() => items ?? recordsOf(query.data), [items, query.data])
   const refreshControl = useRefreshControl(query.refetch)
 
   // Asking for a page would cancel a refetch under way and leave stale rows, so that goes first.
@@ -71,3 +67,5 @@ function NextPageState ({ query, onRetry }) {
 const styles = StyleSheet.create({
   state: { flexGrow: 1 }
 })
+
+export { recordsOf as loadedItems }

@@ -13,15 +13,18 @@ import { Dialog } from './dialog.jsx'
 import { Overlay } from './overlay.jsx'
 import { Text } from './text.jsx'
 
-/** `guarded` says that it holds typed text, so that dismissing it asks first. */
-export function Sheet ({ title, onClose, guarded, children }) {
+/**
+ * `guarded` says that it holds typed text, so that dismissing it asks first. A `tall` sheet has a
+ * fixed height and leaves the scrolling to a list inside it.
+ */
+export function Sheet ({ title, onClose, guarded, tall, children }) {
   const [asking, setAsking] = useState(false)
   const dismiss = guarded ? () => setAsking(true) : onClose
 
   return (
     <>
       <Overlay onDismiss={dismiss} style={styles.overlay}>
-        <Panel title={title} onDismiss={dismiss}>{children}</Panel>
+        <Panel title={title} tall={tall} onDismiss={dismiss}>{children}</Panel>
       </Overlay>
       {asking && (
         <Dialog
@@ -37,26 +40,23 @@ export function Sheet ({ title, onClose, guarded, children }) {
   )
 }
 
-function Panel ({ title, onDismiss, children }) {
+function Panel ({ title, tall, onDismiss, children }) {
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
   const rise = useEntrance({ from: height / 2, to: 0 })
   const drag = useDragAway({ distanceOf: (gesture) => gesture.dy, onAway: onDismiss })
   const transform = [{ translateY: rise }, { translateY: drag.distance }]
+  const paddingBottom = insets.bottom + space.sm
 
   return (
-    <Animated.View style={[styles.panel, { transform }]}>
+    <Animated.View style={[styles.panel, tall && styles.tall, { transform, paddingBottom }]}>
       <View {...drag.handlers} style={styles.header}>
         <View style={styles.handle} />
         <Text role='heading' variant='heading' numberOfLines={2}>{title}</Text>
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps='handled'
-        contentContainerStyle={{ paddingBottom: insets.bottom + space.sm }}
-      >
-        {children}
-      </ScrollView>
+      {tall
+        ? children
+        : <ScrollView bounces={false} keyboardShouldPersistTaps='handled'>{children}</ScrollView>}
     </Animated.View>
   )
 }
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radius.sheet,
     backgroundColor: colors.raised
   },
+  tall: { height: '85%' },
   header: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   handle: {
     alignSelf: 'center',

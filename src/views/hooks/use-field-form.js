@@ -12,7 +12,9 @@ import { useAction } from './use-action.js'
  * `problemWith` and `run` are given the tidied text, and the first answers with a message or
  * nothing. The other options are `useAction`'s.
  */
-export function useFieldForm ({ initialText = '', tidy = tidyText, problemWith, ...actionOptions }) {
+export function useFieldForm ({
+  initialText = '', tidy = tidyText, problemWith, describeError = errorText, ...actionOptions
+}) {
   const [text, setText] = useState(initialText)
   const [problem, setProblem] = useState(null)
   const action = useAction({ ...actionOptions, inlineError: true })
@@ -31,7 +33,7 @@ export function useFieldForm ({ initialText = '', tidy = tidyText, problemWith, 
 
   const fieldProps = {
     value: text,
-    error: problem || (action.error && errorText(action.error)),
+    error: problem || (action.error && describeError(action.error)),
     onChangeText: change,
     onSubmitEditing: submit,
     submitBehavior: 'submit'

@@ -1,7 +1,7 @@
 // One open page. It answers Android's back button, and on iOS a drag from its start edge.
 
-import { memo, useLayoutEffect } from 'react'
-import { Animated, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { memo } from 'react'
+import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { colors, space } from '#styles/tokens.js'

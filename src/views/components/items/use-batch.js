@@ -1,0 +1,52 @@
+// The state of a BatchRun, which starts once, on mounting, and stops on unmounting.
+
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+
+import { TREE_KEYS } from '#core/files/queries.js'
+import { runForEach } from '#core/files/run-for-each.js'
+import { useAccount } from '#views/hooks/use-core.js'
+
+// Work that ends sooner than this would only flash its dialog.
+const SLOW_AFTER_MS = 300
+
+/** `onDone({ items, results })` is told of those that succeeded, if any did. */
+export function useBatch ({ items, run, onDone, onClose, asksToUnlock = true }) {
+  const { device, queryClient } = useAccount()
+  const [controller] = useState(() => new AbortController())
+  const [count, setCount] = useState(0)
+  const [slow, setSlow] = useState(false)
+  const [lock, setLock] = useState(null)
+  const [failed, setFailed] = useState([])
+  const mounted = useRef(true)
+
+  async function askToUnlock (folderId) {
+    const opened = await new Promise((resolve) => setLock({ folderId, answer: resolve }))
+    setLock(null)
+
+    return opened
+  }
+
+  const start = useEffectEvent(async () => {
+    const unlock = asksToUnlock ? askToUnlock : null
+    const outcome = await runForEach({ items, run, unlock, onProgress: setCount, signal: controller.signal })
+
+    for (const queryKey of TREE_KEYS) queryClient.invalidateQueries({ queryKey })
+    if (outcome.done.length > 0) onDone({ items: outcome.done, results: outcome.results })
+
+    setFailed(outcome.failed)
+    if (outcome.failed.length === 0 && mounted.current) onClose()
+  })
+
+  useEffect(() => {
+    const cancelTimer = device.clock.after(SLOW_AFTER_MS, () => setSlow(true))
+    start()
+
+    return () => {
+      mounted.current = false
+      controller.abort()
+      cancelTimer()
+    }
+  }, [controller, device])
+
+  return { count, slow, lock, failed, stop: () => controller.abort() }
+}

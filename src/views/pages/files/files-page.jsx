@@ -1,0 +1,81 @@
+// Files: the top of the account, one of its folders, or a folder that someone shared.
+
+import { useState } from 'react'
+import { useNavigate, useParams } from 'react-router-native'
+
+import { ROOT_ID } from '#core/files/root-id.js'
+import { filesStrings } from '#strings/files.js'
+import { searchStrings } from '#strings/search.js'
+import { tabNames } from '#strings/tabs.js'
+import { Button } from '#views/components/button.jsx'
+import { IconButton } from '#views/components/icon-button.jsx'
+import { NewFolderSheet } from '#views/components/items/name-sheets.jsx'
+import { NotificationBell } from '#views/components/notification-bell.jsx'
+import { useOnline } from '#views/hooks/use-online.js'
+import { Page } from '#views/layouts/page.jsx'
+
+import { AddButton } from './add-button.jsx'
+import { AddSheet } from './add-sheet.jsx'
+import { EmptyFolder } from './empty-folder.jsx'
+import { FilesToolbar } from './files-toolbar.jsx'
+import { FolderItems } from './folder-items.jsx'
+import { SelectionBar } from './selection-bar.jsx'
+import { StorageBar } from './storage-bar.jsx'
+import { useListing } from './use-listing.js'
+import { useSelection } from './use-selection.js'
+
+export function FilesPage () {
+  const { folderId = ROOT_ID } = useParams()
+  const online = useOnline()
+  const listing = useListing(folderId)
+  const selection = useSelection(folderId)
+  const [sheet, setSheet] = useState(null)
+
+  const { folder, items, loaded } = listing
+  const isTop = folderId === ROOT_ID
+  const canAdd = online && loaded && Boolean(folder?.can.upload)
+  const selecting = loaded && selection.items.size > 0
+  const closeSheet = () => setSheet(null)
+
+  const frame = selecting
+    ? selectionFrame(selection)
+    : { title: tabNames.files, back: !isTop, actions: <TitleActions /> }
+
+  const empty = (
+    <EmptyFolder canAdd={canAdd} onUpload={() => setSheet('add')} onNewFolder={() => setSheet('newFolder')} />
+  )
+
+  return (
+    <Page {...frame}>
+      {folder?.can.own !== false && <StorageBar />}
+      {!(isTop && loaded && items.length === 0) && <FilesToolbar folder={folder} />}
+      <FolderItems listing={listing} selection={selection} empty={empty} />
+
+      {canAdd && items.length > 0 && !selecting && <AddButton onPress={() => setSheet('add')} />}
+      {sheet === 'add' && (
+        <AddSheet folderId={folderId} onNewFolder={() => setSheet('newFolder')} onClose={closeSheet} />
+      )}
+      {sheet === 'newFolder' && <NewFolderSheet parentId={folderId} onClose={closeSheet} />}
+    </Page>
+  )
+}
+
+function selectionFrame ({ items, clear, selectAll, selectingAll }) {
+  return {
+    title: filesStrings.selected(items.size),
+    back: clear,
+    actions: <Button kind='text' label={filesStrings.selectAll} busy={selectingAll} onPress={selectAll} />,
+    footer: <SelectionBar items={[...items.values()]} onDone={clear} />
+  }
+}
+
+function TitleActions () {
+  const navigate = useNavigate()
+
+  return (
+    <>
+      <IconButton icon='magnify' label={searchStrings.title} onPress={() => navigate('/search')} />
+      <NotificationBell />
+    </>
+  )
+}

@@ -1,0 +1,32 @@
+// A folder and its items in the chosen order. When the server is out of reach, a folder that is
+// kept offline comes from the phone's own records.
+
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { useSelector } from 'react-redux'
+
+import { isPassingFailure } from '#core/api/api-error.js'
+import { itemsQuery } from '#core/files/queries.js'
+import { recordsOf } from '#core/queries/paged-query.js'
+import { useFolder } from '#views/components/items/use-folder.js'
+import { useAccount } from '#views/hooks/use-core.js'
+import { useKeptListing } from '#views/hooks/use-kept-listing.js'
+import { useOnline } from '#views/hooks/use-online.js'
+
+export function useListing (folderId) {
+  const { api } = useAccount()
+  const online = useOnline()
+  const { sort, order } = useSelector((state) => state.filesView)
+
+  const folder = useFolder(folderId)
+  const queryOptions = useMemo(() => itemsQuery({ api, folderId, sort, order }), [api, folderId, sort, order])
+  const query = useInfiniteQuery(queryOptions)
+  const items = useMemo(() => recordsOf(query.data), [query.data])
+
+  const outOfReach = !online || (query.isError && isPassingFailure(query.error))
+  const kept = useKeptListing({ folderId, sort, order, enabled: outOfReach })
+
+  if (kept) return { ...kept, loaded: true, query, queryOptions }
+
+  return { folder, items, loaded: query.data !== undefined, query, queryOptions }
+}
