@@ -1,0 +1,43 @@
+/* What a phone gives the app natively: its fonts, a full screen, and right-to-left text. */
+
+@font-face {
+  font-family: 'IBMPlexSansArabic-Regular';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'IBMPlexSansArabic-SemiBold';
+  src: url('../../assets/fonts/IBMPlexSansArabic-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html, body, #phone {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+  color-scheme: dark;
+}
+
+#phone * {
+  scrollbar-width: none;
+}
+
+input, textarea {
+  outline: none;
+}
+
+/* A right-to-left phone swaps the left and right of a text. These are React Native for Web's
+   classes for the two, which it leaves as they are. */
+#phone div[class*='-fdjqy7'] {
+  text-align: right;
+}
+
+#phone div[class*='-1ff274t'] {
+  text-align: left;
+}

@@ -1,0 +1,24 @@
+// Compiles the phone's screens for a browser. React Native for Web is the only thing swapped in.
+
+import react from '@vitejs/plugin-react'
+import { defineConfig } from 'vite'
+
+// The drawing libraries keep their browser code in .web.js files, and some JSX in plain .js.
+const extensions = ['.web.js', '.js', '.jsx', '.mjs', '.json']
+const moduleTypes = { '.js': 'jsx' }
+
+export default defineConfig({
+  root: import.meta.dirname,
+  plugins: [react()],
+  logLevel: 'warn',
+  clearScreen: false,
+  define: { global: 'globalThis', __DEV__: 'false' },
+  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  build: {
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { moduleTypes, input: ['index.html', 'phone.html'] }
+  }
+})

@@ -1,0 +1,37 @@
+// Screen tests. Acceptance and native tests run once for each platform, the others as Android.
+
+// Packages that ship modules or JSX for Metro to compile.
+const UNCOMPILED = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@dr.pogodin',
+  '@notifee',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'make-plural',
+  'react-redux',
+  'react-router-native'
+]
+
+function project ({ platform, folders }) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: '<rootDir>/test/support/jest-resolver.cjs',
+    testMatch: folders.map((folder) => `<rootDir>/test/${folder}/*.test.jsx`),
+    transform: { '\\.jsx$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.js']
+  }
+}
+
+module.exports = {
+  testTimeout: 90000,
+  projects: [
+    project({ platform: 'android', folders: ['acceptance', 'native', 'app'] }),
+    project({ platform: 'ios', folders: ['acceptance', 'native'] })
+  ]
+}

@@ -1,0 +1,78 @@
+// Signing in, and being signed out.
+
+import { randomUUID } from 'node:crypto'
+
+import { openApp, serverForThisFile } from '#test/support/app.jsx'
+
+const server = serverForThisFile()
+
+const inArabicDigits = (code) => code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit])
+
+async function askForCode (email = `${randomUUID()}@example.com`) {
+  const app = await openApp({ server, signedIn: false })
+  await app.type('البريد الإلكتروني', email)
+  await app.press('تسجيل الدخول')
+  await app.see(/أرسلنا رمزًا/)
+
+  return { app, email }
+}
+
+async function enterCode (app, code) {
+  await app.type('رمز الدخول', code)
+  await app.press('تسجيل الدخول')
+}
+
+test('a code typed in Arabic digits signs in', async () => {
+  const { app, email } = await askForCode()
+
+  await enterCode(app, inArabicDigits(await server.codeFor(email)))
+
+  expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
+})
+
+test('half an address is refused before anything is sent', async () => {
+  const app = await openApp({ server, signedIn: false })
+
+  await app.type('البريد الإلكتروني', 'layla@')
+  await app.press('تسجيل الدخول')
+
+  await app.see(/أدخل بريدًا إلكترونيًا كاملًا/)
+  expect(app.controls.network.requests).toEqual([])
+})
+
+test('a wrong code is named, and stays in its field to be mended', async () => {
+  const { app } = await askForCode()
+
+  await enterCode(app, '00000000')
+
+  await app.see('الرمز غير صحيح أو انتهت صلاحيته')
+  expect(app.screen.getByLabelText('رمز الدخول')).toHaveDisplayValue('00000000')
+})
+
+test('a code that was sent again signs in', async () => {
+  const { app, email } = await askForCode()
+  await app.press('إرسال رمز جديد')
+  await app.see(/أرسلنا رمزًا جديدًا/)
+
+  await enterCode(app, await server.codeFor(email))
+
+  expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
+})
+
+test('going back from the code keeps the address', async () => {
+  const { app, email } = await askForCode()
+
+  await app.pressSystemBack()
+
+  expect(app.screen.getByLabelText('البريد الإلكتروني')).toHaveDisplayValue(email)
+})
+
+test('with no network it says that the server cannot be reached', async () => {
+  const app = await openApp({ server, signedIn: false })
+  app.controls.network.set('offline')
+
+  await app.type('البريد الإلكتروني', 'layla@example.com')
+  await app.press('تسجيل الدخول')
+
+  expect(await app.see('تعذّر الوصول إلى الخادم. تحقّق من اتصالك.')).toBeVisible()
+})
