@@ -34,10 +34,18 @@ input, textarea {
 
 /* A right-to-left phone swaps the left and right of a text. These are React Native for Web's
    classes for the two, which it leaves as they are. */
-#phone div[class*='-fdjqy7'] {
+#phone :not(input, textarea)[class*='-fdjqy7'] {
   text-align: right;
 }
 
-#phone div[class*='-1ff274t'] {
+#phone :not(input, textarea)[class*='-1ff274t'] {
   text-align: left;
+}
+
+/* It also swaps the `left` at which FlashList places the cells of a grid. Here the grid is
+   mirrored, and each cell mirrored back. */
+#phone div:has(> [style*='position: absolute'][style*='flex-direction'][style*='left']:not([style*='left: 0px'])) {
+  &, & > div {
+    scale: -1 1;
+  }
 }

@@ -10,7 +10,7 @@ export function useOpenPages () {
   const action = useNavigationType()
   const [pages, setPages] = useState(NO_PAGES)
 
-  if (pages.stack.at(-1)?.location === location) return pages
+  if (pages.stack.at(-1)?.location.key === location.key) return pages
 
   const next = pagesAfter(pages, { action, location })
   setPages(next)

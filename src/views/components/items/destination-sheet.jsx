@@ -1,7 +1,7 @@
 // Walks the owner's folders, from the top, to choose where items are moved.
 
 import { useInfiniteQuery } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { subfoldersQuery } from '#core/files/queries.js'
@@ -28,7 +28,12 @@ export function DestinationSheet ({ items, onChoose, onClose }) {
   const folder = useFolder(folderId)
   const query = useInfiniteQuery(subfoldersQuery({ api, folderId }))
 
-  const movedIds = new Set(items.map((item) => item.id))
+  const choices = useMemo(() => {
+    const movedIds = new Set(items.map((item) => item.id))
+
+    return recordsOf(query.data).filter(({ id }) => !movedIds.has(id))
+  }, [items, query.data])
+
   const alreadyHere = items.every((item) => (item.parentId ?? item.folderId ?? ROOT_ID) === folderId)
   const enter = ({ id }) => setFolderId(id)
 
@@ -47,7 +52,7 @@ export function DestinationSheet ({ items, onChoose, onClose }) {
           <FolderList
             key={folderId}
             query={query}
-            items={recordsOf(query.data).filter(({ id }) => !movedIds.has(id))}
+            items={choices}
             renderItem={({ item }) => <ItemRow item={item} onPress={enter} />}
             empty={<EmptyState icon='folder-open-outline' title={moveStrings.noFolders} />}
           />

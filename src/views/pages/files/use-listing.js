@@ -26,7 +26,7 @@ export function useListing (folderId) {
   const outOfReach = !online || (query.isError && isPassingFailure(query.error))
   const kept = useKeptListing({ folderId, sort, order, enabled: outOfReach })
 
-  if (kept) return { ...kept, loaded: true, query, queryOptions }
+  if (kept) return { ...kept, loaded: true, query: { data: kept, refetch: query.refetch }, queryOptions }
 
   return { folder, items, loaded: query.data !== undefined, query, queryOptions }
 }
