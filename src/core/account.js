@@ -5,10 +5,12 @@ import { createApi } from './api/api.js'
 import { createAppLock } from './app-lock/app-lock.js'
 import { createBackup } from './backup/backup.js'
 import { createCache } from './cache/cache.js'
+import { createFilesView } from './files/files-view.js'
 import { createFolderLocks } from './folder-locks/folder-locks.js'
 import { createLive } from './live/live.js'
 import { createNotifications } from './notifications/notifications.js'
 import { createOffline } from './offline/offline.js'
+import { createOutbox } from './outbox/outbox.js'
 import { createQueryClient } from './queries/query-client.js'
 import { createRefresher } from './queries/refresher.js'
 import { createSavedQueries } from './queries/saved-queries.js'
@@ -23,8 +25,10 @@ const SERVICES = {
   profile: createProfile,
   savedQueries: createSavedQueries,
   refresher: createRefresher,
+  filesView: createFilesView,
   cache: createCache,
   offline: createOffline,
+  outbox: createOutbox,
   uploads: createUploads,
   backup: createBackup,
   folderLocks: createFolderLocks,

@@ -5,6 +5,7 @@ import { combineSlices, configureStore, createAction } from '@reduxjs/toolkit'
 import { appLockSlice } from './app-lock/slice.js'
 import { backupSlice } from './backup/slice.js'
 import { connectionSlice } from './connection/slice.js'
+import { filesViewSlice } from './files/slice.js'
 import { folderLocksSlice } from './folder-locks/slice.js'
 import { offlineSlice } from './offline/slice.js'
 import { sessionSlice } from './session/slice.js'
@@ -17,6 +18,7 @@ const reduceSlices = combineSlices(
   appLockSlice,
   backupSlice,
   connectionSlice,
+  filesViewSlice,
   folderLocksSlice,
   offlineSlice,
   sessionSlice,

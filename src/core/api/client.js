@@ -10,12 +10,12 @@ import { ApiError } from './api-error.js'
 const REQUEST_TIMEOUT_MS = 60 * SECOND_MS
 
 export function createClient ({ device, token, readGrants = () => [], onSignedOut }) {
-  function source ({ path, query, grants = [] }) {
+  function source ({ path, query, grants = [], withGrants = true }) {
     const headers = {}
     if (token) headers.Authorization = `Bearer ${token}`
 
     const allGrants = new Set([...readGrants(), ...grants])
-    if (allGrants.size > 0) headers['Folder-Grants'] = [...allGrants].join(',')
+    if (withGrants && allGrants.size > 0) headers['Folder-Grants'] = [...allGrants].join(',')
 
     return { uri: device.serverUrl + path + queryString(query), headers }
   }
@@ -50,8 +50,10 @@ export function createClient ({ device, token, readGrants = () => [], onSignedOu
     return readAnswer(await answerOf(sending))
   }
 
-  async function download ({ path, query, file, onProgress, signal }) {
-    const { uri, headers } = source({ path, query })
+  // With `withGrants` false the server itself keeps locked bytes off the disk, whatever a stale
+  // listing says.
+  async function download ({ path, query, file, onProgress, signal, withGrants }) {
+    const { uri, headers } = source({ path, query, withGrants })
 
     const receiving = device.transfer.download({ url: uri, headers, path: file, onProgress, signal })
 

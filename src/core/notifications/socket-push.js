@@ -1,11 +1,9 @@
 // The PushService that ships. With no vendor, its messages come over our own socket, so a closed
 // app hears nothing until its next contact.
 
-import uuid from 'react-native-uuid'
-
-export function createSocketPush ({ live }) {
+export function createSocketPush ({ device, live }) {
   async function register () {
-    return `socket:${uuid.v4()}`
+    return `socket:${device.newId()}`
   }
 
   function onMessage (handler) {

@@ -16,6 +16,8 @@ function staleKeys (event) {
       return [['me'], ['items', event.folderId ?? 'root'], ...LISTS_OF_FILES.map((name) => [name])]
     case 'shareReceived':
       return [['shares'], ['notifications']]
+    case 'linksChanged':
+      return [['links']]
     default:
       return [EVERYTHING]
   }

@@ -32,7 +32,19 @@ export function createSession ({ device, store, api }) {
       deviceName: device.name
     })
 
-    await inTurn(async () => {
+    await begin({ user, token })
+  }
+
+  // Starting over after a deletion gives this device's token a new user.
+  async function reopenAs (user) {
+    const { token } = account
+
+    await end(account)
+    await begin({ user, token })
+  }
+
+  function begin ({ user, token }) {
+    return inTurn(async () => {
       await eraseLeftovers()
       await storage.set('user', user)
       await device.secrets.saveToken(token)
@@ -100,6 +112,7 @@ export function createSession ({ device, store, api }) {
     restore: () => inTurn(restore),
     stop: () => inTurn(() => account?.stop()),
     signIn,
+    reopenAs,
     signOut
   }
 }

@@ -4,6 +4,9 @@ import { MINUTE_MS } from '@khizana/common/time.js'
 
 import { pagedQuery } from '#core/queries/paged-query.js'
 
+// What a change to a share makes stale. A listing shows how many people each item is shared with.
+export const SHARE_KEYS = [['shares'], ['items']]
+
 export function personQuery ({ api, publicId }) {
   return {
     queryKey: ['person', publicId],

@@ -1,0 +1,101 @@
+// The people who have an item, with Edit and Revoke on the shares that this person may change.
+
+import { useState } from 'react'
+
+import { SHARE_KEYS } from '#core/sharing/queries.js'
+import { isolate, joinDetails } from '#strings/format.js'
+import { permissionsText, shareStrings } from '#strings/sharing.js'
+import { Avatar } from '#views/components/avatar.jsx'
+import { Button } from '#views/components/button.jsx'
+import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
+import { Form } from '#views/components/form.jsx'
+import { ListRow } from '#views/components/list-row.jsx'
+import { QueryState } from '#views/components/query-state.jsx'
+import { SectionTitle } from '#views/components/section-title.jsx'
+import { Text } from '#views/components/text.jsx'
+import { useAction } from '#views/hooks/use-action.js'
+import { useAccount } from '#views/hooks/use-core.js'
+
+import { EditShareSheet } from './edit-share-sheet.jsx'
+
+export function Participants ({ query, shares }) {
+  if (!query.data) return <QueryState query={query} />
+
+  return (
+    <>
+      <SectionTitle>{shareStrings.participants}</SectionTitle>
+      {shares.map((share) => <Participant key={share.id} share={share} />)}
+      {shares.length === 0 && (
+        <Form><Text variant='label' tone='secondary'>{shareStrings.noParticipants}</Text></Form>
+      )}
+      {query.hasNextPage && (
+        <Button kind='text' label={shareStrings.more} busy={query.isFetching} onPress={query.fetchNextPage} />
+      )}
+    </>
+  )
+}
+
+function Participant ({ share }) {
+  const { uid } = useAccount()
+  const [step, setStep] = useState(null)
+  const close = () => setStep(null)
+  const name = share.granteeName
+
+  const detail = joinDetails([
+    permissionsText(share.perms),
+    share.grantedByUid !== uid && shareStrings.addedBy(share.grantedByName),
+    share.inherited && shareStrings.inherited
+  ])
+
+  const buttons = (
+    <>
+      <Button
+        kind='text'
+        label={shareStrings.edit}
+        accessibilityLabel={shareStrings.editOf(name)}
+        onPress={() => setStep('edit')}
+      />
+      <Button
+        kind='dangerText'
+        label={shareStrings.revoke}
+        accessibilityLabel={shareStrings.revokeOf(name)}
+        onPress={() => setStep('revoke')}
+      />
+    </>
+  )
+
+  return (
+    <>
+      <ListRow
+        title={isolate(name)}
+        detail={detail}
+        start={<Avatar name={name} />}
+        end={share.canEdit && buttons}
+      />
+      {step === 'edit' && <EditShareSheet share={share} onClose={close} />}
+      {step === 'revoke' && <RevokeDialog share={share} onClose={close} />}
+    </>
+  )
+}
+
+function RevokeDialog ({ share, onClose }) {
+  const { api } = useAccount()
+  const revoke = useAction({
+    run: () => api.sharing.revoke(share.id),
+    stale: SHARE_KEYS,
+    done: shareStrings.revoked,
+    onDone: onClose
+  })
+
+  return (
+    <ConfirmDialog
+      danger
+      title={shareStrings.revokeQuestion(share.granteeName)}
+      message={shareStrings.revokeWarning}
+      confirmLabel={shareStrings.revoke}
+      busy={revoke.busy}
+      onConfirm={revoke.start}
+      onClose={onClose}
+    />
+  )
+}
