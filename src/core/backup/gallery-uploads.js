@@ -2,7 +2,7 @@
 
 import { SECOND_MS } from '@khizana/common/time.js'
 import { createUploadList } from '#core/uploads/upload-list.js'
-import { versionOf } from './ledger.js'
+import { hasSameDates } from './ledger.js'
 
 // Android dates a change to the second, so a camera's second write can keep the first one's date.
 const DATE_SETTLES_MS = 2 * SECOND_MS
@@ -21,9 +21,9 @@ export function createGalleryUploads (account, backup) {
 
   function entryOf ({ asset, contentHash, hashedAt, outcome }) {
     const mayStillChange = Math.abs(hashedAt - asset.modifiedAt) < DATE_SETTLES_MS
-    const version = mayStillChange ? null : versionOf(asset)
+    const modifiedAt = mayStillChange ? null : asset.modifiedAt
 
-    return { id: asset.id, version, hash: contentHash, state: outcome }
+    return { id: asset.id, modifiedAt, takenAt: asset.takenAt, hash: contentHash, state: outcome }
   }
 
   /** Records assets that need no more work, unless a scan has seen them change meanwhile. */
@@ -32,7 +32,7 @@ export function createGalleryUploads (account, backup) {
       const latest = tally.pendingAsset(asset.id)
       if (!latest) continue
 
-      if (versionOf(latest) === versionOf(asset)) tally.note(asset, outcome)
+      if (hasSameDates(latest, asset)) tally.note(asset, outcome)
       else backup.offer(latest)
     }
 
@@ -41,7 +41,6 @@ export function createGalleryUploads (account, backup) {
 
   // In one go, so that no scan or feeder finds the asset half finished.
   function finish ({ upload, outcome, wasSent }) {
-    knownContent.noteStored(upload.contentHash)
     return Promise.all([wasSent ? list.remove(upload) : drop(upload), settle([{ ...upload, outcome }])])
   }
 
@@ -63,7 +62,7 @@ export function createGalleryUploads (account, backup) {
 
   function retryIfEdited (asset) {
     const upload = list.find(asset.id)
-    if (upload?.status === 'failed' && versionOf(upload.asset) !== versionOf(asset)) list.retry(upload, { asset })
+    if (upload?.status === 'failed' && !hasSameDates(upload.asset, asset)) list.retry(upload, { asset })
   }
 
   queue.addSource({

@@ -19,6 +19,7 @@ export async function askAboutHashes ({ api, hashes, signal }) {
 
 export function createKnownContent ({ api, device, ledger }) {
   const foundMissingAt = new Map()
+  const attemptedHashes = new Set()
 
   async function outcomesOf ({ drafts, signal }) {
     const hashes = drafts.map((draft) => draft.contentHash).filter(Boolean)
@@ -44,15 +45,19 @@ export function createKnownContent ({ api, device, ledger }) {
     })
   }
 
-  // A batch's answer serves one attempt. Any later one asks again, since the first may have arrived.
+  // A batch's answer serves only the first attempt at a content. Any later one asks again, since
+  // the first may have arrived, from this asset or from an equal one.
   async function outcomeWithoutSending ({ upload, signal }) {
-    const answeredAt = foundMissingAt.get(upload.contentHash)
-    foundMissingAt.delete(upload.contentHash)
-    if (device.clock.now() - answeredAt < ANSWER_LASTS_MS) return null
+    const { contentHash } = upload
+    const isRecent = device.clock.now() - foundMissingAt.get(contentHash) < ANSWER_LASTS_MS
+    const isFirstAttempt = !attemptedHashes.has(contentHash)
+    foundMissingAt.delete(contentHash)
+    attemptedHashes.add(contentHash)
+    if (isRecent && isFirstAttempt) return null
 
     const [outcome] = await outcomesOf({ drafts: [upload], signal })
     return outcome
   }
 
-  return { check, outcomeWithoutSending, noteStored: (hash) => foundMissingAt.delete(hash) }
+  return { check, outcomeWithoutSending }
 }

@@ -6,18 +6,18 @@ import { openSavedRecords } from '#core/uploads/saved-records.js'
 /**
  * @typedef {object} Entry
  * @property {string} id The asset's id
- * @property {string|null} version The asset's version when it was hashed
+ * @property {number|null} modifiedAt With `takenAt`, the asset's dates when it was hashed
  * @property {string} hash
  * @property {'stored'|'deleted'|'missing'|'wanted'} state 'deleted' by the owner in the cloud,
  *   'missing' from the server, or 'wanted' again after being deleted
  */
 
-const ENTRIES_PER_PAGE = 200
+export const ENTRIES_PER_PAGE = 200
 const SETTLED = ['stored', 'deleted']
 
-// It changes when a photo is edited, and when its id is given to another photo.
-export function versionOf (asset) {
-  return `${asset.modifiedAt}/${asset.takenAt}`
+// They change when a photo is edited, and when its id is given to another photo.
+export function hasSameDates (first, second) {
+  return first.modifiedAt === second.modifiedAt && first.takenAt === second.takenAt
 }
 
 export function createLedger (account) {
@@ -70,7 +70,7 @@ export function createLedger (account) {
   /** 'stored' or 'deleted' for this very version of an asset, and null while it needs work. */
   function outcomeOf (asset) {
     const entry = find(asset.id)
-    const isSettled = entry?.version === versionOf(asset) && SETTLED.includes(entry.state)
+    const isSettled = entry && hasSameDates(entry, asset) && SETTLED.includes(entry.state)
 
     return isSettled ? entry.state : null
   }

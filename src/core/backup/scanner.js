@@ -1,5 +1,5 @@
-// Compares the whole gallery with the ledger, by id and version and never by date, and offers what
-// differs to the feeders. Scans never overlap: one asked for during another follows it.
+// Compares the whole gallery with the ledger, asset by asset and never from a date onwards, and offers
+// what differs to the feeders. Scans never overlap: one asked for during another follows it.
 
 import { forEachGalleryPage } from './gallery-pages.js'
 

@@ -52,7 +52,7 @@ export function GalleryAccess ({ children }) {
         title={pickerStrings.noPermission}
         hint={pickerStrings.noPermissionHint}
       >
-        <Button label={common.openSettings} onPress={() => linking.openSettings()} />
+        <Button label={common.openSettings} onPress={linking.openSettings} />
       </EmptyState>
     )
   }

@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { albumsQuery } from '#core/backup/queries.js'
+import { recordsOf } from '#core/queries/paged-query.js'
 import { backupStrings } from '#strings/backup.js'
 import { common } from '#strings/common.js'
 import { isolate } from '#strings/format.js'
@@ -15,7 +16,7 @@ import { CheckMark } from '#views/components/check-mark.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
-import { loadedItems, PagedList } from '#views/components/paged-list.jsx'
+import { PagedList } from '#views/components/paged-list.jsx'
 import { SwitchRow } from '#views/components/switch-row.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount, useDevice } from '#views/hooks/use-core.js'
@@ -32,11 +33,10 @@ export function AlbumsPage () {
   )
 }
 
-// Albums are chosen by title, so those of one title are one row. A chosen one that is now empty
-// keeps its row, so that it can be unticked.
+// A chosen album that is now empty keeps its row, so that it can be unticked.
 function albumRows ({ listed, savedTitles }) {
   const counts = new Map(savedTitles?.map((title) => [title, 0]))
-  for (const { title, count } of loadedItems(listed)) counts.set(title, (counts.get(title) ?? 0) + count)
+  for (const { title, count } of recordsOf(listed)) counts.set(title, count)
 
   const rows = [...counts].map(([title, count]) => ({ title, count }))
 

@@ -25,13 +25,13 @@ export function BackupChoices () {
         title={backupStrings.automatic}
         detail={albums ? backupStrings.chosenAlbumsOnly : backupStrings.everything}
         value={isOn}
-        onChange={(value) => setOn.start(value)}
+        onChange={setOn.start}
       />
       <SwitchRow
         title={backupStrings.wifiOnly}
         detail={wifiOnly ? backupStrings.noMobileData : backupStrings.usesMobileData}
         value={wifiOnly}
-        onChange={(value) => setWifiOnly.start(value)}
+        onChange={setWifiOnly.start}
       />
       <ListRow
         chevron

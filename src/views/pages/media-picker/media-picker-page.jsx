@@ -5,12 +5,13 @@ import { useCallback, useMemo, useState } from 'react'
 import { useParams } from 'react-router-native'
 
 import { assetsQuery } from '#core/backup/queries.js'
+import { recordsOf } from '#core/queries/paged-query.js'
 import { pickerStrings } from '#strings/media-picker.js'
 import { GalleryAccess } from '#views/components/backup/gallery-access.jsx'
 import { Button } from '#views/components/button.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
-import { loadedItems, PagedList } from '#views/components/paged-list.jsx'
+import { PagedList } from '#views/components/paged-list.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount, useDevice } from '#views/hooks/use-core.js'
 import { useGoBack } from '#views/hooks/use-go-back.js'
@@ -41,7 +42,7 @@ function withoutRepeats (assets) {
 function AssetGrid ({ destination }) {
   const { uploads } = useAccount()
   const query = useInfiniteQuery(assetsQuery(useDevice()))
-  const assets = useMemo(() => withoutRepeats(loadedItems(query.data)), [query.data])
+  const assets = useMemo(() => withoutRepeats(recordsOf(query.data)), [query.data])
   const [picked, setPicked] = useState(new Map())
   const goBack = useGoBack()
   const upload = useAction({
@@ -70,7 +71,7 @@ function AssetGrid ({ destination }) {
             label={pickerStrings.upload(picked.size)}
             disabled={picked.size === 0}
             busy={upload.busy}
-            onPress={() => upload.start()}
+            onPress={upload.start}
           />
         </Form>
       )}

@@ -9,7 +9,7 @@ import { Button } from '#views/components/button.jsx'
 import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
-import { UnlockPrompt } from '#views/components/locks/unlock-prompt.jsx'
+import { UnlockForm } from '#views/components/locks/unlock-form.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { UploadRow } from '#views/components/uploads/upload-row.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
@@ -78,7 +78,7 @@ export function TransfersPage () {
       )}
       {folderToUnlock && (
         <Sheet title={transferStrings.unlock} onClose={() => setFolderToUnlock(null)}>
-          <UnlockPrompt folderId={folderToUnlock} onUnlocked={retryUnlocked} />
+          <UnlockForm folderId={folderToUnlock} autoFocus onUnlocked={retryUnlocked} onDeleted={retryUnlocked} />
         </Sheet>
       )}
     </Page>

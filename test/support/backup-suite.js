@@ -1,0 +1,34 @@
+// One real server for a file of upload tests, and phones that are put away after each test.
+
+import { after, afterEach } from 'node:test'
+
+import { expect } from 'expect'
+
+import { startBackupPhone } from './backup-phone.js'
+import { startTestServer } from './server.js'
+
+export async function backupSuite () {
+  const server = await startTestServer()
+  const phones = []
+
+  afterEach(async () => {
+    const used = phones.splice(0)
+    await Promise.all(used.map((phone) => phone.stop()))
+
+    expect(used.flatMap((phone) => phone.controls.crashReports.recorded)).toEqual([])
+  })
+  after(() => server.stop())
+
+  async function newPhone (options) {
+    const phone = await startBackupPhone({ server, ...options })
+    phones.push(phone)
+
+    return phone
+  }
+
+  return { server, newPhone }
+}
+
+export async function expectGalleryStored (phone) {
+  expect(await phone.storedHashes()).toEqual(await phone.galleryHashes())
+}
