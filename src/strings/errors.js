@@ -1,12 +1,13 @@
 // What a person reads for each error code. The server's own English message is never shown.
 
-import { FREE_QUOTA_BYTES, MAX_URL_LENGTH } from '@khizana/common/limits.js'
+import { FREE_QUOTA_BYTES, MAX_FOLDER_DEPTH, MAX_URL_LENGTH } from '@khizana/common/limits.js'
 import { SECOND_MS } from '@khizana/common/time.js'
 
 import { formatTimeSpan } from './dates.js'
 import { formatNumber, formatSize } from './format.js'
 
 const UNEXPECTED = 'حدث خطأ غير متوقع. أعد المحاولة.'
+const TOO_DEEP = `لا يمكن أن تتداخل المجلدات في أكثر من ${MAX_FOLDER_DEPTH} مستوى`
 
 const TEXTS = {
   network: 'تعذّر الوصول إلى الخادم. تحقّق من اتصالك.',
@@ -42,6 +43,8 @@ const TEXTS = {
 const WORTH_WAITING = ['folder_blocked', 'rate_limited', 'unavailable']
 
 export function errorText (error) {
+  if (error.reason === 'tooDeep') return TOO_DEEP
+
   const text = TEXTS[error.code] ?? UNEXPECTED
   if (!WORTH_WAITING.includes(error.code)) return text
 

@@ -9,7 +9,7 @@ export const settingsStrings = {
   nameTooLong: `يجب ألا يزيد الاسم على ${MAX_DISPLAY_NAME_LENGTH} حرفًا`,
 
   yourId: 'معرّفك',
-  idHint: 'معرّفك. أعطه لمن يشارك معك.',
+  idHint: 'معرّفك لاستقبال المشاركات',
   copyId: 'نسخ المعرّف',
   showIdCode: 'عرض رمز QR للمعرّف',
 

@@ -11,8 +11,9 @@ const items = ['first', 'second', 'third']
 
 test('stopping lets the item under way finish and starts no other', async () => {
   const controller = new AbortController()
+  const run = () => controller.abort()
 
-  const { done, failed } = await runForEach({ items, run: () => controller.abort(), signal: controller.signal })
+  const { done, failed } = await runForEach({ items, run, signal: controller.signal })
 
   expect({ done, failed }).toEqual({ done: ['first'], failed: [] })
 })

@@ -67,5 +67,3 @@ function NextPageState ({ query, onRetry }) {
 const styles = StyleSheet.create({
   state: { flexGrow: 1 }
 })
-
-export { recordsOf as loadedItems }

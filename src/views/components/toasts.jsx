@@ -26,7 +26,7 @@ export function Toasts () {
 function Toast ({ id, text, action }) {
   const dispatch = useDispatch()
   const { clock } = useDevice()
-  const insets = useSafeAreaInsets()
+  const marginBottom = useSafeAreaInsets().bottom
   const opacity = useEntrance({ from: 0, to: 1 })
 
   useEffect(() => {
@@ -41,7 +41,7 @@ function Toast ({ id, text, action }) {
   }
 
   return (
-    <Animated.View style={[styles.toast, !action && styles.passive, { opacity, marginBottom: insets.bottom }]}>
+    <Animated.View style={[styles.toast, !action && styles.passive, { opacity, marginBottom }]}>
       <Text role='alert' variant='label' style={styles.text}>{text}</Text>
       {action && <Button kind='accentText' label={action.label} onPress={act} />}
     </Animated.View>

@@ -8,7 +8,9 @@ export function useOpenItem ({ query } = {}) {
   const navigate = useNavigate()
 
   return useCallback((item) => {
-    if (item.type === 'folder') navigate(`/folders/${item.id}`)
-    else navigate(`/view/${item.id}`, { state: { file: item, query } })
+    if (item.type === 'folder') return navigate(`/folders/${item.id}`)
+
+    // A notification knows only the file's id, and the Viewer then fetches the rest.
+    navigate(`/view/${item.id}`, { state: item.name ? { file: item, query } : null })
   }, [navigate, query])
 }

@@ -10,19 +10,23 @@ import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { TransferStrip } from '#views/components/uploads/transfer-strip.jsx'
+import { useKeyboardShown } from '#views/hooks/use-keyboard-shown.js'
 import { TABS } from '#views/navigation/tabs.js'
 import { usePageStack } from '#views/navigation/use-page-stack.js'
 
 import { AboveTabs } from './page.jsx'
 
 export function Tabbed () {
+  // The bars would ride on top of the keyboard, and take the room that its field needs.
+  const typing = useKeyboardShown()
+
   return (
     <>
       <AboveTabs value>
         <Outlet />
       </AboveTabs>
-      <TransferStrip />
-      <TabBar />
+      {!typing && <TransferStrip />}
+      {!typing && <TabBar />}
     </>
   )
 }

@@ -39,7 +39,13 @@ export function DeleteItems ({ items, onDone, onClose }) {
   }
 
   return (
-    <BatchRun items={items} run={api.files.remove} strings={deleteStrings} onDone={announce} onClose={onClose} />
+    <BatchRun
+      items={items}
+      run={api.files.remove}
+      strings={deleteStrings}
+      onDone={announce}
+      onClose={onClose}
+    />
   )
 }
 

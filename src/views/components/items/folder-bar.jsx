@@ -20,15 +20,16 @@ export function FolderBar ({ folder, onOpen, children }) {
   return (
     <View style={styles.bar}>
       <View style={styles.crumbs}>
-        {folder && <Crumbs crumbs={folder.can.own ? [TOP_CRUMB, ...folder.path] : folder.path} onOpen={onOpen} />}
+        {folder && <Crumbs folder={folder} onOpen={onOpen} />}
       </View>
       {children}
     </View>
   )
 }
 
-function Crumbs ({ crumbs, onOpen }) {
+function Crumbs ({ folder, onOpen }) {
   const [listing, setListing] = useState(false)
+  const crumbs = folder.can.own ? [TOP_CRUMB, ...folder.path] : folder.path
   const parent = crumbs.at(-2)
 
   function open (crumb) {
@@ -38,7 +39,9 @@ function Crumbs ({ crumbs, onOpen }) {
 
   return (
     <>
-      {crumbs.length > 2 && <Crumb name='…' label={filesStrings.foldersAbove} onPress={() => setListing(true)} />}
+      {crumbs.length > 2 && (
+        <Crumb name='…' label={filesStrings.foldersAbove} onPress={() => setListing(true)} />
+      )}
       {parent && <Crumb name={parent.name} label={parent.name} onPress={() => open(parent)} />}
       <Text variant='label' numberOfLines={1} style={styles.name}>{isolate(crumbs.at(-1).name)}</Text>
 

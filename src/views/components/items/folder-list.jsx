@@ -4,13 +4,15 @@ import { ScrollView, StyleSheet } from 'react-native'
 
 import { UnlockPrompt } from '#views/components/locks/unlock-prompt.jsx'
 import { PagedList } from '#views/components/paged-list.jsx'
+import { useStandingError } from '#views/hooks/use-standing-error.js'
 
 export function FolderList ({ query, ...listProps }) {
-  if (query.error?.code !== 'folder_locked') return <PagedList query={query} {...listProps} />
+  const error = useStandingError(query)
+  if (error?.code !== 'folder_locked') return <PagedList query={query} {...listProps} />
 
   return (
     <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.prompt}>
-      <UnlockPrompt key={query.error.folderId} folderId={query.error.folderId} />
+      <UnlockPrompt folderId={error.folderId} />
     </ScrollView>
   )
 }

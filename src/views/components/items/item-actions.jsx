@@ -42,6 +42,7 @@ export function ItemActions ({ item, onSelect, onDeleted, onClose }) {
     case 'setPassword':
     case 'managePassword': return <FolderPasswordSheet folder={item} onClose={onClose} />
     case 'delete': return <DeleteItems items={[item]} onDone={onDeleted} onClose={onClose} />
-    default: return <ItemMenu item={item} selectable={Boolean(onSelect)} onChoose={choose} onClose={onClose} />
+    default:
+      return <ItemMenu item={item} selectable={Boolean(onSelect)} onChoose={choose} onClose={onClose} />
   }
 }

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useNavigate, useParams } from 'react-router-native'
 
 import { ROOT_ID } from '#core/files/root-id.js'
+import { isRefusal } from '#core/queries/query-client.js'
 import { filesStrings } from '#strings/files.js'
 import { searchStrings } from '#strings/search.js'
 import { tabNames } from '#strings/tabs.js'
@@ -12,6 +13,7 @@ import { IconButton } from '#views/components/icon-button.jsx'
 import { NewFolderSheet } from '#views/components/items/name-sheets.jsx'
 import { NotificationBell } from '#views/components/notification-bell.jsx'
 import { useOnline } from '#views/hooks/use-online.js'
+import { useStandingError } from '#views/hooks/use-standing-error.js'
 import { Page } from '#views/layouts/page.jsx'
 
 import { AddButton } from './add-button.jsx'
@@ -28,11 +30,15 @@ export function FilesPage () {
   const { folderId = ROOT_ID } = useParams()
   const online = useOnline()
   const listing = useListing(folderId)
+  const error = useStandingError(listing.query)
   const selection = useSelection(folderId)
   const [sheet, setSheet] = useState(null)
 
   const { folder, items, loaded } = listing
   const isTop = folderId === ROOT_ID
+  const refused = isRefusal(error)
+  const someoneElses = folder && !folder.can.own
+  const nothingYet = isTop && loaded && items.length === 0
   const canAdd = online && loaded && Boolean(folder?.can.upload)
   const selecting = loaded && selection.items.size > 0
   const closeSheet = () => setSheet(null)
@@ -47,8 +53,8 @@ export function FilesPage () {
 
   return (
     <Page {...frame}>
-      {folder?.can.own !== false && <StorageBar />}
-      {!(isTop && loaded && items.length === 0) && <FilesToolbar folder={folder} />}
+      {!refused && !someoneElses && <StorageBar />}
+      {!refused && !nothingYet && <FilesToolbar folder={folder} />}
       <FolderItems listing={listing} selection={selection} empty={empty} />
 
       {canAdd && items.length > 0 && !selecting && <AddButton onPress={() => setSheet('add')} />}

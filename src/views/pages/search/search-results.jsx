@@ -20,6 +20,7 @@ export function SearchResults ({ text }) {
   const openItem = useOpenItem({ query: queryOptions })
   const [actedOn, setActedOn] = useState(null)
 
+  const title = text ? searchStrings.results : searchStrings.recents
   const empty = text
     ? <EmptyState icon='magnify' title={searchStrings.noResults} hint={searchStrings.noResultsHint(text)} />
     : <EmptyState icon='history' title={searchStrings.noRecents} hint={searchStrings.noRecentsHint} />
@@ -30,7 +31,7 @@ export function SearchResults ({ text }) {
         key={text}
         query={query}
         renderItem={({ item }) => <ItemRow item={item} onPress={openItem} onActions={setActedOn} />}
-        ListHeaderComponent={<SectionTitle>{text ? searchStrings.results : searchStrings.recents}</SectionTitle>}
+        ListHeaderComponent={<SectionTitle>{title}</SectionTitle>}
         empty={empty}
       />
       {actedOn && <ItemActions key={actedOn.id} item={actedOn} onClose={() => setActedOn(null)} />}

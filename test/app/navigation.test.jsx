@@ -1,0 +1,174 @@
+// Moving about the app: the back button, links, and pages that keep their place.
+
+import { act } from '@testing-library/react-native'
+import { BackHandler, Dimensions, Platform } from 'react-native'
+
+import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { addFile, lock, PASSWORD } from '#test/support/sharing.js'
+
+const server = serverForThisFile()
+
+async function appWithFileInFolder () {
+  const owner = await server.signUp()
+  const folder = await owner.createFolder('عمل')
+  await addFile(owner, folder, { name: 'إجازة 2026.txt' })
+
+  return { owner, folder, app: await openApp({ server, email: owner.email }) }
+}
+
+describe('the back button', () => {
+  test('closes a sheet and leaves its page open', async () => {
+    const { app } = await appWithFileInFolder()
+    await app.press('عمل')
+    await app.longPress('إجازة 2026.txt')
+
+    await app.pressSystemBack()
+
+    expect(await app.control('إجازة 2026.txt')).toBeVisible()
+  })
+
+  test('ends a selection before it leaves the folder', async () => {
+    const { app } = await appWithFileInFolder()
+    await app.press('عمل')
+    await app.longPress('إجازة 2026.txt')
+    await app.press('تحديد')
+
+    await app.pressSystemBack()
+
+    expect(await app.control('خيارات «إجازة 2026.txt»')).toBeVisible()
+  })
+
+  test('goes from another tab to Files, and from there out of the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp')
+    const app = await openApp({ server })
+    await app.press('الإعدادات')
+
+    await app.pressSystemBack()
+    expect(await app.control('الملفات')).toBeSelected()
+    await app.pressSystemBack()
+
+    expect(exitApp).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('the back gesture of iOS', () => {
+  const { width } = Dimensions.get('window')
+
+  afterEach(() => jest.restoreAllMocks())
+
+  async function dragInFolder ({ from, to }) {
+    const { app } = await appWithFileInFolder()
+    jest.replaceProperty(Platform, 'OS', 'ios')
+    await app.press('عمل')
+
+    let page = await app.see('إجازة 2026.txt')
+    while (!page.props.onMoveShouldSetResponderCapture) page = page.parent
+
+    const touch = { touchActive: true, currentTimeStamp: 1, previousPageY: 0, currentPageY: 0 }
+    const touchBank = [{ ...touch, previousPageX: from, currentPageX: to }]
+    const event = {
+      touchHistory: { touchBank, numberActiveTouches: 1, indexOfSingleActiveTouch: 0, mostRecentTimeStamp: 1 }
+    }
+    await act(async () => {
+      if (page.props.onMoveShouldSetResponderCapture(event)) page.props.onResponderRelease(event)
+    })
+
+    return app
+  }
+
+  test('a drag from the right edge leaves the folder', async () => {
+    const app = await dragInFolder({ from: width - 4, to: width - 200 })
+
+    expect(app.hasControl('إجازة 2026.txt')).toBe(false)
+  })
+
+  test('a drag from the middle does not', async () => {
+    const app = await dragInFolder({ from: width / 2, to: width / 2 - 200 })
+
+    expect(app.hasControl('إجازة 2026.txt')).toBe(true)
+  })
+})
+
+describe('links', () => {
+  test('a link that launches the app opens its folder, with Files behind it', async () => {
+    const { app, folder } = await appWithFileInFolder()
+
+    await app.restart({ url: `khizana://folders/${folder.id}` })
+    await app.see('إجازة 2026.txt')
+    await app.press('رجوع')
+
+    expect(await app.control('عمل')).toBeVisible()
+  })
+
+  test('a link to someone else\'s folder says "No access"', async () => {
+    const folder = await (await server.signUp()).createFolder('عمل')
+    const app = await openApp({ server })
+
+    app.controls.linking.arrive(`khizana://folders/${folder.id}`)
+
+    expect(await app.see('لا تملك صلاحية الوصول')).toBeVisible()
+  })
+})
+
+describe('Search', () => {
+  test('opens on the recent files, from any folder', async () => {
+    const { app } = await appWithFileInFolder()
+
+    await app.press('البحث')
+
+    expect(await app.control('إجازة 2026.txt')).toBeVisible()
+  })
+
+  test('finds a name however it is spelt', async () => {
+    const { app } = await appWithFileInFolder()
+    await app.press('البحث')
+
+    await app.type('اسم الملف أو المجلد', 'اجازه ٢٠٢٦')
+
+    await app.see('النتائج')
+    expect(app.hasControl('إجازة 2026.txt')).toBe(true)
+  })
+
+  test('is as it was left after a visit to a result', async () => {
+    const { app } = await appWithFileInFolder()
+    await app.press('البحث')
+    await app.type('اسم الملف أو المجلد', 'عمل')
+    await app.press('عمل')
+
+    await app.pressSystemBack()
+
+    expect(app.screen.getByLabelText('اسم الملف أو المجلد')).toHaveDisplayValue('عمل')
+  })
+})
+
+describe('a locked folder', () => {
+  async function typePassword () {
+    const { app, owner, folder } = await appWithFileInFolder()
+    await lock(owner, folder)
+    await app.press('عمل')
+    await app.type('كلمة المرور', PASSWORD)
+
+    return app
+  }
+
+  test('keeps the password being typed while its listing is fetched again', async () => {
+    const app = await typePassword()
+
+    await app.account().queryClient.invalidateQueries()
+
+    await app.control('فتح المجلد')
+    expect(app.screen.getByLabelText('كلمة المرور')).toHaveDisplayValue(PASSWORD)
+  })
+
+  test('stops naming a file in an open menu when it locks again', async () => {
+    const app = await typePassword()
+    await app.press('فتح المجلد')
+    await app.longPress('إجازة 2026.txt')
+
+    app.controls.appState.set('background')
+    app.controls.appState.set('active')
+
+    await app.control('فتح المجلد')
+    expect(app.screen.queryByText(/إجازة/, { includeHiddenElements: true })).toBeNull()
+  })
+})
