@@ -22,7 +22,7 @@ export async function startBrowserPreview () {
     started.push(preview)
 
     const browser = await launchBrowser()
-    started.push({ stop: () => browser.close() })
+    started.push({ stop: () => closeGently(browser) })
 
     const parts = { server, browser, url: preview.url }
     return { ...parts, openPhone: (options) => openPhone({ ...parts, ...options }), stop }
@@ -30,6 +30,13 @@ export async function startBrowserPreview () {
     await stop()
     throw error
   }
+}
+
+// A browser that just quits cuts its sockets, which the preview's proxy reports as errors.
+async function closeGently (browser) {
+  const pages = browser.contexts().flatMap((context) => context.pages())
+  await Promise.all(pages.map((page) => page.goto('about:blank')))
+  await browser.close()
 }
 
 /** A page that holds only the phone, signed in to a new account or to that of `email`. */
