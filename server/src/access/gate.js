@@ -3,6 +3,7 @@
 
 import { and, eq, inArray, sql } from 'drizzle-orm'
 
+import { isAnyOf } from '#server/db/is-any-of.js'
 import { prepared } from '#server/db/prepared.js'
 import { items } from '#server/db/schema/items.js'
 import { shares } from '#server/db/schema/shares.js'
@@ -109,6 +110,21 @@ export async function withRights (db, { caller, access, children }) {
 
     return { ...child, can }
   })
+}
+
+/** Gives `(child) => can` for the rows listed from the folder that `access` is about. */
+export async function rightsInside (db, { caller, access, children }) {
+  if (access.isOwner) return (child) => ownerRights(child.type)
+
+  const childIds = children.map((child) => child.id)
+  const sharesOnChildren = await db.select().from(shares)
+    .where(and(eq(shares.granteeUid, caller.uid), isAnyOf(shares.itemId, childIds)))
+
+  return (child) => {
+    const sharesOnChild = sharesOnChildren.filter((share) => share.itemId === child.id)
+
+    return recipientRights({ item: child, shares: [...access.shares, ...sharesOnChild] })
+  }
 }
 
 // `lineage` runs from the top of the owner's tree down to the item.
