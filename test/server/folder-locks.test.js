@@ -198,7 +198,7 @@ test('an upload opened under a grant finishes without it', async () => {
   const upload = await beginUpload(owner, outer)
 
   forgetGrants(owner)
-  await upload.sendPart()
+  await upload.sendPart(1)
 
   expect((await upload.complete()).status).toBe(200)
 })

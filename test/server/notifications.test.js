@@ -68,7 +68,8 @@ test('marking one as read leaves the others unread', async () => {
 
   await recipient.post('/notifications/read', { ids: [newest.id] })
 
-  expect(await readList(recipient)).toMatchObject({ unreadCount: 1, items: [{ read: true }, { read: false }] })
+  expect(await readList(recipient))
+    .toMatchObject({ unreadCount: 1, items: [{ read: true }, { read: false }] })
 })
 
 test('marking with no ids reads them all', async () => {

@@ -93,13 +93,13 @@ describe('an upload that a revoke overtakes', () => {
 
     await owner.delete(`/shares/${given.id}`)
 
-    expect((await upload.sendPart()).code).toBe('no_access')
+    expect((await upload.sendPart(1)).code).toBe('no_access')
   })
 
   test('is refused at complete', async () => {
     const { owner, recipient, folder, given } = await sharedFolder(server, { upload: true })
     const upload = await beginUpload(recipient, folder)
-    bodyOf(await upload.sendPart())
+    bodyOf(await upload.sendPart(1))
 
     await owner.patch(`/shares/${given.id}`, { perms: VIEW_ONLY })
 

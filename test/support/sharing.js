@@ -1,8 +1,9 @@
 // Steps for tests about shares and folder locks. Each takes the person who acts first.
 
-import { createHash, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 
 import { bodyOf } from './http-client.js'
+import { partedUpload, sendWhole } from './uploads.js'
 
 export const PASSWORD = '1234'
 
@@ -17,26 +18,20 @@ export async function share (person, item, recipient, perms) {
   return bodyOf(await tryShare(person, item, recipient, perms))
 }
 
-export function tryAddFile (person, folder, { name = 'عقد.txt', bytes = Buffer.from(randomUUID()) } = {}) {
-  const query = new URLSearchParams({ ...describeBytes(bytes), name, ...(folder && { folderId: folder.id }) })
-
-  return person.put(`/uploads/${randomUUID()}?${query}`, bytes)
+export function tryAddFile (person, folder, file) {
+  return sendWhole(person, { name: 'عقد.txt', bytes: Buffer.from(randomUUID()), folder, ...file })
 }
 
 export async function addFile (person, folder, file) {
   return bodyOf(await tryAddFile(person, folder, file))
 }
 
-/** Opens an upload in one part, and gives the steps that are left. */
+/** Opens an upload of one part, and gives the steps that are left. */
 export async function beginUpload (person, folder, bytes = Buffer.from(randomUUID())) {
-  const id = randomUUID()
-  bodyOf(await person.post('/uploads', { ...describeBytes(bytes), id, name: 'مسودة.txt', folderId: folder.id }))
+  const upload = partedUpload(person, { folder, bytes })
+  bodyOf(await upload.open())
 
-  return {
-    id,
-    sendPart: () => person.put(`/uploads/${id}/parts/1`, bytes),
-    complete: () => person.post(`/uploads/${id}/complete`)
-  }
+  return upload
 }
 
 /** An owner's folder with one file in it, shared with a recipient. */
@@ -75,10 +70,4 @@ export async function unlock (person, folder, password) {
 
 export function forgetGrants (person) {
   person.grants.length = 0
-}
-
-function describeBytes (bytes) {
-  const contentHash = createHash('sha256').update(bytes).digest('hex')
-
-  return { contentHash, sizeBytes: bytes.length, source: 'upload' }
 }
