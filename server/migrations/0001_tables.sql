@@ -101,6 +101,7 @@ CREATE TABLE "items" (
 	"source" text,
 	"device_asset_id" text,
 	"taken_at" text COLLATE "C",
+	"taken_month" text COLLATE "C" GENERATED ALWAYS AS (left(taken_at, length('YYYY-MM'))) STORED,
 	"duration_seconds" double precision,
 	"trash_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -271,6 +272,7 @@ ALTER TABLE "uploads" ADD CONSTRAINT "uploads_blob_id_blobs_id_fk" FOREIGN KEY (
 CREATE INDEX "devices_of_user" ON "devices" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "devices_by_push_token" ON "devices" USING hash ("push_token");--> statement-breakpoint
 CREATE INDEX "users_deleted" ON "users" USING btree ("deleted_at");--> statement-breakpoint
+CREATE INDEX "blobs_damaged" ON "blobs" USING btree ("owner_uid") WHERE damaged;--> statement-breakpoint
 CREATE INDEX "objects_public" ON "objects" USING btree ("blob_id") WHERE kind = 'public';--> statement-breakpoint
 CREATE INDEX "unused_objects_by_time" ON "unused_objects" USING btree ("remove_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_unique_name" ON "items" USING btree ("place_id","name_key") WHERE trash_id is null;--> statement-breakpoint
@@ -278,12 +280,12 @@ CREATE INDEX "items_by_name" ON "items" USING btree ("place_id","type","name") W
 CREATE INDEX "items_by_date" ON "items" USING btree ("place_id","type","created_at","id") WHERE trash_id is null;--> statement-breakpoint
 CREATE INDEX "items_by_size" ON "items" USING btree ("place_id","type","size_bytes","name") WHERE trash_id is null;--> statement-breakpoint
 CREATE INDEX "items_by_parent" ON "items" USING btree ("parent_id");--> statement-breakpoint
-CREATE INDEX "items_by_hash" ON "items" USING btree ("owner_uid","content_hash");--> statement-breakpoint
+CREATE INDEX "items_by_hash" ON "items" USING btree ("owner_uid","content_hash") WHERE trash_id is null;--> statement-breakpoint
 CREATE INDEX "items_by_blob" ON "items" USING btree ("blob_id");--> statement-breakpoint
 CREATE INDEX "items_locked" ON "items" USING btree ("owner_uid") WHERE password_hash is not null;--> statement-breakpoint
 CREATE INDEX "items_in_trash" ON "items" USING btree ("trash_id") WHERE trash_id is not null;--> statement-breakpoint
 CREATE INDEX "items_recent" ON "items" USING btree ("owner_uid","type","created_at","id") WHERE trash_id is null and not under_lock;--> statement-breakpoint
-CREATE INDEX "items_photos" ON "items" USING btree ("owner_uid","taken_at","id") WHERE trash_id is null and not under_lock and taken_at is not null;--> statement-breakpoint
+CREATE INDEX "items_photos" ON "items" USING btree ("owner_uid","taken_month","taken_at","id") WHERE trash_id is null and not under_lock and taken_month is not null;--> statement-breakpoint
 CREATE INDEX "items_search" ON "items" USING gin ("owner_uid","search_key" gin_trgm_ops) WHERE trash_id is null and not under_lock;--> statement-breakpoint
 CREATE INDEX "trash_of_owner" ON "trash_entries" USING btree ("owner_uid","deleted_at","id");--> statement-breakpoint
 CREATE INDEX "trash_by_age" ON "trash_entries" USING btree ("deleted_at");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { eq, sql } from 'drizzle-orm'
 import { placeholders } from '#server/db/placeholders.js'
 import { prepared } from '#server/db/prepared.js'
 import { blobs, objects } from '#server/db/schema/blobs.js'
+import { isKeyConflict, outdatedKey } from './master-keys.js'
 
 const UNCHECKED = { contentHash: null, sizeBytes: null, mime: null }
 
@@ -34,7 +35,11 @@ export async function findWrappedKey (db, blobId) {
 export async function recordBlob (tx, { blob, ownerUid, checked = UNCHECKED, now }) {
   const { id, masterKeyId, wrappedKey } = blob
 
-  await upsertBlob(tx, { id, ownerUid, masterKeyId, wrappedKey, createdAt: new Date(now), ...checked })
+  try {
+    await upsertBlob(tx, { id, ownerUid, masterKeyId, wrappedKey, createdAt: new Date(now), ...checked })
+  } catch (error) {
+    throw isKeyConflict(error) ? outdatedKey() : error
+  }
 }
 
 /**

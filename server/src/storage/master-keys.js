@@ -13,6 +13,7 @@ import { KEY_BYTES } from './sealed-format.js'
 import { sealKey, unsealKey } from './sealing.js'
 
 const FINGERPRINT_BYTES = 8
+const MASTER_KEY_CONSTRAINT = 'blobs_master_key_id_master_keys_id_fk'
 
 const fingerprints = new WeakMap()
 
@@ -55,10 +56,19 @@ export function wrapBlobKey (settings, { blobId, key }) {
 
 export function unwrapBlobKey (settings, { blobId, masterKeyId, wrappedKey }) {
   const masterKey = findMasterKey(settings, masterKeyId)
-  // Another process has been given a new key, and this one has not been restarted yet.
-  if (!masterKey) throw new StoreUnavailable('This process does not have the current MASTER_KEY')
+  if (!masterKey) throw outdatedKey()
 
   return unsealKey({ key: masterKey, label: keyLabel(blobId), sealed: wrappedKey })
+}
+
+/** True when the database refused to leave a blob under a master key that is no longer in use. */
+export function isKeyConflict (error) {
+  return error.cause?.constraint === MASTER_KEY_CONSTRAINT
+}
+
+// Another process has been given a new key, and this one has not been restarted yet.
+export function outdatedKey () {
+  return new StoreUnavailable('This process does not have the current MASTER_KEY')
 }
 
 function findMasterKey (settings, masterKeyId) {

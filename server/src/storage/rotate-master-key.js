@@ -8,9 +8,7 @@ import { blobs, masterKeys } from '#server/db/schema/blobs.js'
 import { inTransaction } from '#server/db/transaction.js'
 import { SettingError } from '#server/settings.js'
 import { DamagedObject } from './errors.js'
-import { fingerprintOf, unwrapBlobKey, wrapBlobKey } from './master-keys.js'
-
-const FOREIGN_KEY_VIOLATION = '23503'
+import { fingerprintOf, isKeyConflict, unwrapBlobKey, wrapBlobKey } from './master-keys.js'
 
 export async function rotateMasterKey (services, { print }) {
   const { db, settings } = services
@@ -61,7 +59,7 @@ async function retireOtherKeys (db, newKeyId) {
     await db.delete(masterKeys).where(ne(masterKeys.id, newKeyId))
     return true
   } catch (error) {
-    if (error.cause?.code !== FOREIGN_KEY_VIOLATION) throw error
+    if (!isKeyConflict(error)) throw error
     return false
   }
 }

@@ -17,8 +17,9 @@ import {
 const RETRY_AFTER_SECONDS = 60
 
 export async function openUpload (services, { caller, ...fields }) {
-  const isResumed = Boolean(await findUpload(services.db, { caller, id: fields.id }))
-  const asked = await askedUpload(services, { caller, ...fields, ignoreLocks: isResumed })
+  const resumed = await findUpload(services.db, { caller, id: fields.id })
+  const asked = await askedUpload(services, { caller, ...fields, ignoreLocks: Boolean(resumed) })
+  if (resumed) requireSameFile({ known: resumed, asked })
 
   return inTransaction(services, async (tx) => {
     await lockOwner(tx, asked.ownerUid)

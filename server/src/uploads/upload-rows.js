@@ -9,6 +9,7 @@ import { placeholders } from '#server/db/placeholders.js'
 import { prepared } from '#server/db/prepared.js'
 import { uploads } from '#server/db/schema/uploads.js'
 import { ApiError } from '#server/http/api-error.js'
+import { believable } from '#server/media/taken-at.js'
 
 const IDENTIFYING_FIELDS = ['sizeBytes', 'contentHash', 'source', 'folderId']
 
@@ -70,7 +71,7 @@ export async function askedUpload (services, { caller, ignoreLocks, ...fields })
     contentHash: fields.contentHash,
     source: fields.source,
     deviceAssetId: fields.deviceAssetId ?? null,
-    takenAt: fields.takenAt ?? null,
+    takenAt: believable(fields.takenAt) ? fields.takenAt : null,
     keepBoth: fields.keepBoth ?? false,
     lastActiveAt: new Date(services.clock.now())
   }

@@ -25,7 +25,8 @@ export const blobs = pgTable('blobs', {
   damaged: boolean().notNull().default(false),
   createdAt: moment().notNull()
 }, (table) => [
-  unique('blobs_stored_once').on(table.ownerUid, table.contentHash)
+  unique('blobs_stored_once').on(table.ownerUid, table.contentHash),
+  index('blobs_damaged').on(table.ownerUid).where(sql`damaged`)
 ])
 
 export const objects = pgTable('objects', {
