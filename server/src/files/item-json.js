@@ -17,16 +17,19 @@ export function itemJson (row, { can, sharedWith = row.sharedWith ?? 0, parentId
     can
   }
 
-  if (row.type === 'folder') return Object.assign(json, { parentId, locked: row.passwordHash !== null })
+  if (row.type === 'folder') {
+    json.parentId = parentId
+    json.locked = row.passwordHash !== null
+  } else {
+    json.folderId = parentId
+    json.mime = row.mime
+    json.sizeBytes = row.sizeBytes
+    json.contentHash = row.contentHash
+    json.source = row.source
+    json.deviceAssetId = can.own ? row.deviceAssetId : null
+    json.takenAt = row.takenAt
+    json.durationSeconds = row.durationSeconds
+  }
 
-  return Object.assign(json, {
-    folderId: parentId,
-    mime: row.mime,
-    sizeBytes: row.sizeBytes,
-    contentHash: row.contentHash,
-    source: row.source,
-    deviceAssetId: can.own ? row.deviceAssetId : null,
-    takenAt: row.takenAt,
-    durationSeconds: row.durationSeconds
-  })
+  return json
 }

@@ -1,20 +1,33 @@
 // Tells a phone which of its photos need no upload. Files under a lock count too, or backup would
 // send them again and they would reappear outside it.
 
-import { and, eq, exists, isNull, not } from 'drizzle-orm'
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm'
 
-import { isAnyOf } from '#server/db/is-any-of.js'
+import { prepared } from '#server/db/prepared.js'
 import { blobs } from '#server/db/schema/blobs.js'
 import { deletedHashes, items } from '#server/db/schema/items.js'
 import { keyset } from '#server/http/paging.js'
 
+// Damaged content does not count, so a phone that still has it sends it again and repairs it.
+const selectStored = prepared('stored_hashes', (db) => selectAsked(db, and(
+  hasRow(items, isNull(items.trashId)),
+  notExists(db.select({ id: blobs.id }).from(blobs).where(and(holdsAskedHash(blobs), blobs.damaged)))
+)))
+
+const selectDeleted = prepared('deleted_hashes', (db) => selectAsked(db, hasRow(deletedHashes)))
+
 export async function knownHashes ({ db }, { caller, hashes }) {
-  const stored = await storedAmong(db, { ownerUid: caller.uid, hashes })
+  async function among (asked, select) {
+    if (asked.length === 0) return new Set()
 
-  const storedSet = new Set(stored)
-  const others = hashes.filter((hash) => !storedSet.has(hash))
+    const [{ found }] = await select(db, { ownerUid: caller.uid, hashes: asked.join(',') })
+    return new Set(found?.split(','))
+  }
 
-  return { stored, deleted: await deletedAmong(db, { ownerUid: caller.uid, hashes: others }) }
+  const stored = await among(hashes, selectStored)
+  const deleted = await among(hashes.filter((hash) => !stored.has(hash)), selectDeleted)
+
+  return { stored: [...stored], deleted: [...deleted] }
 }
 
 export async function listDeletedHashes ({ db }, { caller, cursor, limit }) {
@@ -28,28 +41,18 @@ export async function listDeletedHashes ({ db }, { caller, cursor, limit }) {
   return page.result(rows, (row) => [row.contentHash])
 }
 
-// Damaged content does not count, so a phone that still has it sends it again and repairs it.
-async function storedAmong (db, { ownerUid, hashes }) {
-  const damagedBlob = db.select({ id: blobs.id }).from(blobs)
-    .where(and(eq(blobs.id, items.blobId), blobs.damaged))
-
-  const rows = await db.selectDistinct({ hash: items.contentHash }).from(items).where(and(
-    eq(items.ownerUid, ownerUid),
-    isAnyOf(items.contentHash, hashes),
-    isNull(items.trashId),
-    not(exists(damagedBlob))
-  ))
-
-  return rows.map((row) => row.hash)
+// The hashes travel as one text each way, since a thousand rows cost more to send than to find.
+function selectAsked (db, condition) {
+  return db.select({ found: sql`string_agg(asked.hash, ',')` })
+    .from(sql`unnest(string_to_array(${sql.placeholder('hashes')}, ',')) asked (hash)`)
+    .where(condition)
 }
 
-async function deletedAmong (db, { ownerUid, hashes }) {
-  if (hashes.length === 0) return []
+// One look in the index for each hash. Given EXISTS, the planner may read the whole account instead.
+function hasRow (table, condition) {
+  return sql`(select true from ${table} where ${and(holdsAskedHash(table), condition)} limit 1)`
+}
 
-  const rows = await db.select({ hash: deletedHashes.contentHash }).from(deletedHashes).where(and(
-    eq(deletedHashes.ownerUid, ownerUid),
-    isAnyOf(deletedHashes.contentHash, hashes)
-  ))
-
-  return rows.map((row) => row.hash)
+function holdsAskedHash (table) {
+  return and(eq(table.ownerUid, sql.placeholder('ownerUid')), eq(table.contentHash, sql`asked.hash`))
 }

@@ -1,38 +1,32 @@
 // A page of what a folder holds. Folders come first in either order.
 
-import { and, eq, isNull } from 'drizzle-orm'
+import { and, eq, isNull, sql } from 'drizzle-orm'
 
-import { requireAccess, withRights } from '#server/access/gate.js'
+import { requireAccess, rightsInside } from '#server/access/gate.js'
+import { prepared } from '#server/db/prepared.js'
 import { items } from '#server/db/schema/items.js'
 import { inOrder, pageOf, readCursor, rowsAfter } from '#server/http/paging.js'
 import { itemJson } from './item-json.js'
 import { LISTED_COLUMNS } from './listed-columns.js'
 
 // A name is unique in its folder, so it settles a tie as well as an id does.
-const SORT_FIELDS = {
-  name: ['name'],
-  date: ['createdAt', 'id'],
-  size: ['sizeBytes', 'name']
+const SORTS = {
+  name: sortedBy(['name']),
+  date: sortedBy(['createdAt', 'id']),
+  size: sortedBy(['sizeBytes', 'name'])
 }
 
 export async function listItems (services, { caller, folderId, sort, order, cursor, limit }) {
   const { db } = services
   const access = await requireAccess(services, { caller, itemId: folderId, type: 'folder', need: 'open' })
 
-  const fields = SORT_FIELDS[sort]
-  const columns = fields.map((field) => items[field])
-  const [lastType, ...values] = cursor ? readCursor({ cursor, columns: [items.type, ...columns] }) : []
+  const { fields, columns, queries } = SORTS[sort]
+  const [lastType, ...lastValues] = cursor ? readCursor({ cursor, columns: [items.type, ...columns] }) : []
+  const lastRow = Object.fromEntries(fields.map((field, index) => [field, lastValues[index]]))
 
   function rowsOfType (type, count) {
-    return db.select(LISTED_COLUMNS).from(items)
-      .where(and(
-        eq(items.placeId, folderId ?? caller.uid),
-        eq(items.type, type),
-        isNull(items.trashId),
-        type === lastType ? rowsAfter({ columns, order, values }) : undefined
-      ))
-      .orderBy(...inOrder({ columns, order }))
-      .limit(count)
+    const select = type === lastType ? queries[order].afterRow : queries[order].fromStart
+    return select(db, { ...lastRow, placeId: folderId ?? caller.uid, type, count })
   }
 
   const folders = lastType === 'file' ? [] : await rowsOfType('folder', limit + 1)
@@ -40,7 +34,36 @@ export async function listItems (services, { caller, folderId, sort, order, curs
 
   const valuesOf = (row) => [row.type, ...fields.map((field) => row[field])]
   const page = pageOf({ rows: [...folders, ...files], limit, valuesOf })
-  const children = await withRights(db, { caller, access, children: page.items })
+  const rightsOver = await rightsInside(db, { caller, access, children: page.items })
 
-  return { ...page, items: children.map((child) => itemJson(child, { can: child.can })) }
+  return { ...page, items: page.items.map((row) => itemJson(row, { can: rightsOver(row) })) }
+}
+
+function sortedBy (fields) {
+  const columns = fields.map((field) => items[field])
+  const values = fields.map(sql.placeholder)
+
+  function queriesIn (order) {
+    const name = `list_by_${fields[0]}_${order}`
+    const orderBy = inOrder({ columns, order })
+
+    return {
+      fromStart: listingQuery(name, { orderBy }),
+      afterRow: listingQuery(`${name}_after`, { orderBy, condition: rowsAfter({ columns, order, values }) })
+    }
+  }
+
+  return { fields, columns, queries: { asc: queriesIn('asc'), desc: queriesIn('desc') } }
+}
+
+function listingQuery (name, { orderBy, condition }) {
+  return prepared(name, (db) => db.select(LISTED_COLUMNS).from(items)
+    .where(and(
+      eq(items.placeId, sql.placeholder('placeId')),
+      eq(items.type, sql.placeholder('type')),
+      isNull(items.trashId),
+      condition
+    ))
+    .orderBy(...orderBy)
+    .limit(sql.placeholder('count')))
 }

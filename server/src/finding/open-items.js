@@ -17,7 +17,7 @@ export function isOpenItemOf (caller) {
 export async function listOpenItems ({ db }, { caller, condition, sortFields, cursor, limit }) {
   const page = keyset({ columns: sortFields.map((field) => items[field]), order: 'desc', cursor, limit })
 
-  const rows = await db.select(LISTED_COLUMNS).from(items)
+  const rows = await db.select({ ...LISTED_COLUMNS, takenMonth: items.takenMonth }).from(items)
     .where(and(isOpenItemOf(caller), condition, page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit)

@@ -1,7 +1,7 @@
 // Logs each request by its route's pattern. The address itself can hold a file name, a search or
 // a link's slug, so it is left out.
 
-import { routePath } from 'hono/route'
+import { matchedRoutes } from 'hono/route'
 
 export function logRequests (log) {
   return async (context, next) => {
@@ -11,7 +11,7 @@ export function logRequests (log) {
 
     log.info({
       method: context.req.method,
-      route: routePath(context, -1),
+      route: matchedRoutes(context).find(({ method }) => method !== 'ALL')?.path,
       status: context.res.status,
       code: context.error?.code,
       uid: context.get('caller')?.uid,

@@ -36,6 +36,7 @@ export const items = pgTable('items', {
   deviceAssetId: text(),
   // Local time in ISO form. Every photo and video has one, and nothing else does.
   takenAt: asciiText(),
+  takenMonth: asciiText().generatedAlwaysAs(sql`left(taken_at, length('YYYY-MM'))`),
   durationSeconds: doublePrecision(),
   // The item whose deletion took this one to Trash. Null while it is live.
   trashId: uuid(),
@@ -47,13 +48,13 @@ export const items = pgTable('items', {
   index('items_by_date').on(table.placeId, table.type, table.createdAt, table.id).where(LIVE),
   index('items_by_size').on(table.placeId, table.type, table.sizeBytes, table.name).where(LIVE),
   index('items_by_parent').on(table.parentId),
-  index('items_by_hash').on(table.ownerUid, table.contentHash),
+  index('items_by_hash').on(table.ownerUid, table.contentHash).where(LIVE),
   index('items_by_blob').on(table.blobId),
   index('items_locked').on(table.ownerUid).where(sql`password_hash is not null`),
   index('items_in_trash').on(table.trashId).where(sql`trash_id is not null`),
   index('items_recent').on(table.ownerUid, table.type, table.createdAt, table.id).where(IN_THE_OPEN),
-  index('items_photos').on(table.ownerUid, table.takenAt, table.id)
-    .where(sql`${IN_THE_OPEN} and taken_at is not null`),
+  index('items_photos').on(table.ownerUid, table.takenMonth, table.takenAt, table.id)
+    .where(sql`${IN_THE_OPEN} and taken_month is not null`),
   index('items_search').using('gin', table.ownerUid, table.searchKey.op('gin_trgm_ops'))
     .where(IN_THE_OPEN)
 ])
