@@ -3,6 +3,7 @@
 import pg from 'pg'
 
 import { SettingError } from '#server/settings.js'
+import './load-env.js'
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/khizana'
 
