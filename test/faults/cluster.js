@@ -1,0 +1,58 @@
+// Two API processes and a worker, as `npm start` runs them, on a throw-away database and store.
+
+import { signIn } from '#test/support/http-client.js'
+import { spawnServer } from '#test/support/production-server.js'
+import { S3_ENV } from '#test/support/s3.js'
+import { startSmtpSink } from '#test/support/smtp-sink.js'
+import { createTestSettings } from '#test/support/test-settings.js'
+import { startRelay } from './relay.js'
+
+const ROLES = ['api', 'api', 'worker']
+
+export async function startCluster ({ usesBucket }) {
+  const settings = await createTestSettings()
+  const smtp = await startSmtpSink()
+  const database = await startRelay(settings.env.DATABASE_URL)
+  const bucket = usesBucket ? await startRelay(S3_ENV.S3_URL) : null
+  const env = {
+    ...settings.env,
+    SMTP_URL: smtp.url,
+    DATABASE_URL: database.url,
+    ...(bucket && { ...S3_ENV, S3_URL: bucket.url })
+  }
+  const crashes = []
+
+  async function start (ROLE) {
+    const started = await spawnServer({ env: { ...env, ROLE } })
+    // A process that we killed has no exit code.
+    started.exited.then(async (exitCode) => exitCode !== null && crashes.push(await started.stderr))
+
+    return started
+  }
+
+  // All three migrate the empty database at the same moment.
+  const processes = await Promise.all(ROLES.map(start))
+  const apis = () => processes.filter(({ url }) => url)
+
+  return {
+    env,
+    database,
+    bucket,
+    processes,
+    apis,
+    crashes,
+    signUp: () => signIn({ url: apis()[0].url, codeFor: smtp.mailbox.codeFor }),
+
+    async restart (index) {
+      processes[index] = await start(ROLES[index])
+    },
+
+    async stop () {
+      await Promise.all(processes.map((running) => running.kill('SIGTERM')))
+      database.stop()
+      bucket?.stop()
+      await smtp.stop()
+      await settings.remove()
+    }
+  }
+}

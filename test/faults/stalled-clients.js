@@ -1,0 +1,84 @@
+// Five hundred clients stop in the middle of an upload or a download. Others must be served, and the
+// server must let go of everything that they held.
+
+import { randomBytes } from 'node:crypto'
+import { readFileSync, readdirSync } from 'node:fs'
+import { get } from 'node:http'
+
+import { PART_BYTES } from '@khizana/common/limits.js'
+import { expect } from 'expect'
+
+import { sendHalf } from '#test/support/half-request.js'
+import { sendWhole, upload } from '#test/support/uploads.js'
+import { eventually } from './eventually.js'
+
+const HANG_UPS = 200
+const STALLED_UPLOADS = 250
+const STALLED_DOWNLOADS = 50
+
+// Idle database and client connections come and go, and freed memory is given back in steps.
+const SPARE_FILES = 30
+const SPARE_MEGABYTES = 80
+
+export const stalledClients = {
+  async cause ({ cluster, workload, short }) {
+    const [{ pid }] = cluster.apis()
+    const person = await cluster.signUp()
+    const video = await upload(person, { bytes: randomBytes(4 * PART_BYTES) })
+    await workload.steps(200)
+    const rest = usageOf(pid)
+
+    const halfSender = { put: (path, bytes) => sendHalf(person, path, bytes) }
+    const file = { bytes: randomBytes(2_000_000) }
+    const hangingUp = await times(HANG_UPS, () => sendWhole(halfSender, file))
+    const stalled = [
+      ...await times(STALLED_UPLOADS, () => sendWhole(halfSender, file)),
+      ...await times(STALLED_DOWNLOADS, () => startDownload(person, video))
+    ]
+
+    await workload.steps(100)
+    const peak = usageOf(pid)
+    expect(peak.files).toBeGreaterThan(rest.files + hangingUp.length + stalled.length)
+
+    // The long form leaves it to the server to cut those that stall, which takes it a minute.
+    for (const client of short ? [...hangingUp, ...stalled] : hangingUp) client.hangUp()
+    const after = await workload.pausedFor(() => returnToRest({ pid, rest, cluster }))
+    for (const client of stalled) client.hangUp()
+
+    expect((await person.list()).map(({ id }) => id)).toEqual([video.id])
+    return `${hangingUp.length + stalled.length} clients. At rest, at the peak and afterwards: ` +
+      `${rest.files}, ${peak.files} and ${after.files} open files; ` +
+      `${rest.megabytes}, ${peak.megabytes} and ${after.megabytes} MB.`
+  }
+}
+
+async function returnToRest ({ pid, rest, cluster }) {
+  const halfWritten = () => readdirSync(cluster.env.DATA_DIR, { recursive: true })
+    .filter((name) => name.endsWith('.tmp'))
+
+  await eventually('open files were at rest', () => usageOf(pid).files <= rest.files + SPARE_FILES)
+  await eventually('no half-written object was left', () => halfWritten().length === 0)
+  await eventually('memory was at rest', () => usageOf(pid).megabytes <= rest.megabytes + SPARE_MEGABYTES)
+
+  return usageOf(pid)
+}
+
+function times (count, start) {
+  return Promise.all(Array.from({ length: count }, start))
+}
+
+// The response is never read, so the server's writes soon block.
+function startDownload ({ url, token }, file) {
+  const options = { headers: { Authorization: `Bearer ${token}` }, agent: false }
+
+  return new Promise((resolve, reject) => {
+    const request = get(`${url}/files/${file.id}/content`, options).on('error', reject)
+    request.on('response', () => resolve({ hangUp: () => request.destroy() }))
+  })
+}
+
+function usageOf (pid) {
+  const [, kilobytes] = readFileSync(`/proc/${pid}/status`, 'utf8').match(/VmRSS:\s+(\d+)/)
+
+  return { files: readdirSync(`/proc/${pid}/fd`).length, megabytes: Math.round(kilobytes / 1024) }
+}
