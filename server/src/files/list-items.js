@@ -3,7 +3,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm'
 
 import { requireAccess, rightsInside } from '#server/access/gate.js'
-import { prepared } from '#server/db/prepared.js'
+import { preparedList } from '#server/db/prepared.js'
 import { items } from '#server/db/schema/items.js'
 import { inOrder, pageOf, readCursor, rowsAfter } from '#server/http/paging.js'
 import { itemJson } from './item-json.js'
@@ -57,7 +57,7 @@ function sortedBy (fields) {
 }
 
 function listingQuery (name, { orderBy, condition }) {
-  return prepared(name, (db) => db.select(LISTED_COLUMNS).from(items)
+  return preparedList(name, (db) => db.select(LISTED_COLUMNS).from(items)
     .where(and(
       eq(items.placeId, sql.placeholder('placeId')),
       eq(items.type, sql.placeholder('type')),
