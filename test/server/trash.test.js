@@ -12,11 +12,11 @@ import { bodyOf } from '#test/support/http-client.js'
 import { startTestServer } from '#test/support/server.js'
 import { addFile, listed, pathOf, sharedFolder, tryAddFile } from '#test/support/sharing.js'
 import { addBytes, remove, restore, trashIds } from '#test/support/trash.js'
+import { usedBytesOf } from '#test/support/uploads.js'
 
 const server = await startTestServer()
 after(server.stop)
 
-const usedBytes = async (person) => bodyOf(await person.get('/me')).usedBytes
 const rowCount = (person) => server.services.db.$count(items, eq(items.ownerUid, person.user.uid))
 
 async function personWithTree () {
@@ -33,7 +33,7 @@ test('deleting a folder frees the quota of all beneath it', async () => {
 
   await remove(person, outer)
 
-  expect(await usedBytes(person)).toBe(12)
+  expect(await usedBytesOf(person)).toBe(12)
 })
 
 test('what was inside a deleted folder cannot be reached', async () => {
@@ -57,7 +57,7 @@ test('a file and its folder deleted at once are counted once', async () => {
 
   await Promise.all([file, outer, file, outer].map((item) => person.delete(pathOf(item))))
 
-  expect(await usedBytes(person)).toBe(0)
+  expect(await usedBytesOf(person)).toBe(0)
 })
 
 test('uploads that race the deletion of their folder leave nothing live', async () => {
@@ -68,7 +68,7 @@ test('uploads that race the deletion of their folder leave nothing live', async 
   await Promise.all([remove(person, outer), ...uploads])
 
   expect(await listed(person, '/recents')).toEqual([])
-  expect(await usedBytes(person)).toBe(0)
+  expect(await usedBytesOf(person)).toBe(0)
 })
 
 test("what a recipient deletes goes to the owner's Trash under the recipient's name", async () => {
@@ -88,7 +88,7 @@ test('a restored folder is back in its place with its files and their quota', as
 
   expect(body.parentId).toBe(outer.id)
   expect(await person.list(inner)).toMatchObject([{ id: file.id }])
-  expect(await usedBytes(person)).toBe(30)
+  expect(await usedBytesOf(person)).toBe(30)
 })
 
 test('restoring a folder leaves in Trash what was deleted from it before', async () => {

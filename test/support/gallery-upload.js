@@ -1,8 +1,8 @@
 // Sends one small photo the way gallery backup does.
 
-import { hash, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 
-import { bodyOf } from './http-client.js'
+import { upload } from './uploads.js'
 
 const ONE_PIXEL_GIF = Buffer.from('R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7', 'base64')
 
@@ -11,14 +11,6 @@ export function newPhotoBytes () {
   return Buffer.concat([ONE_PIXEL_GIF, Buffer.from(randomUUID())])
 }
 
-export async function backUp (person, { bytes = newPhotoBytes(), ...fields } = {}) {
-  const query = new URLSearchParams({
-    name: 'photo.gif',
-    source: 'gallerySync',
-    sizeBytes: bytes.length,
-    contentHash: hash('sha256', bytes),
-    ...fields
-  })
-
-  return bodyOf(await person.put(`/uploads/${randomUUID()}?${query}`, bytes))
+export function backUp (person, file) {
+  return upload(person, { bytes: newPhotoBytes(), name: 'photo.gif', source: 'gallerySync', ...file })
 }
