@@ -1,7 +1,7 @@
 // The one gate. Every route that touches a file or a folder asks here first, and gets either the
 // caller's rights over it or a refusal.
 
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import { isAnyOf } from '#server/db/is-any-of.js'
 import { prepared } from '#server/db/prepared.js'
@@ -94,22 +94,6 @@ export async function requireLockInReach (services, { caller, folderId }) {
   await requireOpenLocks(services, { caller, folderIds })
 
   return folder
-}
-
-/** Adds `can` to the rows listed from the folder that `access` is about. */
-export async function withRights (db, { caller, access, children }) {
-  if (access.isOwner) return children.map((child) => ({ ...child, can: ownerRights(child.type) }))
-
-  const childIds = children.map((child) => child.id)
-  const sharesOnChildren = await db.select().from(shares)
-    .where(and(eq(shares.granteeUid, caller.uid), inArray(shares.itemId, childIds)))
-
-  return children.map((child) => {
-    const sharesOnChild = sharesOnChildren.filter((share) => share.itemId === child.id)
-    const can = recipientRights({ item: child, shares: [...access.shares, ...sharesOnChild] })
-
-    return { ...child, can }
-  })
 }
 
 /** Gives `(child) => can` for the rows listed from the folder that `access` is about. */
