@@ -7,6 +7,8 @@ export default [
     rules: {
       'no-nested-ternary': 'error',
       'no-empty': 'error',
+      // It is meant for class components, and would forbid `onPress={save.start}`.
+      'react/jsx-handler-names': 'off',
       '@stylistic/max-len': ['error', {
         code: 110,
         ignoreStrings: true,

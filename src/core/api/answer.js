@@ -29,6 +29,7 @@ function failureOf ({ status, errorCode, headers }, details) {
     code: errorCode ?? 'gateway',
     status,
     folderId: details?.folderId,
+    reason: details?.reason,
     triesLeft: details?.triesLeft,
     retryAfter: Number(headers?.get('Retry-After')) || null
   })

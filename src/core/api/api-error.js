@@ -4,15 +4,11 @@
 const PASSING_CODES = ['network', 'gateway', 'unavailable']
 
 export class ApiError extends Error {
-  // The message is the code alone, so that no name or address can reach a crash report.
-  constructor ({ code, status = null, folderId = null, retryAfter = null, triesLeft = null, cause }) {
+  /** The details are `status` and, where given, `folderId`, `reason`, `retryAfter` and `triesLeft`. */
+  constructor ({ code, cause, ...details }) {
+    // The message is the code alone, so that no name or address can reach a crash report.
     super(code, { cause })
-    this.name = 'ApiError'
-    this.code = code
-    this.status = status
-    this.folderId = folderId
-    this.retryAfter = retryAfter
-    this.triesLeft = triesLeft
+    Object.assign(this, { name: 'ApiError', code, ...details })
   }
 }
 

@@ -1,12 +1,10 @@
 // One account's cache of what the server knows.
 
-import { MINUTE_MS } from '@khizana/common/time.js'
 import { QueryCache, QueryClient } from '@tanstack/react-query'
 
 import { isPassingFailure } from '#core/api/api-error.js'
 
 const RETRIES = 2
-const UNUSED_LIFETIME_MS = 10 * MINUTE_MS
 
 export function createQueryClient ({ store }) {
   function retry (failures, error) {
@@ -22,7 +20,7 @@ export function createQueryClient ({ store }) {
     queryCache: new QueryCache({ onError: dropRefusedData }),
     defaultOptions: {
       // With no network a call fails at once and its screen says so, where the default would wait.
-      queries: { networkMode: 'always', retry, gcTime: UNUSED_LIFETIME_MS },
+      queries: { networkMode: 'always', retry },
       mutations: { networkMode: 'always', gcTime: 0 }
     }
   })
