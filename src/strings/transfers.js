@@ -61,7 +61,7 @@ export const transferStrings = {
 
   duplicateTitle: 'الملف موجود من قبل',
   duplicate: (name) => `في هذا المجلد ملف يطابق محتوى ${quoted(name)}.`,
-  sameForAll: 'التطبيق على كل المكرر',
+  sameForAll: 'الاختيار نفسه لكل ملف مكرر',
   keepBoth: 'الاحتفاظ بالاثنين',
   skip: 'التخطّي'
 }

@@ -143,6 +143,18 @@ for (const network of ['mobile', 'meteredWifi']) {
   })
 }
 
+test('an outdated answer about the network does not undo a change to mobile data', async () => {
+  const phone = await newPhone()
+  await phone.backup().turnOn()
+  phone.addPhotos(1)
+  const { current } = phone.device.network
+  phone.device.network.current = () => current().finally(() => phone.controls.network.set('mobile'))
+
+  await phone.backup().run()
+
+  expect(phone.progress().phase).toBe('needsWifi')
+})
+
 test('on mobile data no original is opened, since iCloud would download it', async () => {
   const phone = await newPhone({ platform: 'ios' })
   phone.addPhotos(2)

@@ -26,7 +26,15 @@ export async function backupSuite () {
     return phone
   }
 
-  return { server, newPhone }
+  async function backedUpPhone ({ photos = 3, ...options } = {}) {
+    const phone = await newPhone(options)
+    const ids = phone.addPhotos(photos)
+    await phone.backup().turnOn()
+
+    return { phone, ids, files: await phone.backedUpFiles() }
+  }
+
+  return { server, newPhone, backedUpPhone }
 }
 
 export async function expectGalleryStored (phone) {

@@ -34,10 +34,14 @@ export function createScanner (backup) {
   }
 
   async function scan (signal) {
+    await ledger.load()
+    if (signal.aborted) return
+
+    // Nothing has been read yet, so this scan also serves those asked for since it began.
+    isScanWanted = false
     status.permission = await device.gallery.permission()
     if (!mayReadGallery(status.permission)) return
 
-    await ledger.load()
     for (const feeder of Object.values(feeders)) feeder.startOver()
 
     const { albums } = settings.current()

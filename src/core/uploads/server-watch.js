@@ -75,9 +75,13 @@ export function createServerWatch ({ device, api }, { onChange }) {
     return isServerDown ? 'serverDown' : null
   }
 
-  // A suspended app hears of no change, so each wake asks again.
+  // A suspended app hears of no change, so each wake asks again. A change that is heard while
+  // asking is newer than the answer.
   async function refresh () {
-    noteNetwork(await device.network.current())
+    const known = network
+    const answer = await device.network.current()
+    if (network === known) noteNetwork(answer)
+
     stopWaiting()
   }
 

@@ -64,7 +64,7 @@ export function createUploads (account) {
   async function resume () {
     await list.load()
     const pickedNames = list.all().map((upload) => upload.pickedName)
-    await localFiles.removeLeftovers({ keep: pickedNames })
+    await localFiles.removeLeftovers({ keep: pickedNames }).catch(device.crashReports.record)
 
     isRunning = true
     await serverWatch.start()

@@ -34,20 +34,6 @@ export function UploadRow ({ upload, waitReason, onRetry, onCancel }) {
   const hasFailed = upload.status === 'failed'
   const canRetry = hasFailed && hasContent(upload)
 
-  const buttons = (
-    <>
-      {canRetry && (
-        <Button
-          kind='text'
-          label={common.retry}
-          accessibilityLabel={transferStrings.retryOne(name)}
-          onPress={onRetry}
-        />
-      )}
-      {onCancel && <IconButton icon='close' label={transferStrings.cancelOne(name)} onPress={onCancel} />}
-    </>
-  )
-
   return (
     <ListRow
       title={isolate(name)}
@@ -55,8 +41,21 @@ export function UploadRow ({ upload, waitReason, onRetry, onCancel }) {
       detail={detailOf({ upload, waitReason })}
       detailTone={hasFailed ? 'error' : 'secondary'}
       start={<AssetPicture asset={asset} style={styles.picture} />}
-      end={buttons}
+      end={<Buttons name={name} onRetry={canRetry && onRetry} onCancel={onCancel} />}
     />
+  )
+}
+
+// Beside Cancel, Retry in words would leave no room for the cause.
+function Buttons ({ name, onRetry, onCancel }) {
+  const retryLabel = transferStrings.retryOne(name)
+  if (!onCancel) return <Button kind='text' label={common.retry} accessibilityLabel={retryLabel} onPress={onRetry} />
+
+  return (
+    <>
+      {onRetry && <IconButton icon='refresh' label={retryLabel} onPress={onRetry} />}
+      <IconButton icon='close' label={transferStrings.cancelOne(name)} onPress={onCancel} />
+    </>
   )
 }
 

@@ -78,7 +78,12 @@ export function TransfersPage () {
       )}
       {folderToUnlock && (
         <Sheet title={transferStrings.unlock} onClose={() => setFolderToUnlock(null)}>
-          <UnlockForm folderId={folderToUnlock} autoFocus onUnlocked={retryUnlocked} onDeleted={retryUnlocked} />
+          <UnlockForm
+            autoFocus
+            folderId={folderToUnlock}
+            onUnlocked={retryUnlocked}
+            onDeleted={retryUnlocked}
+          />
         </Sheet>
       )}
     </Page>
