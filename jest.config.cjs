@@ -21,7 +21,8 @@ function project ({ platform, folders }) {
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: '<rootDir>/test/support/jest-resolver.cjs',
     testMatch: folders.map((folder) => `<rootDir>/test/${folder}/*.test.jsx`),
-    transform: { '\\.jsx$': 'babel-jest' },
+    // Jest cannot run import(), by which the app loads its heavy parts late.
+    transform: { '\\.jsx?$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }] },
     transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.js']

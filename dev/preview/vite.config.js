@@ -1,5 +1,6 @@
 // Compiles the phone's screens for a browser. React Native for Web is the only thing swapped in.
 
+import { transformAsync } from '@babel/core'
 import react from '@vitejs/plugin-react'
 import { defineConfig } from 'vite'
 
@@ -7,14 +8,27 @@ import { defineConfig } from 'vite'
 const extensions = ['.web.js', '.js', '.jsx', '.mjs', '.json']
 const moduleTypes = { '.js': 'jsx' }
 
+// The photo pager ships its gestures for the app's own Babel to turn into worklets.
+const worklets = {
+  name: 'worklets',
+  transform: {
+    filter: { id: /react-native-zoom-toolkit\/.*\.js$/ },
+    async handler (source, filename) {
+      const options = { filename, configFile: false, plugins: ['react-native-worklets/plugin'] }
+
+      return (await transformAsync(source, options)).code
+    }
+  }
+}
+
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [react()],
+  plugins: [react(), worklets],
   logLevel: 'warn',
   clearScreen: false,
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
-  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions }, plugins: [worklets] } },
   build: {
     minify: false,
     reportCompressedSize: false,

@@ -1,5 +1,6 @@
 // Files with more in a folder than one page or one screen holds.
 
+import { SECOND_MS } from '@khizana/common/time.js'
 import { fireEvent } from '@testing-library/react-native'
 
 import { itemsQuery } from '#core/files/queries.js'
@@ -98,6 +99,7 @@ describe('a folder of 100,000 files', () => {
     await app.account().uploads.pickDocuments({ folderId: null })
     await eventually(() => expect(uploads).toHaveLength(1))
 
+    app.controls.clock.advance(SECOND_MS)
     uploads[0].onProgress(640)
 
     await app.see('64%')

@@ -26,7 +26,22 @@ export function useListing (folderId) {
   const outOfReach = !online || (query.isError && isPassingFailure(query.error))
   const kept = useKeptListing({ folderId, sort, order, enabled: outOfReach })
 
-  if (kept) return { ...kept, loaded: true, query: { data: kept, refetch: query.refetch }, queryOptions }
+  const { refetch } = query
+  const keptListing = useMemo(() => {
+    return kept && asListing({ kept, queryOptions, refetch })
+  }, [kept, queryOptions, refetch])
 
-  return { folder, items, loaded: query.data !== undefined, query, queryOptions }
+  return keptListing ?? { folder, items, loaded: query.data !== undefined, query, queryOptions }
+}
+
+// The Viewer swipes through the query's pages, so the kept items become its one page.
+function asListing ({ kept, queryOptions, refetch }) {
+  const data = { pages: [{ items: kept.items, nextCursor: null }], pageParams: [null] }
+
+  return {
+    ...kept,
+    loaded: true,
+    query: { data, refetch },
+    queryOptions: { ...queryOptions, initialData: data }
+  }
 }
