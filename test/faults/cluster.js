@@ -21,9 +21,10 @@ export async function startCluster ({ usesBucket }) {
     ...(bucket && { ...S3_ENV, S3_URL: bucket.url })
   }
   const crashes = []
+  const onLog = (line) => line.includes('"msg":"internal_error"') && crashes.push(line)
 
   async function start (ROLE) {
-    const started = await spawnServer({ env: { ...env, ROLE } })
+    const started = await spawnServer({ env: { ...env, ROLE }, onLog })
     // A process that we killed has no exit code.
     started.exited.then(async (exitCode) => exitCode !== null && crashes.push(await started.stderr))
 

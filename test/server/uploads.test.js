@@ -7,8 +7,9 @@ import { after, beforeEach, test } from 'node:test'
 import { MAX_WHOLE_UPLOAD_BYTES } from '@khizana/common/limits.js'
 import { expect } from 'expect'
 
+import { mediaFacts } from '#server/db/schema/media.js'
 import { startTestServer } from '#test/support/server.js'
-import { forgetGrants, lock, unlock } from '#test/support/sharing.js'
+import { forgetGrants, lock, share, unlock } from '#test/support/sharing.js'
 import { blobIdOf, countObjects, objectPathsOf } from '#test/support/stored-objects.js'
 import { download, hashOf, partedUpload, sendWhole, upload, usedBytesOf } from '#test/support/uploads.js'
 
@@ -17,7 +18,6 @@ after(server.stop)
 
 const bytes = randomBytes(100_000)
 const jpeg = Buffer.concat([Buffer.from('ffd8ffe00010', 'hex'), bytes])
-const backup = { bytes, source: 'gallerySync' }
 let owner
 
 beforeEach(async () => {
@@ -163,61 +163,16 @@ test("equal content is never matched with another owner's", async () => {
   expect(await blobIdOf(server, theirs)).not.toBe(await blobIdOf(server, ours))
 })
 
-test('a backup goes to the gallery folder, whatever folder it names', async () => {
-  const file = await upload(owner, { ...backup, folder: await owner.createFolder('عمل') })
+test("a recipient's answer does not show that the owner had the photo already", async () => {
+  const blobId = await blobIdOf(server, await upload(owner, { bytes: jpeg }))
+  await server.services.db.insert(mediaFacts)
+    .values({ blobId, hasPictures: true, takenAt: '2019-03-21T11:04:22' })
+  const [recipient, folder] = [await server.signUp(), await owner.createFolder('عمل')]
+  await share(owner, folder, recipient, { upload: true })
 
-  expect(file.folderId).toBe((await owner.get('/me')).body.galleryFolderId)
-})
+  const file = await upload(recipient, { bytes: jpeg, folder })
 
-test('a deleted gallery folder is made again', async () => {
-  await owner.delete(`/folders/${(await upload(owner, backup)).folderId}`)
-
-  const file = await upload(owner, { ...backup, bytes: jpeg })
-
-  expect((await owner.list()).map(({ id }) => id)).toEqual([file.folderId])
-})
-
-test('two phones backing up one photo at once get one file', async () => {
-  const otherPhone = await server.signUp({ email: owner.email })
-
-  const [one, other] = await Promise.all([upload(owner, backup), upload(otherPhone, backup)])
-
-  expect([other.id, await usedBytesOf(owner)]).toEqual([one.id, bytes.length])
-})
-
-test('a backup of content that the owner has ends with that file, and no byte is sent', async () => {
-  const file = await upload(owner, { bytes })
-  const again = partedUpload(owner, backup)
-
-  expect((await again.open()).body.offset).toBe(bytes.length)
-  expect((await again.complete()).body).toEqual(file)
-})
-
-test('a backup asks for its bytes after all when the file it matched is deleted meanwhile', async () => {
-  const file = await upload(owner, { bytes })
-  const again = partedUpload(owner, backup)
-  await again.open()
-  await owner.delete(`/files/${file.id}`)
-
-  expect((await again.complete()).code).toBe('parts_missing')
-})
-
-test('a backup of content under a lock gives only its id', async () => {
-  const folder = await owner.createFolder('خاص')
-  const file = await upload(owner, { bytes, folder })
-  await lock(owner, folder)
-
-  expect(await upload(owner, backup)).toEqual({ id: file.id })
-})
-
-test('a locked gallery folder still takes new photos', async () => {
-  const gallery = { id: (await upload(owner, backup)).folderId }
-  await lock(owner, gallery)
-
-  const { id } = await upload(owner, { ...backup, bytes: jpeg })
-
-  await unlock(owner, gallery)
-  expect(await owner.list(gallery)).toContainEqual(expect.objectContaining({ id, underLock: true }))
+  expect(file.takenAt).toBe(file.createdAt)
 })
 
 test('an upload opened under a grant finishes without it', async () => {

@@ -7,23 +7,35 @@ import { prepared } from '#server/db/prepared.js'
 import { blobs, objects } from '#server/db/schema/blobs.js'
 import { isKeyConflict, outdatedKey } from './master-keys.js'
 
-const UNCHECKED = { contentHash: null, sizeBytes: null, mime: null }
+const UNCHECKED = { contentHash: null, totalBytes: null, mime: null }
 
 const selectWrappedKey = prepared('find_wrapped_key', (db) => db
   .select({ blobId: blobs.id, masterKeyId: blobs.masterKeyId, wrappedKey: blobs.wrappedKey })
   .from(blobs)
   .where(eq(blobs.id, sql.placeholder('blobId'))))
 
-const upsertBlob = prepared('record_blob', (db) => {
-  const checked = placeholders(Object.keys(UNCHECKED))
+function upsertBlob (db) {
+  const checked = { ...placeholders(['contentHash', 'mime']), sizeBytes: sql.placeholder('totalBytes') }
 
   return db.insert(blobs)
-    .values({ ...placeholders(['id', 'ownerUid', 'masterKeyId', 'wrappedKey', 'createdAt']), ...checked })
+    .values({
+      id: sql.placeholder('blobId'),
+      ...placeholders(['ownerUid', 'masterKeyId', 'wrappedKey', 'createdAt']),
+      ...checked
+    })
     .onConflictDoUpdate({ target: blobs.id, set: checked })
-})
+}
 
-export const recordPart = prepared('record_part', (db) => db
-  .insert(objects).values(placeholders(['name', 'blobId', 'kind', 'number', 'sizeBytes'])))
+function insertPart (db) {
+  return db.insert(objects).values(placeholders(['name', 'blobId', 'kind', 'number', 'sizeBytes']))
+}
+
+const recordBlobAlone = prepared('record_blob', upsertBlob)
+
+const recordBlobWithPart = prepared('record_blob_with_part', (db) =>
+  insertPart(db.with(db.$with('blob').as(upsertBlob(db)))))
+
+export const recordPart = prepared('record_part', insertPart)
 
 export async function findWrappedKey (db, blobId) {
   const [wrapped] = await selectWrappedKey(db, { blobId })
@@ -31,12 +43,17 @@ export async function findWrappedKey (db, blobId) {
   return wrapped
 }
 
-/** Adds the blob's row, or fills in `checked`, its `{ contentHash, sizeBytes, mime }`, once known. */
-export async function recordBlob (tx, { blob, ownerUid, checked = UNCHECKED, now }) {
-  const { id, masterKeyId, wrappedKey } = blob
+/**
+ * Adds the blob's row, with that of its first `part` if one is given. `checked` is its
+ * `{ contentHash, totalBytes, mime }` once they are known, and fills in a row that is already there.
+ */
+export async function recordBlob (tx, { blob, ownerUid, part, checked = UNCHECKED, now }) {
+  const { id: blobId, masterKeyId, wrappedKey } = blob
+  const row = { blobId, ownerUid, masterKeyId, wrappedKey, createdAt: new Date(now), ...checked }
+  const record = part ? recordBlobWithPart : recordBlobAlone
 
   try {
-    await upsertBlob(tx, { id, ownerUid, masterKeyId, wrappedKey, createdAt: new Date(now), ...checked })
+    await record(tx, { ...row, ...part })
   } catch (error) {
     throw isKeyConflict(error) ? outdatedKey() : error
   }

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm'
 
 import { blobs } from '#server/db/schema/blobs.js'
 import { items } from '#server/db/schema/items.js'
-import { deleteUnfinishedBlob, recordBlob, recordPart } from '#server/storage/blob-rows.js'
+import { deleteUnfinishedBlob, recordBlob } from '#server/storage/blob-rows.js'
 import { afterBackupWindow, releaseBlobs } from '#server/storage/release.js'
 
 /** Gives that blob's `{ id, mime }`, and the parts to discard after the commit. */
@@ -23,13 +23,12 @@ export async function keepOneBlob (tx, { upload, known, received, stored, now })
 
 async function keepReceived (tx, { upload, received, damaged, now }) {
   const { ownerUid, contentHash, sizeBytes } = upload
-  const { blob, mime, newParts } = received
+  const { blob, mime, newParts: [part] } = received
 
   // The damaged blob gives up its hash first, since an owner's hashes are unique.
   if (damaged) await tx.update(blobs).set({ contentHash: null }).where(eq(blobs.id, damaged.id))
 
-  await recordBlob(tx, { blob, ownerUid, checked: { contentHash, sizeBytes, mime }, now })
-  for (const part of newParts) await recordPart(tx, { ...part, blobId: blob.id })
+  await recordBlob(tx, { blob, ownerUid, part, checked: { contentHash, totalBytes: sizeBytes, mime }, now })
 
   if (damaged) {
     await tx.update(items).set({ blobId: blob.id }).where(eq(items.blobId, damaged.id))

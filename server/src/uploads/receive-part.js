@@ -8,9 +8,9 @@ import { prepared } from '#server/db/prepared.js'
 import { uploads } from '#server/db/schema/uploads.js'
 import { inTransaction } from '#server/db/transaction.js'
 import { ApiError } from '#server/http/api-error.js'
+import { findWrappedKey, recordBlob, recordPart } from '#server/storage/blob-rows.js'
 import { newBlob, unwrapBlobKey } from '#server/storage/master-keys.js'
 import { ORIGINAL, discardParts, writePart } from '#server/storage/parts.js'
-import { findWrappedKey, recordBlob, recordPart } from '#server/storage/blob-rows.js'
 import { renewHold } from './open-upload.js'
 import { holdEnd, isHeld } from './quota.js'
 import { readBody, requireDeclaredSize } from './request-body.js'
@@ -81,8 +81,9 @@ function confirmPart (services, { caller, upload, blob, part }) {
     if (!isUnchanged) return false
 
     const now = services.clock.now()
-    if (!upload.blobId) await recordBlob(tx, { blob, ownerUid: upload.ownerUid, now })
-    await recordPart(tx, { ...part, blobId: blob.id })
+    if (upload.blobId) await recordPart(tx, { ...part, blobId: blob.id })
+    else await recordBlob(tx, { blob, ownerUid: upload.ownerUid, part, now })
+
     await advance(tx, {
       ...current,
       blobId: blob.id,

@@ -1,0 +1,74 @@
+// Signed requests to a bucket. They use node:http and not fetch, which keeps a copy of a streamed
+// body in case of a redirect.
+
+import http from 'node:http'
+import https from 'node:https'
+import { text } from 'node:stream/consumers'
+import { pipeline } from 'node:stream/promises'
+
+import { SECOND_MS } from '@khizana/common/time.js'
+import { AwsV4Signer } from 'aws4fetch'
+
+import { StoreUnavailable } from './errors.js'
+
+// A body moves at the pace of a phone, so it gets longer than the bucket's own steps do.
+const ANSWER_WITHIN_MS = 20 * SECOND_MS
+const BODY_SILENCE_MS = 90 * SECOND_MS
+const FIRST_REFUSAL_STATUS = 300
+
+/** Gives `send`, which resolves with a successful response. A refusal has `status` and `s3Code`. */
+export function createS3Sender ({ url, region, accessKey, secretKey }) {
+  const transport = url.startsWith('https:') ? https : http
+  const signing = {
+    service: 's3', region, accessKeyId: accessKey, secretAccessKey: secretKey, cache: new Map()
+  }
+
+  return async function send ({ method, path, headers, body = [] }) {
+    const signed = await new AwsV4Signer({ ...signing, method, url: `${url}/${path}` }).sign()
+    const request = transport.request(signed.url, {
+      method,
+      headers: { ...Object.fromEntries(signed.headers), ...headers },
+      timeout: ANSWER_WITHIN_MS
+    })
+
+    const response = await exchange(request, body).catch(throwUnreachable)
+    if (response.statusCode < FIRST_REFUSAL_STATUS) return response
+
+    const status = response.statusCode
+    const [s3Code = 'with no code'] = valuesOf({ xml: await readText(response), tag: 'Code' })
+    request.destroy()
+
+    throw Object.assign(new StoreUnavailable(`The bucket answered ${status} ${s3Code}`), { status, s3Code })
+  }
+}
+
+export function readText (response) {
+  return text(response).catch(throwUnreachable)
+}
+
+export function throwUnreachable (cause) {
+  throw new StoreUnavailable(`The bucket cannot be reached: ${cause.code ?? cause.message}`, { cause })
+}
+
+// Our names, error codes and page tokens hold no character that XML escapes.
+export function valuesOf ({ xml, tag }) {
+  return Array.from(xml.matchAll(`<${tag}>([^<]+)</${tag}>`), (match) => match[1])
+}
+
+// A refusal can come before the body has all been sent, so the two are not awaited in turn.
+function exchange (request, body) {
+  const awaitAnswer = () => request.setTimeout(ANSWER_WITHIN_MS)
+
+  return new Promise((resolve, reject) => {
+    // This takes over from the request's own timeout once it has connected.
+    request.setTimeout(BODY_SILENCE_MS, () => request.destroy(new Error('it stopped answering')))
+    request.on('finish', awaitAnswer)
+    request.on('error', reject)
+    request.on('response', (response) => {
+      request.off('finish', awaitAnswer).setTimeout(BODY_SILENCE_MS)
+      resolve(response)
+    })
+
+    pipeline(body, request).catch(reject)
+  })
+}

@@ -1,0 +1,62 @@
+// Writes that are on the disk itself, and not only in the system's cache, when they resolve.
+
+import { open } from 'node:fs/promises'
+
+import { StoreUnavailable } from './errors.js'
+
+// Also the most that a stalled client can make us hold.
+const WRITE_BYTES = 256 * 1024
+const EARLY_SYNC_BYTES = 1536 * 1024
+const PRIVATE_FILE = 0o600
+
+export async function writeSynced ({ path, sizeBytes, source }) {
+  const file = await open(path, 'wx', PRIVATE_FILE)
+  const syncs = []
+  let written = 0
+
+  try {
+    for await (const buffers of inWrites(source)) {
+      written += (await file.writev(buffers)).bytesWritten
+
+      // The disk works while the rest is still arriving, which leaves the last sync little to do.
+      const isDue = written >= (syncs.length + 1) * EARLY_SYNC_BYTES && written < sizeBytes
+      if (isDue) syncs.push(file.datasync().catch((error) => error))
+    }
+
+    // A full disk takes part of a write and reports no error.
+    if (written !== sizeBytes) throw new StoreUnavailable('The disk took only part of an object')
+    await file.sync()
+
+    // The system reports a failed write to one sync only, so none of them may be ignored.
+    const failure = (await Promise.all(syncs)).find(Boolean)
+    if (failure) throw failure
+  } finally {
+    await file.close()
+  }
+}
+
+export async function syncFolder (path) {
+  const folder = await open(path)
+
+  try {
+    await folder.sync()
+  } finally {
+    await folder.close()
+  }
+}
+
+async function * inWrites (source) {
+  const buffers = []
+  let bytes = 0
+
+  for await (const buffer of source) {
+    buffers.push(buffer)
+    bytes += buffer.length
+    if (bytes < WRITE_BYTES) continue
+
+    yield buffers.splice(0)
+    bytes = 0
+  }
+
+  if (buffers.length > 0) yield buffers
+}
