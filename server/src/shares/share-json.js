@@ -1,9 +1,10 @@
 // Reads shares together with the names that go with them, and shapes them for clients.
 
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
 import { addUp } from '#server/access/rights.js'
+import { prepared } from '#server/db/prepared.js'
 import { users } from '#server/db/schema/accounts.js'
 import { items } from '#server/db/schema/items.js'
 import { shares } from '#server/db/schema/shares.js'
@@ -13,6 +14,9 @@ const owner = alias(users, 'owner')
 const grantee = alias(users, 'grantee')
 const granter = alias(users, 'granter')
 const source = alias(shares, 'source')
+
+const selectShare = prepared('select_share', (db) => selectShares(db)
+  .where(eq(shares.id, sql.placeholder('shareId'))))
 
 export function selectShares (db, extraColumns = {}) {
   return db
@@ -35,7 +39,7 @@ export function selectShares (db, extraColumns = {}) {
 }
 
 export async function readShareJson (db, { caller, shareId }) {
-  const [row] = await selectShares(db).where(eq(shares.id, shareId))
+  const [row] = await selectShare(db, { shareId })
 
   return shareJson(row, caller)
 }
