@@ -1,6 +1,8 @@
 // What every route shares: the shape of an error, the answer in an outage, and a log that keeps
 // secrets.
 
+import { EventEmitter, once } from 'node:events'
+import { request } from 'node:http'
 import { after, test } from 'node:test'
 
 import { sql } from 'drizzle-orm'
@@ -16,7 +18,8 @@ import { addFile } from '#test/support/sharing.js'
 const AS_JSON = { headers: { 'Content-Type': 'application/json' } }
 
 const logLines = []
-const log = createLog({ level: 'debug', destination: { write: (line) => logLines.push(line) } })
+const logging = new EventEmitter().on('line', (line) => logLines.push(line))
+const log = createLog({ level: 'debug', destination: { write: (line) => logging.emit('line', line) } })
 const server = await startTestServer({ log })
 after(server.stop)
 
@@ -33,6 +36,14 @@ async function whileDatabaseIsDown (task) {
     await admin.query(`alter database ${name} allow_connections true`)
     await admin.end()
   }
+}
+
+async function beginChunkedRequest () {
+  const headers = { ...AS_JSON.headers, Expect: '100-continue' }
+  const outgoing = request(`${server.url}/auth/code`, { method: 'POST', headers })
+  await once(outgoing, 'continue')
+
+  return outgoing
 }
 
 test('health answers GET and HEAD without a token', async () => {
@@ -66,6 +77,22 @@ test('a JSON body past 256 KiB gets a 400 that names the limit, and never a 413'
   const { status, body } = await server.stranger.post('/auth/code', { email: 'a'.repeat(256 * 1024) })
 
   expect([status, body.error.message]).toEqual([400, 'A JSON body can hold at most 256 KiB'])
+})
+
+test('a JSON body of no stated length meets the same limit', async () => {
+  const outgoing = await beginChunkedRequest()
+
+  const [response] = await once(outgoing.end('{"email":"a@example.com"}'.padEnd(256 * 1024 + 1)), 'response')
+
+  expect(response.resume().statusCode).toBe(400)
+})
+
+test('a client that hangs up in the middle of a body is not logged as a failure', async () => {
+  const outgoing = await beginChunkedRequest()
+
+  const [[line]] = await Promise.all([once(logging, 'line'), once(outgoing.destroy(), 'error')])
+
+  expect(JSON.parse(line)).toMatchObject({ route: '/auth/code', status: 400 })
 })
 
 test('a forwarded address is ignored unless the proxy is trusted', async () => {

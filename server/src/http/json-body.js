@@ -8,7 +8,7 @@ import { ApiError } from './api-error.js'
 
 const ARRIVAL_LIMIT_MS = 30 * SECOND_MS
 
-const limitUnknownLength = bodyLimit({ maxSize: MAX_JSON_BYTES, onError: refuseAsTooLarge })
+const readWithinLimit = bodyLimit({ maxSize: MAX_JSON_BYTES, onError: refuseAsTooLarge })
 
 export function limitJsonSize (context, next) {
   // Hono's limit wraps the body in a web stream, which is slow, and needless when a length is given.
@@ -26,6 +26,17 @@ export async function cutStalledJson (context, next) {
 
   await next()
   clearTimeout(deadline)
+}
+
+async function limitUnknownLength (context, next) {
+  try {
+    await readWithinLimit(context, next)
+  } catch (error) {
+    // A client that hangs up is no failure of ours.
+    if (!context.env.incoming.readableAborted) throw error
+
+    throw new ApiError('invalid_request', { message: 'The body was cut short' })
+  }
 }
 
 // Not a 413, which the app reads as a full account.
