@@ -39,7 +39,7 @@ export function createMovableClock ({ frozen = false, startAt = Date.now() } = {
     nextDueIn,
 
     after (ms, task) {
-      const timer = { dueAt: elapsed() + ms, task }
+      const timer = { dueAt: elapsed() + Math.ceil(ms), task }
       timers.add(timer)
       followRealTime(timer)
 

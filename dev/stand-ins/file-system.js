@@ -10,7 +10,7 @@ export function createFileSystemStandIn ({ platform, disk, contentOfAsset }) {
   const browserUris = new WeakMap()
 
   function uriOf (path) {
-    const content = inBrowser && (disk.find(path)?.content ?? contentOfAsset(path))
+    const content = inBrowser && (contentOfAsset(path) ?? disk.find(path)?.content)
     if (!content) return path.startsWith('/') ? `file://${path}` : path
 
     if (!browserUris.has(content)) {

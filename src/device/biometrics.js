@@ -1,6 +1,7 @@
 // Asks for a face or a fingerprint. The keychain has no call for just that, so this saves a guarded
 // marker and reads it back: Android prompts on the save, and iOS on the read.
 
+import { Platform } from 'react-native'
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
@@ -17,13 +18,17 @@ import { common } from '#strings/common.js'
 
 const service = 'app.khizana.lock'
 const MARKER = 'recognised'
+const ANDROID_11 = 30
+
+// Android 9 and 10 refuse a prompt that takes both strong biometrics and the passcode.
+const canAskForPasscode = () => Platform.OS === 'ios' || Platform.Version >= ANDROID_11
 
 async function confirm ({ title, allowPasscode }) {
   const options = {
     service,
     authenticationPrompt: { title, cancel: common.cancel },
     accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
-    accessControl: allowPasscode
+    accessControl: allowPasscode && canAskForPasscode()
       ? ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE
       : ACCESS_CONTROL.BIOMETRY_ANY,
     // Left to choose, an Android phone with no biometrics would store the marker unguarded.
@@ -47,6 +52,6 @@ async function confirm ({ title, allowPasscode }) {
 export const biometrics = {
   // iOS also answers false while too many failed tries have locked the sensor.
   isEnrolled: async () => Boolean(await getSupportedBiometryType()),
-  hasPasscode: isPasscodeAuthAvailable,
+  hasPasscode: async () => canAskForPasscode() && isPasscodeAuthAvailable(),
   confirm
 }

@@ -17,14 +17,14 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
   const sensor = createSensor({ biometrics, storage: openStorage('app-lock') })
   const report = reportUnexpected(device)
   const current = () => store.getState().appLock
-  const change = (changes) => store.dispatch(appLockChanged(changes))
 
   let subscriptions = []
+  let stopped = false
   let phone = null
   let leftAt = null
   let openPrompt = null
   let promptIsDue = false
-  // So that a broken sensor shuts nobody out. It lasts until the app next locks itself.
+  // So that a broken sensor shuts nobody out. It ends with the first minute away.
   let passcodePasses = justSignedIn
 
   async function start () {
@@ -40,7 +40,13 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
   }
 
   function stop () {
-    for (const unsubscribe of subscriptions.splice(0)) unsubscribe()
+    stopped = true
+    for (const unsubscribe of subscriptions) unsubscribe()
+  }
+
+  // A prompt may be answered after a sign-out, when the store belongs to the next account.
+  function change (changes) {
+    if (!stopped) store.dispatch(appLockChanged(changes))
   }
 
   async function checkPhone () {
@@ -80,9 +86,9 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
     const awayMs = clock.now() - leftAt
     leftAt = null
 
-    if (current().enabled && (awayMs > MAX_AWAY_MS || awayMs < 0)) {
+    if (awayMs > MAX_AWAY_MS || awayMs < 0) {
       passcodePasses = false
-      lock()
+      if (current().enabled) lock()
     }
     change({ away: false })
     checkPhone().catch(report)
@@ -99,9 +105,6 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
   async function unlock () {
     promptIsDue = false
     const recognised = await recognise(appLockStrings.unlockPrompt)
-    // The store is shared with whoever signs in next.
-    if (subscriptions.length === 0) return
-
     change({ locked: !recognised, failed: !recognised })
     if (!recognised || !phone.unsure) return
 

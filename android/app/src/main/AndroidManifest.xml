@@ -32,7 +32,8 @@
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:requestLegacyExternalStorage="true"
-    android:usesCleartextTraffic="${usesCleartextTraffic}">
+    android:usesCleartextTraffic="${usesCleartextTraffic}"
+    tools:replace="android:allowBackup">
 
     <activity
       android:name=".MainActivity"

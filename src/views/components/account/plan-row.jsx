@@ -10,7 +10,5 @@ export function PlanRow () {
   const { billing } = useDevice()
   const { data: plan } = useQuery({ queryKey: ['plan'], queryFn: billing.getPlan, meta: { persist: false } })
 
-  return (
-    <ListRow icon='cloud-outline' title={planStrings.title} detail={plan && planStrings.free(plan.quotaBytes)} />
-  )
+  return <ListRow title={planStrings.title} detail={plan && planStrings.free(plan.quotaBytes)} />
 }

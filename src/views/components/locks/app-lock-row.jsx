@@ -15,7 +15,6 @@ export function AppLockRow () {
 
   return (
     <SwitchRow
-      icon='fingerprint'
       title={appLockStrings.row}
       detail={available ? appLockStrings.rowHint : appLockStrings.notEnrolled}
       value={enabled}

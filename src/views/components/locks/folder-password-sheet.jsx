@@ -3,7 +3,7 @@
 import { useState } from 'react'
 
 import { folderLockStrings } from '#strings/folder-locks.js'
-import { ListRow } from '#views/components/list-row.jsx'
+import { MenuRow } from '#views/components/menu-row.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 
 import { ForgottenPasswordSheet } from './forgotten-password-sheet.jsx'
@@ -21,14 +21,9 @@ export function FolderPasswordSheet ({ folder, onClose }) {
 
   return (
     <Sheet title={folderLockStrings.manageTitle(folder.name)} onClose={onClose}>
-      <ListRow icon='key-outline' title={folderLockStrings.change} onPress={() => setChoice('new')} />
-      <ListRow icon='lock-open-outline' title={folderLockStrings.remove} onPress={() => setChoice('remove')} />
-      <ListRow
-        icon='lock-alert-outline'
-        title={folderLockStrings.forgot}
-        divider={false}
-        onPress={() => setChoice('forgot')}
-      />
+      <MenuRow icon='key-outline' title={folderLockStrings.change} onPress={() => setChoice('new')} />
+      <MenuRow icon='lock-open-outline' title={folderLockStrings.remove} onPress={() => setChoice('remove')} />
+      <MenuRow icon='lock-question' title={folderLockStrings.forgot} onPress={() => setChoice('forgot')} />
     </Sheet>
   )
 }
