@@ -11,7 +11,6 @@ export const common = {
   copied: 'تم النسخ',
   delete: 'حذف',
   undo: 'تراجع',
-  done: 'تم',
   ok: 'حسنًا',
   open: 'فتح',
   openSettings: 'فتح الإعدادات',

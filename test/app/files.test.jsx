@@ -60,6 +60,20 @@ describe('browsing', () => {
     expect(app.hasControl('عرض في قائمة')).toBe(true)
   })
 
+  test('Retry brings a folder that failed to load, with what may be done in it', async () => {
+    const { app } = await openFiles({ folders: ['عمل'] })
+    await app.control('عمل')
+    const failure = { status: 500, headers: { 'Error-Code': 'internal_error' } }
+    const mendServer = app.controls.network.intercept(() => new Response('{}', failure))
+    await app.press('عمل')
+    await app.see('تعذّر التحميل')
+    mendServer()
+
+    await app.press('إعادة المحاولة')
+
+    expect(await app.control('رفع ملفات')).toBeVisible()
+  })
+
   test('offline, the listing stays and nothing can be changed', async () => {
     const { app } = await openFiles({ files: ['عقد.txt'] })
     await app.control('إضافة')

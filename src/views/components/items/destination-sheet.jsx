@@ -25,8 +25,8 @@ export function DestinationSheet ({ items, onChoose, onClose }) {
   const { api } = useAccount()
   const [folderId, setFolderId] = useState(ROOT_ID)
   const [naming, setNaming] = useState(false)
-  const folder = useFolder(folderId)
   const query = useInfiniteQuery(subfoldersQuery({ api, folderId }))
+  const folder = useFolder({ folderId, listedAt: query.dataUpdatedAt })
 
   const choices = useMemo(() => {
     const movedIds = new Set(items.map((item) => item.id))

@@ -1,6 +1,7 @@
 // A folder with its path and rights, or undefined until they are known.
 
 import { useQuery } from '@tanstack/react-query'
+import { useEffect, useEffectEvent } from 'react'
 
 import { folderQuery } from '#core/files/queries.js'
 import { ROOT_ID } from '#core/files/root-id.js'
@@ -9,9 +10,14 @@ import { useAccount } from '#views/hooks/use-core.js'
 // The top is the same for everyone, so it needs no request and is there offline.
 const TOP = { id: ROOT_ID, path: [], can: { upload: true, own: true } }
 
-export function useFolder (folderId) {
+/** `listedAt` is when the list of its items last arrived. */
+export function useFolder ({ folderId, listedAt }) {
   const { api } = useAccount()
-  const { data } = useQuery({ ...folderQuery({ api, folderId }), enabled: folderId !== ROOT_ID })
+  const query = useQuery({ ...folderQuery({ api, folderId }), enabled: folderId !== ROOT_ID })
 
-  return folderId === ROOT_ID ? TOP : data
+  // Retry and pull to refresh belong to the list, so a folder that failed with it follows it.
+  const retryIfFailed = useEffectEvent(() => query.isError && query.refetch())
+  useEffect(() => { retryIfFailed() }, [listedAt])
+
+  return folderId === ROOT_ID ? TOP : query.data
 }

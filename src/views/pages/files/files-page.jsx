@@ -30,13 +30,12 @@ export function FilesPage () {
   const { folderId = ROOT_ID } = useParams()
   const online = useOnline()
   const listing = useListing(folderId)
-  const error = useStandingError(listing.query)
-  const selection = useSelection(folderId)
+  const refused = isRefusal(useStandingError(listing.query))
+  const selection = useSelection({ folderId, refused })
   const [sheet, setSheet] = useState(null)
 
   const { folder, items, loaded } = listing
   const isTop = folderId === ROOT_ID
-  const refused = isRefusal(error)
   const someoneElses = folder && !folder.can.own
   const nothingYet = isTop && loaded && items.length === 0
   const canAdd = online && loaded && Boolean(folder?.can.upload)

@@ -18,9 +18,9 @@ export function useListing (folderId) {
   const online = useOnline()
   const { sort, order } = useSelector((state) => state.filesView)
 
-  const folder = useFolder(folderId)
   const queryOptions = useMemo(() => itemsQuery({ api, folderId, sort, order }), [api, folderId, sort, order])
   const query = useInfiniteQuery(queryOptions)
+  const folder = useFolder({ folderId, listedAt: query.dataUpdatedAt })
   const items = useMemo(() => recordsOf(query.data), [query.data])
 
   const outOfReach = !online || (query.isError && isPassingFailure(query.error))

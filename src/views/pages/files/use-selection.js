@@ -1,4 +1,4 @@
-// The items that are selected in a folder, as a Map by id.
+// The items that are selected in a folder, as a Map by id. A lock or a revoke ends the selection.
 
 import { useCallback, useState } from 'react'
 
@@ -7,10 +7,12 @@ import { useAction } from '#views/hooks/use-action.js'
 import { useBackPress } from '#views/hooks/use-back-press.js'
 import { useAccount } from '#views/hooks/use-core.js'
 
-export function useSelection (folderId) {
+export function useSelection ({ folderId, refused }) {
   const { api } = useAccount()
   const [items, setItems] = useState(new Map())
   const clear = () => setItems(new Map())
+
+  if (refused && items.size > 0) clear()
 
   const toggle = useCallback((item) => setItems((before) => {
     const after = new Map(before)
