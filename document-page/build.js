@@ -1,7 +1,7 @@
-// Builds the document page to where the Android and iOS projects and the preview read it.
+// Builds the document page to the path given, or to where the Android and iOS projects read it.
 
-import { fileURLToPath } from 'node:url'
+import { join } from 'node:path'
 
 import { buildDocumentPage } from './bundle.js'
 
-await buildDocumentPage(fileURLToPath(new URL('../assets/web/document-viewer/index.html', import.meta.url)))
+await buildDocumentPage(process.argv[2] ?? join(import.meta.dirname, '../assets/web/document-viewer/index.html'))

@@ -1,17 +1,17 @@
 // Shows a text file as text, whatever markup it holds.
 
-import { decodeLines } from './decode-text.js'
+import { decodeText } from './decode-text.js'
 
-const LINES_PER_BLOCK = 200
+// The browser lays out only the blocks in view, so a long file opens at once. A block ends with a line
+// where it can, and otherwise with a word.
+const BLOCK = /.{0,8000}\n|.{1,8000}(?:$|\s)|.{1,8000}/gsu
 
 export function showText (bytes) {
-  const lines = decodeLines(bytes)
-
-  // The browser lays out only the blocks in view, so a long file opens at once.
   const container = document.getElementById('text')
-  for (let first = 0; first < lines.length; first += LINES_PER_BLOCK) {
+
+  for (const [text] of decodeText(bytes).matchAll(BLOCK)) {
     const block = document.createElement('pre')
-    block.textContent = lines.slice(first, first + LINES_PER_BLOCK).join('\n') + '\n'
+    block.textContent = text
     container.append(block)
   }
   container.hidden = false

@@ -112,12 +112,13 @@ test('markup in a text file stays text', async (context) => {
   expect(await view.page.locator('#text :not(pre)').count()).toBe(0)
 })
 
-test('a text that spans several messages arrives whole', async (context) => {
-  const text = Array.from({ length: 50000 }, (_, line) => `السطر رقم ${line}`).join('\n')
+test('a single line that spans several messages arrives whole, in blocks', async (context) => {
+  const text = Array.from({ length: 50000 }, (_, id) => `{"الرقم":${id}}`).join()
 
   const view = await showingText(context, Buffer.from(text))
 
   expect(view.text === text).toBe(true)
+  expect(await view.page.locator('pre').count()).toBeGreaterThan(50)
 })
 
 test('Arabic saved as Windows-1256 reads correctly', async (context) => {

@@ -1,14 +1,15 @@
 // The document page that ships in the app, built afresh and opened in Chromium as a phone opens it:
 // over file://, with no network.
 
+import { execFile } from 'node:child_process'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
+import { promisify } from 'node:util'
 
 import { sendDocument } from '#core/content/send-document.js'
 
-import { buildDocumentPage } from '../../document-page/bundle.js'
 import { launchBrowser } from './browser.js'
 
 const PHONE = { viewport: { width: 390, height: 700 }, hasTouch: true, isMobile: true, offline: true }
@@ -16,7 +17,8 @@ const PHONE = { viewport: { width: 390, height: 700 }, hasTouch: true, isMobile:
 export async function startDocumentPages () {
   const folder = await mkdtemp(join(tmpdir(), 'khizana-document-page-'))
   const path = join(folder, 'index.html')
-  await buildDocumentPage(path)
+  // In a process of its own, since Jest cannot load Vite.
+  await promisify(execFile)(process.execPath, ['document-page/build.js', path])
 
   const browser = await launchBrowser()
   const context = await browser.newContext(PHONE)

@@ -5,7 +5,7 @@ import { test } from 'node:test'
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js'
 import { expect } from 'expect'
 
-import { decodeLines } from '../../document-page/decode-text.js'
+import { decodeText } from '../../document-page/decode-text.js'
 
 const FILES = [
   ['نعم', ''],
@@ -26,12 +26,12 @@ const ENCODERS = {
 
 for (const [name, encode] of Object.entries(ENCODERS)) {
   test(`Arabic saved as ${name} reads correctly`, () => {
-    const decoded = FILES.map((lines) => decodeLines(encode(lines.join('\r\n'))))
+    const decoded = FILES.map((lines) => decodeText(encode(lines.join('\r\n'))).split('\n'))
 
     expect(decoded).toEqual(FILES)
   })
 }
 
 test('every kind of line ending ends a line', () => {
-  expect(decodeLines(Buffer.from('أ\nب\r\nج\rد'))).toEqual(['أ', 'ب', 'ج', 'د'])
+  expect(decodeText(Buffer.from('أ\nب\r\nج\rد'))).toBe('أ\nب\nج\nد')
 })
