@@ -5,7 +5,7 @@ import { reportUnexpected } from '#core/report-unexpected.js'
 
 const FILES_AT_ONCE = 3
 // After one of these, every file that waits would fail in the same way.
-const STOPS_THE_REST = ['network', 'gateway', 'no_space']
+const STOPS_THE_REST = ['network', 'gateway']
 
 export function createSaveQueue ({ device, store }, { kept, copies, onChange, onFailure }) {
   const report = reportUnexpected(device)

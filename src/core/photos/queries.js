@@ -1,6 +1,7 @@
 // The Photos timeline: how many photos each month holds, and then each month's photos as they are needed.
 
 import { MAX_PAGE_SIZE } from '@khizana/common/limits.js'
+import { HOUR_MS } from '@khizana/common/time.js'
 
 import { pagedQuery } from '#core/queries/paged-query.js'
 
@@ -22,8 +23,8 @@ export function monthPhotosQuery ({ api, month }) {
   return pagedQuery({
     queryKey: monthKey(month),
     fetchPage: ({ cursor, signal }) => fetchMonthPage({ api, month, cursor, signal }),
-    // Every row that scrolls in asks for its month, so only an event may make it stale.
-    staleTime: Infinity
+    // Every row that scrolls in asks for its month, which must not fetch it again. An event still does.
+    staleTime: HOUR_MS
   })
 }
 

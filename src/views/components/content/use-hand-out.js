@@ -27,6 +27,7 @@ export function useHandOut ({ prepare, onClose }) {
     try {
       onProgress(0)
       job.copy ??= await prepare({ signal, onProgress })
+      if (signal.aborted) return discard()
 
       setState({ step: 'delivering' })
       const delivered = await job.copy.deliver(destination)
@@ -39,10 +40,10 @@ export function useHandOut ({ prepare, onClose }) {
     }
   }
 
-  // For when the download that is kept has gone out of date.
   function discard () {
     job.copy?.discard()
     job.copy = null
+    setState(CHOOSING)
   }
 
   // A stray tap beside the sheet must not throw a long download away.

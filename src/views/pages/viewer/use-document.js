@@ -1,5 +1,6 @@
 // Opens a PDF or a text file in the document page, and follows what that page answers.
 
+import { SECOND_MS } from '@khizana/common/time.js'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { PixelRatio } from 'react-native'
 
@@ -11,6 +12,9 @@ import { useAccount } from '#views/hooks/use-core.js'
 import { useOnline } from '#views/hooks/use-online.js'
 
 const OPENING = { step: 'opening', receivedBytes: 0 }
+const UNREADABLE = { step: 'unreadable' }
+// A web view too old for the page's script never answers.
+const PAGE_START_MS = 20 * SECOND_MS
 
 /** Its `step` is 'opening', 'needsPassword', 'shown', 'unreadable' or 'failed' (with an `error`). */
 export function useDocument (file) {
@@ -35,6 +39,10 @@ export function useDocument (file) {
       if (!signal.aborted) update({ step: 'failed', error })
     }
   })
+
+  useEffect(() => {
+    if (!pageIsReady) return account.device.clock.after(PAGE_START_MS, () => setState(UNREADABLE))
+  }, [account, pageIsReady])
 
   const shouldOpen = pageIsReady && state.step === 'opening'
   useEffect(() => {
@@ -67,6 +75,6 @@ export function useDocument (file) {
     ...state,
     tryPassword,
     retry: () => setState(OPENING),
-    webViewProps: { ref: webView, onMessage, onError: () => update({ step: 'unreadable' }) }
+    webViewProps: { ref: webView, onMessage, onError: () => setState(UNREADABLE) }
   }
 }

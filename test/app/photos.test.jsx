@@ -1,0 +1,130 @@
+// The Photos tab, with a few real photos and with a hundred thousand made-up ones.
+
+import { fireEvent, waitFor } from '@testing-library/react-native'
+
+import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { photo } from '#test/support/pictures.js'
+import { upload } from '#test/support/uploads.js'
+
+jest.mock('react-native-gesture-handler', () => require('#test/support/still-gallery.jsx'))
+jest.mock('react-native-zoom-toolkit', () => require('#test/support/still-gallery.jsx'))
+
+const server = serverForThisFile({ worker: true })
+
+const addPhoto = async (owner, fields) => upload(owner, { ...fields, keepBoth: true, bytes: await photo({}) })
+const tiles = (app) => app.screen.queryAllByLabelText(/\.jpg$/)
+
+async function openPhotos (options) {
+  const app = await openApp({ server, ...options })
+  await app.press('الصور')
+
+  return app
+}
+
+/** Answers the timeline's calls in the server's place, for more photos than a test can upload. */
+async function openMadeUpPhotos (months) {
+  const monthsFetched = new Set()
+
+  function pageOf (query) {
+    const { month, count } = months.find((counted) => counted.month === query.get('month'))
+    const start = Number(query.get('cursor'))
+    const end = Math.min(count, start + Number(query.get('limit')))
+    const items = Array.from({ length: end - start }, (_, place) => `${month}-${start + place}`)
+      .map((id) => ({ id, type: 'file', name: `${id}.jpg`, mime: 'image/jpeg' }))
+    monthsFetched.add(month)
+
+    return { items, nextCursor: end < count ? String(end) : null }
+  }
+
+  function answer ({ url }, send) {
+    const { pathname, searchParams } = new URL(url)
+    if (pathname === '/photos/months') return Response.json({ items: months })
+    if (pathname === '/photos') return Response.json(pageOf(searchParams))
+
+    return pathname.endsWith('/thumbnail') ? new Response('picture') : send()
+  }
+
+  const app = await openPhotos({ prepare: ({ controls }) => controls.network.intercept(answer) })
+  return { app, monthsFetched }
+}
+
+const HUNDRED_MONTHS_OF_A_THOUSAND = Array.from({ length: 100 }, (_, monthsAgo) => {
+  return { month: new Date(Date.UTC(2026, 11 - monthsAgo)).toISOString().slice(0, 7), count: 1000 }
+})
+
+test('photos stand under the month they were taken, and one from another device joins them', async () => {
+  const owner = await server.signUp()
+  await addPhoto(owner, { name: 'قديمة.jpg', takenAt: '2019-03-21T11:04:22' })
+  const app = await openPhotos({ email: owner.email })
+  await app.see('مارس 2019')
+
+  await addPhoto(owner, { name: 'جديدة.jpg', takenAt: '2024-12-31T23:30:00-08:00' })
+
+  await app.see('ديسمبر 2024')
+  await app.control('جديدة.jpg')
+})
+
+test('of 100,000 photos, only those on screen are mounted or fetched', async () => {
+  const { app, monthsFetched } = await openMadeUpPhotos(HUNDRED_MONTHS_OF_A_THOUSAND)
+
+  await app.control('2026-12-0.jpg')
+
+  expect(tiles(app).length).toBeLessThan(200)
+  expect([...monthsFetched]).toEqual(['2026-12'])
+})
+
+test('jumping seven years back loads that month and nothing of the years between', async () => {
+  const { app, monthsFetched } = await openMadeUpPhotos(HUNDRED_MONTHS_OF_A_THOUSAND)
+
+  await app.press('الانتقال إلى شهر')
+  await app.press('2019')
+  await app.press('مارس 2019')
+
+  await app.control('2019-03-0.jpg')
+  expect([...monthsFetched].filter((month) => month > '2020' && month < '2026')).toEqual([])
+})
+
+test('scrolling deep into a month loads its later pages', async () => {
+  const { app } = await openMadeUpPhotos([{ month: '2026-12', count: 100000 }])
+  const first = await app.control('2026-12-0.jpg')
+
+  // Under Jest a row is 64 high and holds six photos.
+  fireEvent.scroll(first, { nativeEvent: { contentOffset: { x: 0, y: 64 * 300 } } })
+
+  await app.control('2026-12-1810.jpg')
+})
+
+test('the Viewer goes on from one month into the next', async () => {
+  const { app } = await openMadeUpPhotos([{ month: '2026-12', count: 1 }, { month: '2026-11', count: 200 }])
+  await app.press('2026-12-0.jpg')
+
+  await app.press('التالي')
+
+  await app.see('2026-11-0.jpg')
+})
+
+function startEndlessUpload (app) {
+  return new Promise((resolve) => {
+    app.controls.network.intercept((request, send) => {
+      if (!request.path.startsWith('/uploads/')) return send()
+
+      resolve(request)
+      return new Promise(() => {})
+    })
+    app.controls.gallery.add({ content: 'x'.repeat(1000) })
+    app.account().backup.turnOn()
+  })
+}
+
+test("an upload's progress draws no photo again", async () => {
+  const { app } = await openMadeUpPhotos([{ month: '2026-12', count: 6 }, { month: '2026-11', count: 100000 }])
+  const request = await startEndlessUpload(app)
+  const drawnBefore = (await app.control('2026-12-0.jpg')).props
+
+  await waitFor(() => {
+    request.onProgress(500)
+    expect(app.state().backup.current.sentBytes).toBe(500)
+  })
+
+  expect((await app.control('2026-12-0.jpg')).props === drawnBefore).toBe(true)
+})

@@ -1,0 +1,171 @@
+// What reaches the phone's disk when files are looked at or handed out, and what must not.
+
+import { after, test } from 'node:test'
+
+import { MINUTE_MS } from '@khizana/common/time.js'
+import { expect } from 'expect'
+
+import { entriesOverLimit, MAX_CACHE_BYTES, MAX_CACHE_ENTRIES } from '#core/cache/cache-limit.js'
+import { openReader, pictureUri } from '#core/content/sources.js'
+import { virtualContent } from '#dev/stand-ins/content.js'
+import { downloadsOf, idsOnDisk, phoneAndComputer } from '#test/support/owner-phone.js'
+import { eventually } from '#test/support/phone.js'
+import { photo } from '#test/support/pictures.js'
+import { startTestServer } from '#test/support/server.js'
+import { addFile, lock, PASSWORD, share } from '#test/support/sharing.js'
+
+const server = await startTestServer({ worker: true })
+after(server.stop)
+
+const addPhoto = async (person, folder) => addFile(person, folder, { name: 'صورة.jpg', bytes: await photo({}) })
+const look = (phone, file, part = 'thumbnail') => pictureUri(phone.account(), { file, part })
+
+async function folderWithPhoto (context) {
+  const { phone, computer } = await phoneAndComputer({ server, context })
+  const folder = await computer.createFolder('العائلة')
+
+  return { phone, computer, folder, file: await addPhoto(computer, folder) }
+}
+
+async function photoUnderOpenLock (context) {
+  const { phone, computer, folder, file: beforeLock } = await folderWithPhoto(context)
+  await lock(computer, folder)
+  await phone.account().folderLocks.unlock({ folderId: folder.id, password: PASSWORD })
+
+  return { phone, beforeLock, file: await phone.account().api.files.file(beforeLock.id) }
+}
+
+test('a thumbnail that was seen once shows after a cold start with no network', async (context) => {
+  const { phone, file } = await folderWithPhoto(context)
+  await look(phone, file)
+
+  phone.controls.network.set('offline')
+  await phone.restart()
+
+  expect(await look(phone, file)).toBe(`file://${phone.controls.files.paths()[0]}`)
+})
+
+test('a thumbnail is fetched again after the system empties the cache', async (context) => {
+  const { phone, file } = await folderWithPhoto(context)
+  await look(phone, file)
+
+  phone.controls.files.emptyCache()
+  await look(phone, file)
+
+  expect(idsOnDisk(phone)).toEqual([file.id])
+})
+
+test('a thumbnail that scrolled away before its turn is never fetched', async (context) => {
+  const { phone, file } = await folderWithPhoto(context)
+  const controller = new AbortController()
+
+  const loading = pictureUri(phone.account(), { file, part: 'thumbnail', signal: controller.signal })
+  controller.abort()
+
+  await expect(loading).rejects.toMatchObject({ code: 'network' })
+  expect(downloadsOf(phone, { file, part: 'thumbnail' })).toEqual([])
+})
+
+test('a full cache gives up what was used longest ago', async (context) => {
+  const { phone, computer, file: older } = await folderWithPhoto(context)
+  await look(phone, older)
+  phone.controls.files.write(phone.controls.files.paths()[0], virtualContent({ sizeBytes: MAX_CACHE_BYTES }))
+  phone.controls.clock.advance(1)
+
+  const newer = await addFile(computer)
+  await openReader(phone.account(), { file: newer })
+
+  await eventually(() => expect(idsOnDisk(phone)).toEqual([newer.id]))
+})
+
+test('the cache is bounded by its number of files too', () => {
+  const entries = Array.from({ length: MAX_CACHE_ENTRIES + 2 }, (_, usedAt) => ({ usedAt, sizeBytes: 1 }))
+
+  expect(entriesOverLimit(entries).map(({ usedAt }) => usedAt)).toEqual([1, 0])
+})
+
+test('a kept photo has its preview with no network, though it was never opened', async (context) => {
+  const { phone, file } = await folderWithPhoto(context)
+  await phone.account().offline.keep(file)
+  await eventually(() => expect(phone.state().offline.kept[file.id].status).toBe('saved'))
+
+  phone.controls.network.set('offline')
+
+  expect(await look(phone, file, 'preview')).toContain(phone.device.fileSystem.documentsDir)
+})
+
+test("a revoke empties the recipient's cache of the share, and of nothing else", async (context) => {
+  const { phone, computer: recipient, file: own } = await folderWithPhoto(context)
+  const owner = await server.signUp()
+  const shared = await addPhoto(owner)
+  const given = await share(owner, shared, recipient)
+  await Promise.all([look(phone, own), look(phone, shared), look(phone, shared, 'preview')])
+
+  await owner.delete(`/shares/${given.id}`)
+
+  await eventually(() => expect(idsOnDisk(phone)).toEqual([own.id]))
+})
+
+test('a photo whose folder is locked on another device leaves the cache', async (context) => {
+  const { phone, computer, folder, file } = await folderWithPhoto(context)
+  await look(phone, file)
+
+  await lock(computer, folder)
+
+  await eventually(() => expect(idsOnDisk(phone)).toEqual([]))
+})
+
+test('what is under an open lock is shown without touching the disk', async (context) => {
+  const { phone, file } = await photoUnderOpenLock(context)
+
+  const uri = await look(phone, file, 'preview')
+  const read = await openReader(phone.account(), { file, onProgress: () => {} })
+
+  expect(uri).toMatch(/^data:image\/jpeg;base64,\/9j\//)
+  expect(await read({ start: 0, length: 3 })).toBe('/9j/')
+  expect(phone.controls.files.paths()).toEqual([])
+})
+
+test('a listing from before the lock cannot bring a locked photo into the cache', async (context) => {
+  const { phone, beforeLock } = await photoUnderOpenLock(context)
+
+  await expect(look(phone, beforeLock)).rejects.toMatchObject({ code: 'folder_locked' })
+  expect(phone.controls.files.paths()).toEqual([])
+})
+
+test('what is under an open lock cannot be kept offline', async (context) => {
+  const { phone, file } = await photoUnderOpenLock(context)
+
+  await expect(phone.account().offline.keep(file)).rejects.toMatchObject({ code: 'folder_locked' })
+})
+
+test('a locked file that is saved to the phone leaves no copy in the app', async (context) => {
+  const { phone, file } = await photoUnderOpenLock(context)
+
+  const copy = await phone.account().outbox.prepareFile({ file })
+  await Promise.all([copy.deliver('files'), copy.discard()])
+
+  expect(phone.controls.picker.saved[0].bytes).toHaveLength(file.sizeBytes)
+  expect(phone.controls.files.paths()).toEqual([])
+})
+
+test('a file sent to another app stays long enough to be read, and then goes', async (context) => {
+  const { phone, file } = await folderWithPhoto(context)
+  const copy = await phone.account().outbox.prepareFile({ file })
+
+  await Promise.all([copy.deliver('app'), copy.discard()])
+  expect(phone.controls.files.paths()).toEqual([expect.stringMatching(/\/صورة\.jpg$/)])
+
+  phone.controls.clock.advance(5 * MINUTE_MS)
+  await eventually(() => expect(phone.controls.files.paths()).toEqual([]))
+})
+
+test("the longest Arabic name is cut to what a phone's disk takes, with its extension", async (context) => {
+  const { phone, computer } = await phoneAndComputer({ server, context })
+  const file = await addFile(computer, null, { name: `${'ع'.repeat(251)}.txt` })
+
+  const copy = await phone.account().outbox.prepareFile({ file })
+  await copy.deliver('files')
+
+  expect(phone.controls.picker.saved[0].name).toBe(`${'ع'.repeat(125)}.txt`)
+})

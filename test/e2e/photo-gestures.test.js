@@ -1,0 +1,46 @@
+// Swiping and zooming in the Viewer, with the real gesture libraries.
+
+import { after, test } from 'node:test'
+
+import { expect } from 'expect'
+
+import { eventually } from '#test/support/phone.js'
+import { photo } from '#test/support/pictures.js'
+import { startBrowserPreview } from '#test/support/preview.js'
+import { upload } from '#test/support/uploads.js'
+
+const WIDTH = 390
+
+const preview = await startBrowserPreview()
+after(preview.stop)
+
+const owner = await preview.server.signUp()
+for (const seed of [1, 2]) await upload(owner, { name: `${seed}.jpg`, bytes: await photo({ seed }) })
+
+async function openFirstPhoto () {
+  const { page, press } = await preview.openPhone({ email: owner.email, width: WIDTH })
+  const boxOf = (name) => page.getByRole('img', { name }).first().boundingBox()
+  await press('1.jpg')
+  await eventually(async () => expect((await boxOf('2.jpg')).x).toBeLessThan(-WIDTH))
+
+  return { mouse: page.mouse, boxOf }
+}
+
+test('a swipe to the right brings in the next photo, as an Arabic page turns', async () => {
+  const { mouse, boxOf } = await openFirstPhoto()
+
+  await mouse.move(40, 400)
+  await mouse.down()
+  await mouse.move(350, 400, { steps: 8 })
+  await mouse.up()
+
+  await eventually(async () => expect((await boxOf('2.jpg')).x).toBeCloseTo(0))
+})
+
+test('a double tap enlarges the photo', async () => {
+  const { mouse, boxOf } = await openFirstPhoto()
+
+  await mouse.dblclick(WIDTH / 2, 400)
+
+  await eventually(async () => expect((await boxOf('1.jpg')).width).toBeGreaterThan(2 * WIDTH))
+})
