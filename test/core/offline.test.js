@@ -133,6 +133,16 @@ test('a kept folder follows what is added to it and deleted from it', async (con
   await eventually(() => expect(idsOnDisk(phone)).toEqual([added.id]))
 })
 
+test('a file in a kept folder follows a change of its rights', async (context) => {
+  const { owner, recipient, folder, file, given } = await sharedFolder(server, {})
+  const { phone } = await phoneAndComputer({ server, context, person: recipient })
+  await keep(phone, folder)
+
+  await owner.patch(`/shares/${given.id}`, { perms: { rename: true } })
+
+  await eventually(() => expect(phone.account().offline.recordOf(file.id).item.can.rename).toBe(true))
+})
+
 test('a file added to a kept folder later waits for Wi-Fi', async (context) => {
   const { phone, computer, folder } = await folderWithFile(context)
   phone.controls.network.set('mobile')

@@ -61,7 +61,7 @@ export function createFolderFollower ({ api, device }, { kept, onAdded, onFailur
 
   function hasChanged ({ item, folderId }) {
     const record = kept.get(item.id)
-    if (record.holderId === folderId) return record.item.name !== item.name
+    if (record.holderId === folderId) return kept.isOutdated(item)
 
     // Two folders that swapped places would hold each other until both are listed again.
     return !kept.treeOf(record).includes(kept.get(folderId))

@@ -22,6 +22,11 @@ export function createKeptItems (storage) {
   const chosen = () => all().filter((record) => record.chosen)
   const heldBy = (folderId) => [...idsByHolder.get(folderId) ?? []].map(get)
 
+  // True when the item is kept, and the server now describes it differently.
+  function isOutdated (item) {
+    return records.has(item.id) && JSON.stringify(get(item.id).item) !== JSON.stringify(item)
+  }
+
   // The record itself and all that lie beneath it.
   function treeOf (record) {
     return [record, ...heldBy(record.item.id).flatMap(treeOf)]
@@ -85,5 +90,5 @@ export function createKeptItems (storage) {
     return write([])
   }
 
-  return { get, all, chosen, heldBy, treeOf, strays, load: () => inTurn(load), save, forget, close }
+  return { get, all, chosen, heldBy, isOutdated, treeOf, strays, load, save, forget, close }
 }

@@ -72,8 +72,7 @@ export function createOffline (account) {
   function onQueryEvent ({ action, query }) {
     if (action?.type !== 'success' || action.manual) return
 
-    const isNewer = (item) => item.updatedAt > kept.get(item.id)?.item.updatedAt && !item.underLock
-    const changed = recordsOf(query.state.data).filter(isNewer)
+    const changed = recordsOf(query.state.data).filter((item) => kept.isOutdated(item) && !item.underLock)
     if (changed.length > 0) kept.save(changed.map((item) => ({ item }))).then(publish, report)
   }
 
