@@ -18,12 +18,19 @@ export function createCore ({ device }) {
 
     try {
       store.dispatch(networkChanged(await device.network.current()))
-      await session.restore()
+      await session.restore().catch(restoreOnceSeen)
     } catch (error) {
       // A keychain that cannot be read must not leave the app on its launch screen.
       device.crashReports.record(error)
       store.dispatch(signedOut())
     }
+  }
+
+  // A locked phone may refuse its keychain to an app that the system started. Sign-in would then
+  // meet whoever opens the app, and signing in again would erase their offline files.
+  async function restoreOnceSeen () {
+    await whenActive(device.appState)
+    await session.restore()
   }
 
   function startOnce () {
@@ -38,4 +45,17 @@ export function createCore ({ device }) {
   }
 
   return { device, store, api, session, account: session.account, start: startOnce, stop }
+}
+
+function whenActive (appState) {
+  if (appState.current() === 'active') return
+
+  return new Promise((resolve) => {
+    const unsubscribe = appState.subscribe((state) => {
+      if (state !== 'active') return
+
+      unsubscribe()
+      resolve()
+    })
+  })
 }
