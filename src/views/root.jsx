@@ -14,9 +14,12 @@ import { colors } from '#styles/tokens.js'
 import { AccountRoot } from './account-root.jsx'
 import { ErrorBoundary } from './components/error-boundary.jsx'
 import { CoreContext, useCore } from './hooks/use-core.js'
+import { Launch } from './navigation/use-deep-links.js'
 import { SignInPage } from './pages/sign-in/sign-in-page.jsx'
 
 export function Root ({ core }) {
+  const [launch] = useState({})
+
   useEffect(() => { core.start() }, [core])
 
   // Android draws edge to edge and no longer shrinks the window for the keyboard, so both pad.
@@ -29,7 +32,7 @@ export function Root ({ core }) {
             <KeyboardAvoidingView behavior='padding' style={styles.fill}>
               <View style={styles.fill}>
                 <ErrorBoundary>
-                  <Session />
+                  <Launch value={launch}><Session /></Launch>
                 </ErrorBoundary>
               </View>
             </KeyboardAvoidingView>

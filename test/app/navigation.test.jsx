@@ -100,6 +100,16 @@ describe('links', () => {
     expect(await app.control('عمل')).toBeVisible()
   })
 
+  test('a link that reopens the screens of a running app opens its folder', async () => {
+    const { app, folder } = await appWithFileInFolder()
+    await app.control('عمل')
+    jest.spyOn(app.device.linking, 'initialUrl').mockResolvedValue(`khizana://folders/${folder.id}`)
+
+    await app.reopenScreens()
+
+    expect(await app.see('إجازة 2026.txt')).toBeVisible()
+  })
+
   test('a link to someone else\'s folder says "No access"', async () => {
     const folder = await (await server.signUp()).createFolder('عمل')
     const app = await openApp({ server })

@@ -44,7 +44,9 @@ export async function openApp ({ server, signedIn = true, email, prepare, ...opt
   Object.assign(app.controls, controls)
   Object.assign(app, createHands(app), {
     restart: (how) => relaunch(app, () => restart(how)),
-    reinstall: () => relaunch(app, reinstall)
+    reinstall: () => relaunch(app, reinstall),
+    // As when Android closes the app's window and later opens another, in the same JavaScript.
+    reopenScreens: () => relaunch(app, () => {})
   })
 
   if (signedIn) app.user = await app.signIn(email)

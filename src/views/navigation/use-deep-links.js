@@ -1,6 +1,6 @@
 // Opens the link that launched the app, and those that arrive while it runs.
 
-import { useEffect, useEffectEvent } from 'react'
+import { createContext, useContext, useEffect, useEffectEvent } from 'react'
 import { useNavigate } from 'react-router-native'
 
 import { reportUnexpected } from '#core/report-unexpected.js'
@@ -8,11 +8,15 @@ import { useDevice } from '#views/hooks/use-core.js'
 
 import { pathOfLink } from './deep-link.js'
 
+// An object for each launch of the screens. Android can launch them again in the same JavaScript.
+export const Launch = createContext(null)
+
 // The system repeats the launch link whenever it is asked, even to the next account that signs in.
 const launchesFollowed = new WeakSet()
 
 export function useDeepLinks () {
   const device = useDevice()
+  const launch = useContext(Launch)
   const navigate = useNavigate()
 
   const follow = useEffectEvent((url) => {
@@ -21,11 +25,11 @@ export function useDeepLinks () {
   })
 
   useEffect(() => {
-    if (!launchesFollowed.has(device)) {
-      launchesFollowed.add(device)
+    if (!launchesFollowed.has(launch)) {
+      launchesFollowed.add(launch)
       device.linking.initialUrl().then((url) => follow(url)).catch(reportUnexpected(device))
     }
 
     return device.linking.subscribe((url) => follow(url))
-  }, [device])
+  }, [device, launch])
 }
