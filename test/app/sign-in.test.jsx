@@ -2,7 +2,10 @@
 
 import { randomUUID } from 'node:crypto'
 
+import { AccessibilityInfo } from 'react-native'
+
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { eventually } from '#test/support/phone.js'
 
 const server = serverForThisFile()
 
@@ -47,6 +50,15 @@ test('a wrong code is named, and stays in its field to be mended', async () => {
 
   await app.see('الرمز غير صحيح أو انتهت صلاحيته')
   expect(app.screen.getByLabelText('رمز الدخول')).toHaveDisplayValue('00000000')
+})
+
+test("a screen reader is told a field's error", async () => {
+  const app = await openApp({ server, signedIn: false })
+  const announce = AccessibilityInfo.announceForAccessibility.mockClear()
+
+  await app.press('تسجيل الدخول')
+
+  await eventually(() => expect(announce).toHaveBeenCalledWith(expect.stringMatching(/أدخل بريدًا/)))
 })
 
 test('a code that was sent again signs in', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native'
 
 import { colors, radius, sizes, space } from '#styles/tokens.js'
 import { fonts, textStyles } from '#styles/type.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
 import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
@@ -65,13 +66,15 @@ function useTypedText (value) {
 }
 
 function Remark ({ error, success, hint }) {
-  if (error) return <Text role='alert' aria-live='polite' variant='caption' tone='error'>{error}</Text>
+  useAnnouncement(error || success)
+
+  if (error) return <Text role='alert' variant='caption' tone='error'>{error}</Text>
   if (!success) return hint ? <Text variant='caption' tone='secondary'>{hint}</Text> : null
 
   return (
     <View style={styles.success}>
       <Icon name='check' size={sizes.smallIcon} tone='success' />
-      <Text aria-live='polite' variant='caption' tone='success' style={styles.successText}>{success}</Text>
+      <Text variant='caption' tone='success' style={styles.successText}>{success}</Text>
     </View>
   )
 }

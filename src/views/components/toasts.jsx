@@ -2,12 +2,13 @@
 
 import { SECOND_MS } from '@khizana/common/time.js'
 import { useEffect } from 'react'
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native'
+import { Animated, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissToast } from '#core/toasts/slice.js'
 import { colors, radius, sizes, space } from '#styles/tokens.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useDevice } from '#views/hooks/use-core.js'
 import { useEntrance } from '#views/hooks/use-entrance.js'
 
@@ -29,9 +30,8 @@ function Toast ({ id, text, action }) {
   const marginBottom = useSafeAreaInsets().bottom
   const opacity = useEntrance({ from: 0, to: 1 })
 
+  useAnnouncement(text)
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text)
-
     return clock.after(action ? DECIDING_MS : READING_MS, () => dispatch(dismissToast(id)))
   }, [action, clock, dispatch, id, text])
 
