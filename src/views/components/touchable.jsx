@@ -5,6 +5,9 @@ import { TouchableRipple } from 'react-native-paper'
 
 import { colors } from '#styles/tokens.js'
 
+// Android would draw its ripple behind the children, where a photo hides it.
+const RIPPLE = { color: colors.pressed, foreground: true }
+
 export function Touchable ({ label, role = 'button', disabled, style, children, ...pressableProps }) {
   return (
     <TouchableRipple
@@ -12,6 +15,7 @@ export function Touchable ({ label, role = 'button', disabled, style, children, 
       role={role}
       aria-label={label}
       disabled={disabled}
+      background={RIPPLE}
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
       style={[style, disabled && styles.disabled]}
