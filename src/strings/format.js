@@ -5,6 +5,9 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066'
 const FIRST_STRONG_ISOLATE = '\u2068'
 const END_OF_ISOLATE = '\u2069'
 
+// Made once: on Hermes each `toLocaleString` builds a formatter on the native side.
+const WESTERN_NUMBERS = new Intl.NumberFormat('en-US')
+
 const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB']
 const UNIT_STEP = 1024
 const WHOLE_NUMBERS_FROM = 100
@@ -29,7 +32,7 @@ export function joinDetails (details) {
 }
 
 export function formatNumber (number) {
-  return number.toLocaleString('en-US')
+  return WESTERN_NUMBERS.format(number)
 }
 
 export function formatSize (bytes) {
