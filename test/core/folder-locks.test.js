@@ -2,12 +2,13 @@
 
 import { after, before, test } from 'node:test'
 
+import { InfiniteQueryObserver } from '@tanstack/react-query'
 import { expect } from 'expect'
 
 import { itemsQuery } from '#core/files/queries.js'
 import { publish } from '#test/support/links.js'
 import { clientOf, FOLDER_PASSWORD, leaveFor, makePrivateFolder } from '#test/support/locks.js'
-import { startPhone } from '#test/support/phone.js'
+import { eventually, startPhone } from '#test/support/phone.js'
 import { photo } from '#test/support/pictures.js'
 import { startTestServer } from '#test/support/server.js'
 import { upload } from '#test/support/uploads.js'
@@ -49,6 +50,20 @@ test('Arabic digits open a password that was set in Western ones', async (contex
   await list()
 
   expect(inMemory()).toContain('وصية')
+})
+
+test('a refusal that was on its way during the unlock does not keep the folder closed', async (context) => {
+  const { phone, folder, unlock, inMemory } = await phoneWithFolder(context)
+  const { api, queryClient, refresher } = phone.account()
+  // Its refetch when the socket connects would hide the fault.
+  refresher.stop()
+  const unlocked = unlock()
+  phone.controls.network.intercept((request, send) => unlocked.then(send))
+
+  const listing = new InfiniteQueryObserver(queryClient, itemsQuery({ api, folderId: folder.id }))
+  const closeListing = listing.subscribe(() => {})
+
+  await eventually(() => expect(inMemory()).toContain('وصية')).finally(closeListing)
 })
 
 test('leaving the app closes the folder', async (context) => {

@@ -15,14 +15,14 @@ export function createFolderLocks ({ api, device, queryClient, store }) {
     if (device.appState.current() === 'background') return
 
     store.dispatch(folderUnlocked({ folderId, grant }))
-    queryClient.invalidateQueries()
+    await refetchEverything()
   }
 
   /** Gives the number of public links that the lock disabled. */
   async function setPassword ({ folderId, password, currentPassword }) {
     const linksDisabled = await api.locks.setPassword({ folderId, password, currentPassword })
     relock([folderId])
-    queryClient.invalidateQueries()
+    await refetchEverything()
 
     return linksDisabled
   }
@@ -30,11 +30,17 @@ export function createFolderLocks ({ api, device, queryClient, store }) {
   async function removePassword ({ folderId, currentPassword }) {
     await api.locks.removePassword({ folderId, currentPassword })
     store.dispatch(foldersRelocked([folderId]))
-    queryClient.invalidateQueries()
+    await refetchEverything()
   }
 
   async function deleteUnread ({ folderId, requestId, code }) {
     await api.locks.deleteUnread({ folderId, requestId, code })
+    await refetchEverything()
+  }
+
+  // A first fetch that is under way would not be restarted, and was sent under the old locks.
+  async function refetchEverything () {
+    await queryClient.cancelQueries()
     queryClient.invalidateQueries()
   }
 
