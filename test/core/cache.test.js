@@ -169,3 +169,14 @@ test("the longest Arabic name is cut to what a phone's disk takes, with its exte
 
   expect(phone.controls.picker.saved[0].name).toBe(`${'ع'.repeat(125)}.txt`)
 })
+
+for (const [name, savedName] of [['صورة.JPG', 'صورة.JPG'], ['صورة 2.5', 'صورة 2.5.jpg']]) {
+  test(`a photo named ${name} reaches the gallery as ${savedName}`, async (context) => {
+    const { phone, file } = await folderWithPhoto(context)
+
+    const copy = await phone.account().outbox.prepareFile({ file: { ...file, name } })
+    await copy.deliver('gallery')
+
+    expect(phone.controls.gallery.saved).toMatchObject([{ name: savedName }])
+  })
+}

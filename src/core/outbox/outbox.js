@@ -8,6 +8,8 @@ import { createDownloadFolder } from '#core/content/download-folder.js'
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { createTurns } from '#core/turns.js'
 
+import { galleryName } from './gallery-name.js'
+
 // Android says that a file is shared as soon as an app is chosen, before that app has read it.
 const TIME_TO_READ_MS = 5 * MINUTE_MS
 const MAX_NAME_BYTES = 255
@@ -66,12 +68,19 @@ function createCopy ({ device, folder, file }) {
   const remove = () => folder.wipe().catch(reportUnexpected(device))
   let wentToAnApp = false
 
+  function pathForGallery () {
+    const name = diskName(galleryName(file))
+    const copy = ({ path }) => device.fileSystem.copy({ from: file.path, to: path })
+
+    return name === file.name ? file.path : folder.add({ name, expected: {} }, copy)
+  }
+
   /** `destination` is 'files', 'gallery' or 'app'. Gives false when the person cancelled. */
   async function deliver (destination) {
     if (destination === 'files') return device.picker.saveFile(file)
 
     if (destination === 'gallery') {
-      await device.gallery.saveToGallery({ path: file.path, isVideo: file.mime.startsWith('video/') })
+      await device.gallery.saveToGallery({ path: await pathForGallery(), isVideo: file.mime.startsWith('video/') })
     } else {
       wentToAnApp = true
       await device.shareSheet.file(file)
