@@ -18,6 +18,10 @@ export function phoneForThisFile ({ appState }) {
   AppState.currentState = appState
   Linking.getInitialURL.mockResolvedValue(null)
 
+  // With a cold cache these take long to compile, which must not count against a test's time.
+  require('#device/device.js')
+  require('#views/root.jsx')
+
   beforeAll(async () => { Object.assign(server, await startServerProcess()) })
   afterAll(async () => {
     await core?.stop()
