@@ -1,5 +1,7 @@
 // Two API processes and a worker, as `npm start` runs them, on a throw-away database and store.
 
+import { EventEmitter } from 'node:events'
+
 import { signIn } from '#test/support/http-client.js'
 import { spawnServer } from '#test/support/production-server.js'
 import { S3_ENV } from '#test/support/s3.js'
@@ -9,7 +11,7 @@ import { startRelay } from './relay.js'
 
 const ROLES = ['api', 'api', 'worker']
 
-export async function startCluster ({ usesBucket }) {
+export async function startCluster ({ usesBucket, env: overrides }) {
   const settings = await createTestSettings()
   const smtp = await startSmtpSink()
   const database = await startRelay(settings.env.DATABASE_URL)
@@ -18,10 +20,21 @@ export async function startCluster ({ usesBucket }) {
     ...settings.env,
     SMTP_URL: smtp.url,
     DATABASE_URL: database.url,
-    ...(bucket && { ...S3_ENV, S3_URL: bucket.url })
+    ...(bucket && { ...S3_ENV, S3_URL: bucket.url }),
+    ...overrides
   }
   const crashes = []
-  const onLog = (line) => line.includes('"msg":"internal_error"') && crashes.push(line)
+
+  // Emits each entry of the servers' logs under its message.
+  const log = new EventEmitter().on('internal_error', (entry) => crashes.push(entry))
+
+  function onLog (line) {
+    // A kill can cut a line short.
+    if (!line.endsWith('"}')) return
+
+    const entry = JSON.parse(line)
+    log.emit(entry.msg, entry)
+  }
 
   async function start (ROLE) {
     const started = await spawnServer({ env: { ...env, ROLE }, onLog })
@@ -42,6 +55,7 @@ export async function startCluster ({ usesBucket }) {
     processes,
     apis,
     crashes,
+    log,
     signUp: () => signIn({ url: apis()[0].url, codeFor: smtp.mailbox.codeFor }),
 
     async restart (index) {

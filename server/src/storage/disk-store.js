@@ -8,7 +8,7 @@ import { DamagedObject, StoreUnavailable } from './errors.js'
 import { SHARDS, objectPath, shardPath } from './object-names.js'
 import { syncFolder, writeSynced } from './synced-files.js'
 
-const READ_BYTES = 512 * 1024
+const READ_BYTES = 256 * 1024
 const LIST_BATCH = 1000
 const PRIVATE_FOLDER = 0o700
 

@@ -1,11 +1,13 @@
 // Writes that are on the disk itself, and not only in the system's cache, when they resolve.
 
 import { open } from 'node:fs/promises'
+import { Writable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
+import { callbackify } from 'node:util'
 
 import { StoreUnavailable } from './errors.js'
 
-// Also the most that a stalled client can make us hold.
-const WRITE_BYTES = 256 * 1024
+const QUEUED_BYTES = 256 * 1024
 const EARLY_SYNC_BYTES = 1536 * 1024
 const PRIVATE_FILE = 0o600
 
@@ -14,14 +16,16 @@ export async function writeSynced ({ path, sizeBytes, source }) {
   const syncs = []
   let written = 0
 
-  try {
-    for await (const buffers of inWrites(source)) {
-      written += (await file.writev(buffers)).bytesWritten
+  async function writeAll (queued) {
+    written += (await file.writev(queued.map(({ chunk }) => chunk))).bytesWritten
 
-      // The disk works while the rest is still arriving, which leaves the last sync little to do.
-      const isDue = written >= (syncs.length + 1) * EARLY_SYNC_BYTES && written < sizeBytes
-      if (isDue) syncs.push(file.datasync().catch((error) => error))
-    }
+    // The disk works while the rest is still arriving, which leaves the last sync little to do.
+    const isDue = written >= (syncs.length + 1) * EARLY_SYNC_BYTES && written < sizeBytes
+    if (isDue) syncs.push(file.datasync().catch((error) => error))
+  }
+
+  try {
+    await pipeline(source, new Writable({ highWaterMark: QUEUED_BYTES, writev: callbackify(writeAll) }))
 
     // A full disk takes part of a write and reports no error.
     if (written !== sizeBytes) throw new StoreUnavailable('The disk took only part of an object')
@@ -43,20 +47,4 @@ export async function syncFolder (path) {
   } finally {
     await folder.close()
   }
-}
-
-async function * inWrites (source) {
-  const buffers = []
-  let bytes = 0
-
-  for await (const buffer of source) {
-    buffers.push(buffer)
-    bytes += buffer.length
-    if (bytes < WRITE_BYTES) continue
-
-    yield buffers.splice(0)
-    bytes = 0
-  }
-
-  if (buffers.length > 0) yield buffers
 }

@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@khizana/common/time.js'
 import { ApiError } from '#server/http/api-error.js'
 
 // Counted from the last byte, so that a slow link is never cut while it moves.
-export const STALLED_BODY_MS = MINUTE_MS
+const STALLED_BODY_MS = MINUTE_MS
 
 export function requireDeclaredSize (request, sizeBytes) {
   const declared = request.headers['content-length']
