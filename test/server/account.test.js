@@ -10,7 +10,7 @@ import { purgeDeletedAccounts } from '#server/accounts/purge-accounts.js'
 import { devices, users } from '#server/db/schema/accounts.js'
 import { blobs } from '#server/db/schema/blobs.js'
 import { items } from '#server/db/schema/items.js'
-import { bodyOf } from '#test/support/http-client.js'
+import { bodyOf, freshCode } from '#test/support/http-client.js'
 import { startTestServer } from '#test/support/server.js'
 import { addFile, listed, pathOf, sharedFolder } from '#test/support/sharing.js'
 
@@ -18,14 +18,8 @@ const server = await startTestServer()
 const { db } = server.services
 after(server.stop)
 
-async function freshCode ({ email }) {
-  const { requestId } = bodyOf(await server.stranger.post('/auth/code', { email }))
-
-  return { requestId, code: server.codeFor(email) }
-}
-
 async function deleteAccount (person) {
-  bodyOf(await person.delete('/me', await freshCode(person)))
+  return bodyOf(await person.delete('/me', await freshCode(server, person)))
 }
 
 const signInAgain = ({ email }, deviceName) => server.signUp({ email, deviceName })
@@ -120,9 +114,15 @@ test('a push token belongs only to the account that sent it last', async () => {
 test('a code mailed to another address does not delete the account', async () => {
   const person = await server.signUp()
 
-  const response = await person.delete('/me', await freshCode({ email: 'finder@example.com' }))
+  const response = await person.delete('/me', await freshCode(server, { email: 'finder@example.com' }))
 
   expect(response.code).toBe('wrong_code')
+})
+
+test('deleting the account answers with the user, and how long they can come back', async () => {
+  const person = await server.signUp()
+
+  expect(await deleteAccount(person)).toEqual({ ...person.user, restorableUntil: expect.any(String) })
 })
 
 test('deleting the account signs every device out', async () => {

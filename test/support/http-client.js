@@ -55,12 +55,18 @@ export async function signIn ({
   displayName
 }) {
   const stranger = createHttpClient({ url })
-  const { requestId } = bodyOf(await stranger.post('/auth/code', { email }))
-  const code = await codeFor(email)
-  const { token, user } = bodyOf(await stranger.post('/auth/signin', { requestId, code, deviceName }))
+  const proof = await freshCode({ url, codeFor }, { email })
+  const { token, user } = bodyOf(await stranger.post('/auth/signin', { ...proof, deviceName }))
 
   const client = createHttpClient({ url, token })
   return { ...client, email, user: displayName ? bodyOf(await client.patch('/me', { displayName })) : user }
+}
+
+/** Has a code mailed, and gives the `{ requestId, code }` that prove who holds the address. */
+export async function freshCode ({ url, codeFor }, { email }) {
+  const { requestId } = bodyOf(await createHttpClient({ url }).post('/auth/code', { email }))
+
+  return { requestId, code: await codeFor(email) }
 }
 
 /** For a step that only arranges a test: a refusal there stops the test and says why. */

@@ -2,9 +2,10 @@
 
 import { and, eq, gt, isNotNull } from 'drizzle-orm'
 
+import { isAnyOf } from '#server/db/is-any-of.js'
 import { devices, users } from '#server/db/schema/accounts.js'
+import { shares } from '#server/db/schema/shares.js'
 import { inTransaction } from '#server/db/transaction.js'
-import { lockOwner } from '#server/files/lock-owner.js'
 import { ApiError } from '#server/http/api-error.js'
 import { disableAccountLinks } from '#server/links/disable-links.js'
 import { endSharesOfAccount } from '#server/shares/end-shares.js'
@@ -18,7 +19,7 @@ export async function deleteAccount (services, { caller, requestId, code }) {
   await spendOwnCode(services, { caller, requestId, code })
 
   const { signedOut, affectedUids } = await inTransaction(services, async (tx) => {
-    await lockOwner(tx, uid)
+    await lockWithSharers(tx, uid)
     await tx.update(users).set({ deletedAt: new Date(clock.now()) }).where(eq(users.uid, uid))
     await disableAccountLinks(tx, { ownerUid: uid })
 
@@ -30,6 +31,20 @@ export async function deleteAccount (services, { caller, requestId, code }) {
 
   events.devicesSignedOut(signedOut.map((device) => device.id))
   events.sharesChanged(affectedUids)
+
+  return readUser(services, caller)
+}
+
+// The shares that the person holds are part of other people's trees, so those owners are locked
+// too. The fixed order keeps two accounts that are deleted at once from waiting for each other.
+async function lockWithSharers (tx, uid) {
+  const sharers = await tx.selectDistinct({ uid: shares.ownerUid }).from(shares)
+    .where(eq(shares.granteeUid, uid))
+
+  await tx.select({ uid: users.uid }).from(users)
+    .where(isAnyOf(users.uid, [uid, ...sharers.map((sharer) => sharer.uid)]))
+    .orderBy(users.uid)
+    .for('no key update')
 }
 
 // Brings the files back. Shares and links stay ended.

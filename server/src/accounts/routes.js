@@ -69,10 +69,11 @@ export function accountRoutes (services) {
     method: 'delete',
     path: '/me',
     summary: 'Delete your account, with a fresh mailed code',
-    body: CodeProof
+    body: CodeProof,
+    gives: UserJson
   }), async (context) => {
-    await deleteAccount(services, { caller: context.get('caller'), ...context.req.valid('json') })
-    return context.body(null, 204)
+    const caller = context.get('caller')
+    return context.json(await deleteAccount(services, { caller, ...context.req.valid('json') }))
   })
 
   routes.openapi(route({

@@ -16,7 +16,13 @@ export async function readItem (services, { caller, itemId, type }) {
 
   const [counted] = await services.db.select({ sharedWith: participantCount }).from(items)
     .where(eq(items.id, item.id))
-  const json = itemJson(item, { can, parentId: access.visibleParentId, ...counted })
 
-  return type === 'folder' ? { ...json, path } : json
+  return accessedItemJson(access, counted)
+}
+
+/** The item that the gate's answer is about. Nothing above the caller's share is named. */
+export function accessedItemJson ({ item, can, path, visibleParentId }, { sharedWith } = {}) {
+  const json = itemJson(item, { can, parentId: visibleParentId, sharedWith })
+
+  return item.type === 'folder' ? { ...json, path } : json
 }

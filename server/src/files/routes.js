@@ -12,7 +12,7 @@ import { readItem } from './read-item.js'
 import { renameAndMove } from './rename-and-move.js'
 import {
   ChangedFileJson, ChangedFolderJson, FileChanges, FileJson, FolderChanges, FolderJson, FolderParams,
-  ItemJson, ListingQuery, NewFolder, OpenedFolderJson
+  FolderWithPathJson, ItemJson, ListingQuery, NewFolder, OpenedFolderJson
 } from './schemas.js'
 
 export function fileRoutes (services) {
@@ -68,11 +68,9 @@ export function fileRoutes (services) {
     method: 'delete',
     path: '/folders/{id}',
     summary: 'Move a folder and all in it to Trash',
-    params: FolderParams
-  }), async (context) => {
-    await deleteItem(services, subjectOf(context, 'folder'))
-    return context.body(null, 204)
-  })
+    params: FolderParams,
+    gives: FolderWithPathJson
+  }), async (context) => context.json(await deleteItem(services, subjectOf(context, 'folder'))))
 
   routes.openapi(route({
     method: 'get',
@@ -98,11 +96,9 @@ export function fileRoutes (services) {
     method: 'delete',
     path: '/files/{id}',
     summary: 'Move a file to Trash',
-    params: IdParams
-  }), async (context) => {
-    await deleteItem(services, subjectOf(context, 'file'))
-    return context.body(null, 204)
-  })
+    params: IdParams,
+    gives: FileJson
+  }), async (context) => context.json(await deleteItem(services, subjectOf(context, 'file'))))
 
   return routes
 }

@@ -11,21 +11,22 @@ const nameOf = (type) => z.string().openapi({ minLength: 1, maxLength: MAX_NAME_
 
 const hasChange = (changes) => Object.keys(changes).length > 0
 
-export const FolderParams = z.object({
-  id: z.union([z.literal('root'), Id], 'must be a UUID or "root"').transform((id) => id === 'root' ? null : id)
-})
+const FolderId = z.union([z.literal('root'), Id], 'must be a UUID or "root"')
+  .transform((id) => id === 'root' ? null : id)
+
+export const FolderParams = z.object({ id: FolderId })
 
 export const ListingQuery = PageQuery.extend({
   sort: z.enum(['name', 'date', 'size']).default('name'),
   order: z.enum(['asc', 'desc']).default('asc')
 })
 
-export const NewFolder = z.object({ name: nameOf('folder'), parentId: Id.nullable().default(null) })
+export const NewFolder = z.object({ name: nameOf('folder'), parentId: FolderId.nullable().default(null) })
 
-export const FolderChanges = z.object({ name: nameOf('folder'), parentId: Id.nullable() })
+export const FolderChanges = z.object({ name: nameOf('folder'), parentId: FolderId.nullable() })
   .partial().refine(hasChange, 'must hold name or parentId')
 
-export const FileChanges = z.object({ name: nameOf('file'), folderId: Id.nullable() })
+export const FileChanges = z.object({ name: nameOf('file'), folderId: FolderId.nullable() })
   .partial().refine(hasChange, 'must hold name or folderId')
 
 export const HashCheck = z.object({ hashes: z.array(ContentHash).max(MAX_HASHES_PER_CHECK) })
@@ -79,8 +80,9 @@ const Path = z.array(z.object({ id: Id, name: z.string() }))
 const TopJson = FolderJson.pick({ type: true, ownerUid: true, locked: true, underLock: true, can: true })
   .extend({ id: z.null(), name: z.null(), parentId: z.null(), sharedWith: z.literal(0), path: Path })
 
-export const OpenedFolderJson = z.union([FolderJson.extend({ path: Path }), TopJson])
+export const FolderWithPathJson = FolderJson.extend({ path: Path })
+export const OpenedFolderJson = z.union([FolderWithPathJson, TopJson])
 
-export const ChangedFolderJson = FolderJson.extend({ path: Path, linksDisabled: z.int() })
+export const ChangedFolderJson = FolderWithPathJson.extend({ linksDisabled: z.int() })
 
 export const ChangedFileJson = FileJson.extend({ linksDisabled: z.int() })

@@ -8,6 +8,7 @@ import { changeItem } from '#server/access/change-item.js'
 import { users } from '#server/db/schema/accounts.js'
 import { deletedHashes, items, trashEntries } from '#server/db/schema/items.js'
 import { announceChange } from '#server/files/announce-change.js'
+import { accessedItemJson } from '#server/files/read-item.js'
 import { subtreeIds } from '#server/files/subtree.js'
 import { disableHiddenLinks } from '#server/links/disable-links.js'
 import { endSharesOfTrashed } from '#server/shares/end-shares.js'
@@ -16,8 +17,8 @@ import { trimTrash } from './trim.js'
 export async function deleteItem (services, { caller, itemId, type, ignoreLocks }) {
   const request = { caller, itemId, type, need: 'delete', ignoreLocks }
 
-  const deleted = await changeItem(services, request, async ({ tx, owner, access: { item, isOwner } }) => {
-    const ownerUid = owner.uid
+  const deleted = await changeItem(services, request, async ({ tx, owner, access }) => {
+    const { item, isOwner, ownerUid } = access
     const sizeBytes = await markTrashed(tx, item)
 
     await tx.update(users)
@@ -37,10 +38,13 @@ export async function deleteItem (services, { caller, itemId, type, ignoreLocks 
     const linksDisabled = await disableHiddenLinks(tx, { ownerUid })
     await trimTrash(tx, owner)
 
-    return { item, affectedUids, linksDisabled }
+    return { access, affectedUids, linksDisabled }
   })
 
-  announceChange(services, deleted.item, deleted)
+  const { item } = deleted.access
+  announceChange(services, item, deleted)
+
+  return accessedItemJson({ ...deleted.access, item: { ...item, trashId: item.id } })
 }
 
 // Gives the size of the files that it marked.
