@@ -5,6 +5,8 @@ import { after, test } from 'node:test'
 
 import { expect } from 'expect'
 
+import { items } from '#server/db/schema/items.js'
+import { nameColumns } from '#server/files/item-name.js'
 import { startTestServer } from '#test/support/server.js'
 import { addFile, pathOf } from '#test/support/sharing.js'
 
@@ -84,6 +86,16 @@ test('twelve folders of one name made at once take the numbers up to twelve', as
   expect(await namesIn(person)).toEqual(['صور', ...numbered])
 })
 
+test('past a thousand duplicates, the next still takes the next number', async () => {
+  const person = await server.signUp()
+  const { type, ownerUid, uploaderUid, uploaderName } = await person.createFolder('صور')
+  const row = { type, ownerUid, uploaderUid, uploaderName, createdAt: new Date(), updatedAt: new Date() }
+  await server.services.db.insert(items)
+    .values(Array.from({ length: 1122 }, (_, index) => ({ ...row, ...nameColumns(`صور (${index + 2})`) })))
+
+  expect((await person.createFolder('صور')).name).toBe('صور (1124)')
+})
+
 test('a duplicate of the longest name is shortened to fit its number', async () => {
   const person = await server.signUp()
   await person.createFolder('🌙'.repeat(120))
@@ -120,6 +132,20 @@ test('a null parent moves a folder to the top', async () => {
   await person.patch(pathOf(inner), { parentId: null })
 
   expect(await namesIn(person)).toEqual(['أ', 'ب'])
+})
+
+test('"root" names the top in a body too', async () => {
+  const person = await server.signUp()
+
+  expect((await person.post('/folders', { name: 'عمل', parentId: 'root' })).body.parentId).toBe(null)
+})
+
+test('deleting answers with the item, marked as deleted', async () => {
+  const person = await server.signUp()
+
+  for (const item of [await addFile(person), await person.createFolder('عمل')]) {
+    expect((await person.delete(pathOf(item))).body).toMatchObject({ ...item, deleted: true })
+  }
 })
 
 test('a folder cannot move into itself or anything beneath it', async () => {

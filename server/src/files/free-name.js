@@ -1,4 +1,4 @@
-// Finds the name that an item takes in a folder: its own, or the first free one of "name (2)",
+// Finds the name that an item takes in a folder: its own, or the next free one of "name (2)",
 // "name (3)" and so on.
 
 import { nameKey, numberedName } from '@khizana/common/names.js'
@@ -7,24 +7,39 @@ import { and, eq, isNull, ne } from 'drizzle-orm'
 import { isAnyOf } from '#server/db/is-any-of.js'
 import { items } from '#server/db/schema/items.js'
 
-// Each look covers ten times the numbers of the last, so a thousand equal names cost three queries.
-const GROWTH = 10
+const NUMBERS_A_LOOK = 10
 
 /** Call it with the owner locked. An item that exists gives its `id`, so it can keep its name. */
-export async function freeName (tx, { id, type, ownerUid, parentId, name }) {
-  for (let count = GROWTH; ; count *= GROWTH) {
-    const candidates = [name]
-    for (let number = 2; number <= count; number++) candidates.push(numberedName({ name, type, number }))
+export async function freeName (tx, item) {
+  let taken = 0
+  let stride = 1
 
-    const rows = await tx.select({ key: items.nameKey }).from(items).where(and(
-      eq(items.placeId, parentId ?? ownerUid),
-      isNull(items.trashId),
-      isAnyOf(items.nameKey, candidates.map(nameKey)),
-      id && ne(items.id, id)
-    ))
+  // A gallery can hold thousands of files of one name. The stride grows until a look passes the
+  // last of them, and then shrinks back to it, so even 100,000 cost only a dozen small queries.
+  while (true) {
+    const numbers = Array.from({ length: NUMBERS_A_LOOK }, (_, index) => taken + (index + 1) * stride)
+    const free = await firstFree(tx, { item, numbers })
+    if (free && stride === 1) return nameWith({ item, number: free })
 
-    const taken = new Set(rows.map((row) => row.key))
-    const free = candidates.find((candidate) => !taken.has(nameKey(candidate)))
-    if (free) return free
+    taken = free ? free - stride : numbers.at(-1)
+    stride = free ? stride / NUMBERS_A_LOOK : stride * NUMBERS_A_LOOK
   }
+}
+
+async function firstFree (tx, { item, numbers }) {
+  const keyOf = (number) => nameKey(nameWith({ item, number }))
+
+  const rows = await tx.select({ key: items.nameKey }).from(items).where(and(
+    eq(items.placeId, item.parentId ?? item.ownerUid),
+    isNull(items.trashId),
+    isAnyOf(items.nameKey, numbers.map(keyOf)),
+    item.id && ne(items.id, item.id)
+  ))
+
+  const takenKeys = new Set(rows.map((row) => row.key))
+  return numbers.find((number) => !takenKeys.has(keyOf(number)))
+}
+
+function nameWith ({ item: { name, type }, number }) {
+  return number === 1 ? name : numberedName({ name, type, number })
 }
