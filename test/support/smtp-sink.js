@@ -8,8 +8,15 @@ import { SMTPServer } from 'smtp-server'
 
 import { createMailbox } from '#dev/mailbox.js'
 
-export async function startSmtpSink () {
+/** With `tls` it takes a login too, under a certificate that nobody trusts. */
+export async function startSmtpSink ({ tls = false } = {}) {
   const mailbox = createMailbox()
+  const logins = []
+
+  function admit ({ username, password }, { secure }, done) {
+    logins.push({ username, password, secure })
+    done(null, { user: username })
+  }
 
   async function deliver (stream, { envelope }) {
     const { from, subject, text, html } = await PostalMime.parse(await buffer(stream))
@@ -18,8 +25,9 @@ export async function startSmtpSink () {
   }
 
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: tls ? [] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onAuth: admit,
     onData: (stream, session, done) => deliver(stream, session).then(done, done)
   })
 
@@ -34,6 +42,7 @@ export async function startSmtpSink () {
   return {
     url: `smtp://127.0.0.1:${server.address().port}`,
     mailbox,
+    logins,
     stop: () => new Promise((resolve) => smtp.close(resolve))
   }
 }
