@@ -12,6 +12,7 @@ import { findingRoutes } from './finding/routes.js'
 import { ApiError } from './http/api-error.js'
 import { answerError, refuseInvalidInput } from './http/errors.js'
 import { logRequests } from './http/log-requests.js'
+import { refuseSockets } from './http/refuse-sockets.js'
 import { serviceRoutes } from './http/service-routes.js'
 import { linkRoutes } from './links/routes.js'
 import { lockRoutes } from './locks/routes.js'
@@ -43,7 +44,7 @@ export function createApp (services) {
   const { log } = services
   const app = new OpenAPIHono({ defaultHook: refuseInvalidInput })
 
-  app.use(logRequests(log), authenticate(services))
+  app.use(logRequests(log), refuseSockets({ except: '/events' }), authenticate(services))
 
   for (const domainRoutes of DOMAINS) app.route('/', domainRoutes(services))
   app.route('/', serviceRoutes(services, app))

@@ -11,6 +11,7 @@ import pg from 'pg'
 
 import { withDatabaseName } from '#dev/database.js'
 import { inTransaction } from '#server/db/transaction.js'
+import { isOutage } from '#server/http/outage.js'
 import { createLog } from '#server/log.js'
 import { startTestServer } from '#test/support/server.js'
 import { addFile } from '#test/support/sharing.js'
@@ -95,6 +96,13 @@ test('a client that hangs up in the middle of a body is not logged as a failure'
   expect(JSON.parse(line)).toMatchObject({ route: '/auth/code', status: 400 })
 })
 
+test('a WebSocket handshake anywhere but /events is an invalid request', async () => {
+  const person = await server.signUp()
+  const headers = { Connection: 'Upgrade', Upgrade: 'websocket' }
+
+  expect((await person.get('/folders/root/archive', undefined, { headers })).code).toBe('invalid_request')
+})
+
 test('a forwarded address is ignored unless the proxy is trusted', async () => {
   const ask = (host) => server.stranger.post('/auth/code', { email: 'spoof@example.com' }, {
     headers: { 'X-Forwarded-For': `192.0.2.${host}` }
@@ -156,6 +164,15 @@ test('when the database is back, the server works without a restart', async () =
   await whileDatabaseIsDown(() => person.get('/me'))
 
   expect((await person.post('/folders', { name: 'عمل' })).status).toBe(200)
+})
+
+test('a database that has turned read-only, as in a failover, counts as an outage', async () => {
+  const error = await inTransaction(server.services, async (tx) => {
+    await tx.execute(sql`set transaction read only`)
+    await tx.execute(sql`delete from rate_limits`)
+  }).catch((thrown) => thrown)
+
+  expect(isOutage(error)).toBe(true)
 })
 
 test('a connection that dies as its transaction begins goes back to the pool', async () => {

@@ -8,8 +8,9 @@ const SYSTEM_CODES = new Set([
 ])
 
 // PostgreSQL's classes for a broken connection, a rolled-back transaction, exhausted resources, a
-// shutdown and a failing disk, and its code for a database that takes no connections.
-const DATABASE_CODES = /^((08|40|53|57|58)...|55000)$/
+// shutdown and a failing disk, and its codes for a database that takes no connections, or no writes
+// as during a failover.
+const DATABASE_CODES = /^((08|40|53|57|58)...|55000|25006)$/
 
 // node-postgres gives these no code.
 const DRIVER_MESSAGES = /^(Connection terminated|timeout exceeded when trying|Client .* not queryable)/
