@@ -8,6 +8,8 @@ import { nameOf } from './disk.js'
 import { createPhotoLibrary } from './photo-library.js'
 
 const LOCATION_BYTES = 4
+const PHOTO_NAME = /\.(jpe?g|png|webp|gif|tiff?|dng|hei[cf]|avif)$/i
+const VIDEO_NAME = /\.(mp4|mov|m4v|3gp|3g2|webm|mkv|avi)$/i
 
 export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
   const library = createPhotoLibrary({ platform, clock })
@@ -27,10 +29,10 @@ export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
     throw new Error('Access to the photo library was denied')
   }
 
-  function toAsset ({ id, name, isVideo, isLivePhoto = false, takenAt, modifiedAt }) {
+  function toAsset ({ id, name, isVideo, takenAt, modifiedAt }) {
     const knownName = platform === 'ios' ? null : name
 
-    return { id, name: knownName, isVideo, isLivePhoto, isSlowMotion: false, takenAt, modifiedAt }
+    return { id, name: knownName, isVideo, takenAt, modifiedAt }
   }
 
   function startOfPage ({ listed, cursor }) {
@@ -101,10 +103,11 @@ export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
       return { path: copyTo, name: entry.name, isCopy: true }
     },
 
-    saveToGallery ({ path }) {
+    saveToGallery ({ path, isVideo }) {
       if (access.status === 'denied') {
         throw Object.assign(new Error('Saving to the gallery was denied'), { code: 'denied' })
       }
+      if (!(isVideo ? VIDEO_NAME : PHOTO_NAME).test(path)) throw new Error('The extension does not fit')
 
       saved.push({ name: nameOf(path), bytes: allBytes(disk.read(path)) })
     }

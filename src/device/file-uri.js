@@ -7,7 +7,7 @@ export function uriOf (path) {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`
 }
 
-// iOS ends a video's address with a fragment.
+// An address from iOS's Photos may end with a fragment.
 export function pathOf (fileUri) {
   return decodeURIComponent(fileUri.replace(/^file:\/\//, '').replace(/#.*$/, ''))
 }

@@ -18,8 +18,6 @@ function toAsset ({ node }) {
     name: node.image.filename,
     // A MIME type on Android, and the bare word on iOS.
     isVideo: Boolean(node.type?.startsWith('video')),
-    isLivePhoto: node.subTypes.includes('PhotoLive'),
-    isSlowMotion: node.subTypes.includes('VideoHighFrameRate'),
     takenAt: Math.round(node.timestamp * SECOND_MS),
     modifiedAt: Math.round(node.modificationTimestamp * SECOND_MS)
   }

@@ -1,10 +1,13 @@
 // The gallery on iOS, where an original may be in iCloud and has to be copied out to be read.
 
-import { copyAssetsVideoIOS } from '@dr.pogodin/react-native-fs'
-import { SECOND_MS } from '@khizana/common/time.js'
 import {
-  CameraRoll, iosReadGalleryPermission, iosRefreshGallerySelection, iosRequestReadWriteGalleryPermission
+  CameraRoll,
+  cameraRollEventEmitter,
+  iosReadGalleryPermission,
+  iosRefreshGallerySelection,
+  iosRequestReadWriteGalleryPermission
 } from '@react-native-camera-roll/camera-roll'
+import { NativeModules } from 'react-native'
 
 import { rethrowNamingFullDisk } from './device-errors.js'
 import { fileSystem } from './file-system.js'
@@ -13,7 +16,6 @@ import { pathOf } from './file-uri.js'
 const STATUSES = { granted: 'granted', limited: 'limited', 'not-determined': 'undetermined' }
 const ASSET_IS_GONE = 'No asset found'
 const EXTENSION = /\.[^./]+$/
-const MAX_VIDEOS_AT_ONE_MOMENT = 100
 
 async function permission () {
   return STATUSES[await iosReadGalleryPermission('readWrite')] ?? 'denied'
@@ -25,28 +27,39 @@ async function requestPermission () {
   return permission()
 }
 
+// The library answers as soon as the system's picker opens, so this waits for the selection to change.
+async function chooseMore () {
+  await iosRefreshGallerySelection()
+  await new Promise((resolve) => {
+    const subscription = cameraRollEventEmitter.addListener('onLibrarySelectionChange', () => {
+      subscription.remove()
+      resolve()
+    })
+  })
+}
+
 // The library reads back what it saved, so with add-only access a good save would look failed.
 async function maySave () {
   return await requestPermission() !== 'denied'
 }
 
 async function openOriginal ({ asset, copyTo }) {
-  // Photos presents slow motion as a composition with no file, which the camera roll cannot take.
-  if (asset.isSlowMotion) return openSlowMotion({ asset, copyTo })
+  const name = await (asset.isVideo ? copyVideo({ asset, copyTo }) : copyPhoto({ asset, copyTo }))
 
+  return name ? { path: copyTo, name, isCopy: true } : null
+}
+
+async function copyVideo ({ asset, copyTo }) {
+  await fileSystem.remove(copyTo)
+
+  return NativeModules.GalleryVideos.exportVideo(asset.id.replace('ph://', ''), copyTo).catch(rethrowNamingFullDisk)
+}
+
+async function copyPhoto ({ asset, copyTo }) {
   const file = await findFile(asset)
-  if (!file) return null
+  if (file) await fileSystem.copy({ from: file.path, to: copyTo })
 
-  try {
-    await fileSystem.copy({ from: file.path, to: copyTo })
-  } catch (error) {
-    // Recent systems may refuse to let a video's own file be read.
-    if (!asset.isVideo || error.code === 'no_space') throw error
-
-    await exportVideo({ asset, copyTo })
-  }
-
-  return { path: copyTo, name: file.name, isCopy: true }
+  return file?.name
 }
 
 async function findFile (asset) {
@@ -63,34 +76,12 @@ async function findFile (asset) {
   }
 }
 
-// Exporting a video that is gone would block the file library for good, so it is looked up first.
-async function openSlowMotion ({ asset, copyTo }) {
-  const { edges } = await CameraRoll.getPhotos({
-    first: MAX_VIDEOS_AT_ONE_MOMENT,
-    assetType: 'Videos',
-    fromTime: asset.takenAt - SECOND_MS,
-    toTime: asset.takenAt + SECOND_MS,
-    include: ['filename']
-  })
-  const listed = edges.find(({ node }) => node.image.uri === asset.id)
-  if (!listed) return null
-
-  await exportVideo({ asset, copyTo })
-
-  return { path: copyTo, name: listed.node.image.filename, isCopy: true }
-}
-
-async function exportVideo ({ asset, copyTo }) {
-  await fileSystem.remove(copyTo)
-  await copyAssetsVideoIOS(asset.id, copyTo).catch(rethrowNamingFullDisk)
-}
-
 export const iosGallery = {
   // Here a name costs a look-up for each asset.
   cheapFields: [],
   permission,
   requestPermission,
-  chooseMore: iosRefreshGallerySelection,
+  chooseMore,
   maySave,
   openOriginal
 }

@@ -77,6 +77,20 @@ test('every file of ours that the Xcode project names exists', () => {
   expect(missing(paths)).toEqual([])
 })
 
+test('the Xcode project compiles every source file in its folder', () => {
+  const [{ files }] = Object.values(xcodeObjects()).filter(({ isa }) => isa === 'PBXSourcesBuildPhase')
+  const sources = filesIn('ios/Khizana', /\.(m|swift)$/).map((path) => `${basename(path)} in Sources`)
+
+  expect(files.map(({ comment }) => comment).sort()).toEqual(sources.sort())
+})
+
+test('Info.plist names a scene delegate that exists', () => {
+  const { UISceneConfigurations } = parsePlist(read('ios/Khizana/Info.plist')).UIApplicationSceneManifest
+  const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication
+
+  expect(missing([`ios/Khizana/${UISceneDelegateClassName.split('.').pop()}.swift`])).toEqual([])
+})
+
 test('every object that the Xcode project refers to is defined', () => {
   const objects = xcodeObjects()
 

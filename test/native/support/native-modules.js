@@ -1,7 +1,7 @@
 // Mocks the native modules and nothing above them, so that our adapters run on each library's real
 // JavaScript. Call it before anything in src/device/ is loaded.
 
-import { NativeModules, Platform } from 'react-native'
+import { AppRegistry, NativeModules, Platform } from 'react-native'
 
 import { createNativeFiles } from './native-files.js'
 import { createNativeNetworking } from './native-networking.js'
@@ -68,6 +68,7 @@ function createModules ({ files, hasFirebase }) {
     },
     RNCCameraRollPermission: {
       checkPermission: resolving('granted'),
+      refreshPhotoSelection: resolving(true),
       requestReadWritePermission: resolving('granted')
     },
     PermissionsAndroid: { checkPermission: resolving(true), requestMultiplePermissions: resolving({}) },
@@ -86,6 +87,8 @@ function createModules ({ files, hasFirebase }) {
     RNCClipboard: { setString: jest.fn() },
     RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
     ...createFirebase({ hasFirebase }),
+    HeadlessTasks: { start: jest.fn((name, taskId) => AppRegistry.startHeadlessTask(1, name, { taskId })) },
+    GalleryVideos: { exportVideo: jest.fn() },
     ScreenPrivacy: { setHidden: jest.fn() }
   }
 }

@@ -1,0 +1,80 @@
+// The gallery's adapter, on the camera roll's real JavaScript over mocked native modules.
+
+import { setImmediate as nextTurn } from 'node:timers/promises'
+
+import { DeviceEventEmitter, Platform } from 'react-native'
+
+import { becomeHermes } from './support/hermes-globals.js'
+import { nativeError } from './support/native-files.js'
+import { mockNativeModules } from './support/native-modules.js'
+
+const native = mockNativeModules()
+becomeHermes()
+
+const { fileSystem } = require('#device/file-system.js')
+const { gallery } = require('#device/gallery.js')
+const copyTo = `${fileSystem.documentsDir}/copy`
+
+async function addAsset (photo) {
+  const id = native.addPhoto({ content: 'a photo', ...photo })
+
+  return (await gallery.page({ limit: 100 })).assets.find((asset) => asset.id === id)
+}
+
+test('an asset that has left the gallery opens as null', async () => {
+  const asset = await addAsset({ name: 'gone.jpg' })
+  native.removePhoto(asset.id)
+
+  expect(await gallery.openOriginal({ asset, copyTo })).toBeNull()
+})
+
+test('access to selected photos reads as limited', async () => {
+  native.RNCCameraRollPermission.checkPermission.mockResolvedValue('limited')
+  native.PermissionsAndroid.checkPermission.mockImplementation(async (name) => name.endsWith('USER_SELECTED'))
+
+  expect(await gallery.permission()).toBe('limited')
+})
+
+if (Platform.OS === 'android') {
+  test('asking for the gallery also asks for the places in its photos', async () => {
+    await gallery.requestPermission()
+
+    const [asked] = native.PermissionsAndroid.requestMultiplePermissions.mock.lastCall
+    expect(asked).toContain('android.permission.ACCESS_MEDIA_LOCATION')
+  })
+}
+
+if (Platform.OS === 'ios') {
+  const openVideo = () => gallery.openOriginal({ asset: { id: 'ph://9/L0/001', isVideo: true }, copyTo })
+
+  test('an edited photo takes the extension of the file that is sent', async () => {
+    const asset = await addAsset({ name: 'IMG_7.HEIC', fileName: 'FullSizeRender.jpg' })
+
+    expect((await gallery.openOriginal({ asset, copyTo })).name).toBe('IMG_7.jpg')
+  })
+
+  test('a video is exported by its identifier in Photos', async () => {
+    native.GalleryVideos.exportVideo.mockResolvedValue('IMG_9.MOV')
+
+    expect(await openVideo()).toEqual({ path: copyTo, name: 'IMG_9.MOV', isCopy: true })
+    expect(native.GalleryVideos.exportVideo).toHaveBeenLastCalledWith('9/L0/001', copyTo)
+  })
+
+  test('a video that the phone has no room to copy fails with no_space', async () => {
+    native.GalleryVideos.exportVideo.mockRejectedValue(nativeError('NSCocoaErrorDomain:640'))
+
+    await expect(openVideo()).rejects.toMatchObject({ code: 'no_space' })
+  })
+
+  test('choosing more photos ends when the selection changes, not when the picker opens', async () => {
+    const steps = []
+    const choosing = gallery.chooseMore().then(() => steps.push('ended'))
+    await nextTurn()
+
+    steps.push('chosen')
+    DeviceEventEmitter.emit('onLibrarySelectionChange')
+    await choosing
+
+    expect(steps).toEqual(['chosen', 'ended'])
+  })
+}
