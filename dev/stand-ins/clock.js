@@ -66,24 +66,34 @@ export function createMovableClock ({ frozen = false, startAt = Date.now() } = {
   }
 }
 
-/** The clock as one run of the app sees it: its timers die with it. */
-export function clockForRun ({ clock, run }) {
-  return {
-    now: () => clock.now(),
+/**
+ * The clock as one run of the app sees it. Its timers die with it, and one that falls due while it
+ * is not `isAwake()` waits until `changed` brings that about.
+ */
+export function clockForRun ({ clock, run, isAwake, changed }) {
+  function after (ms, task) {
+    if (!run.isAlive()) return () => {}
 
-    after (ms, task) {
-      if (!run.isAlive()) return () => {}
+    const waits = [run.onEnd(cancel), clock.after(ms, onDue)]
 
-      const cancelTimer = clock.after(ms, () => {
-        forget()
-        task()
-      })
-      const forget = run.onEnd(cancelTimer)
-
-      return () => {
-        forget()
-        cancelTimer()
-      }
+    function cancel () {
+      for (const stopWaiting of waits.splice(0)) stopWaiting()
     }
+
+    function onDue () {
+      waits.push(changed.subscribe(fireIfAwake))
+      fireIfAwake()
+    }
+
+    function fireIfAwake () {
+      if (waits.length === 0 || !isAwake()) return
+
+      cancel()
+      task()
+    }
+
+    return cancel
   }
+
+  return { now: () => clock.now(), after }
 }

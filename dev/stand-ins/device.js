@@ -53,7 +53,7 @@ function createParts ({ platform, clock, disk, fetch, changed }) {
     clipboard: createClipboardStandIn(),
     linking: createLinkingStandIn(),
     notifications: createNotificationsStandIn({ platform, appState, changed }),
-    background: createBackgroundStandIn(),
+    background: createBackgroundStandIn({ changed }),
     crashReports: createCrashReportsStandIn(),
     camera: createCameraStandIn({ platform }),
     billing: createBillingStandIn()
@@ -73,8 +73,15 @@ export function createStandInDevice ({
   const changed = createChannel()
   const disk = createDisk({ platform, clock })
   const parts = createParts({ platform, clock, disk, fetch, changed })
-  const { network } = parts
+  const { appState, background, network, notifications } = parts
   let currentRun = null
+
+  // Off screen, a phone runs timers only during a wake or under Android's progress notification.
+  function isAwake () {
+    const isOnScreen = appState.controls.current() !== 'background'
+
+    return isOnScreen || background.isWoken() || notifications.controls.progress() !== null
+  }
 
   function restart (launch) {
     currentRun?.end()
@@ -89,7 +96,7 @@ export function createStandInDevice ({
       serverUrl,
       createPushService,
       newId: () => crypto.randomUUID(),
-      clock: clockForRun({ clock, run }),
+      clock: clockForRun({ clock, run, isAwake, changed }),
       fetch: network.openFetch(run),
       openSocket: (url) => openStandInSocket({ url, WebSocket, network, run }),
       transfer: openTransferStandIn({ disk, network, run }),

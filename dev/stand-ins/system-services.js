@@ -52,12 +52,29 @@ export function createCameraStandIn ({ platform }) {
   }
 }
 
-export function createBackgroundStandIn () {
+export function createBackgroundStandIn ({ changed }) {
   let wakeTask = null
+  let isWoken = false
+
+  async function wake () {
+    isWoken = true
+    changed.emit()
+
+    try {
+      await wakeTask()
+    } finally {
+      isWoken = false
+    }
+  }
 
   return {
-    open: () => ({ onWake (task) { wakeTask = task } }),
-    controls: { wake: () => wakeTask() }
+    open () {
+      isWoken = false
+
+      return { onWake (task) { wakeTask = task } }
+    },
+    isWoken: () => isWoken,
+    controls: { wake }
   }
 }
 

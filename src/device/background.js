@@ -1,9 +1,11 @@
 // Has the system wake the app now and then. Android also does so after the app was closed or the
 // phone restarted, in a headless task. iOS does not.
 
+import { AppRegistry, NativeModules, Platform } from 'react-native'
 import BackgroundFetch from 'react-native-background-fetch'
 
 const SHORTEST_INTERVAL_MINUTES = 15
+const OWN_TASK = 'KhizanaWake'
 
 const SCHEDULE = {
   minimumFetchInterval: SHORTEST_INTERVAL_MINUTES,
@@ -28,8 +30,16 @@ export function createBackground ({ crashReports }) {
       else await run(taskId)
     }
 
+    // An app that was left but not closed is woken by an event. Android keeps its timers stopped
+    // unless a headless task runs, so our own native module starts one.
+    function onEvent (taskId) {
+      if (Platform.OS === 'android') NativeModules.HeadlessTasks.start(OWN_TASK, taskId)
+      else run(taskId)
+    }
+
+    AppRegistry.registerHeadlessTask(OWN_TASK, () => runHeadless)
     BackgroundFetch.registerHeadlessTask(runHeadless)
-    BackgroundFetch.configure(SCHEDULE, run, finish).catch(reportUnlessTurnedOff)
+    BackgroundFetch.configure(SCHEDULE, onEvent, finish).catch(reportUnlessTurnedOff)
   }
 
   // On iOS a person can turn background refresh off, and backup then runs only in the open app.

@@ -16,6 +16,7 @@ import { clock } from './clock.js'
 import { createCrashReports } from './crash-reports.js'
 import { fileSystem } from './file-system.js'
 import { gallery } from './gallery.js'
+import { fetchText } from './http.js'
 import { Scanner, Video, WebView } from './lazy-components.jsx'
 import { linking } from './linking.js'
 import { createNetwork } from './network.js'
@@ -42,7 +43,7 @@ export function createDevice ({ serverUrl }) {
     name: phoneName(),
     serverUrl: checkedServerUrl({ serverUrl, isRelease: !globalThis.__DEV__ }),
     newId: () => uuid.v4(),
-    fetch: (url, init) => fetch(url, init),
+    fetch: fetchText,
     openSocket: (url) => new WebSocket(url),
     clipboard: { copy: (text) => Clipboard.setString(text) },
     network: createNetwork(),

@@ -3,52 +3,18 @@
 import { downloadFile, stopDownload } from '@dr.pogodin/react-native-fs'
 import { DAY_MS, MINUTE_MS } from '@khizana/common/time.js'
 
-import { abortError, rethrowNamingFullDisk } from './device-errors.js'
+import { abortable } from './abortable.js'
+import { rethrowNamingFullDisk } from './device-errors.js'
 import { uriOf } from './file-uri.js'
+import { send } from './http.js'
 
 const PROGRESS_INTERVAL_MS = 250
 
-/** `start` begins the work, settles the promise, and returns the function that stops it. */
-function abortable (signal, start) {
-  let abort
-
-  return new Promise((resolve, reject) => {
-    if (signal?.aborted) throw abortError()
-
-    const stop = start({ resolve, reject })
-    abort = () => {
-      reject(abortError())
-      stop()
-    }
-    signal?.addEventListener('abort', abort)
-  }).finally(() => signal?.removeEventListener('abort', abort))
-}
-
-// Only XMLHttpRequest takes a file as its body and reports progress: fetch would send it as text.
-function send ({ method, url, headers, body, responseType, onProgress, signal }) {
-  return abortable(signal, ({ resolve, reject }) => {
-    const request = new globalThis.XMLHttpRequest()
-    request.open(method, url)
-    request.responseType = responseType
-    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value)
-
-    request.upload.onprogress = ({ loaded }) => onProgress?.(loaded)
-    request.onerror = () => reject(new TypeError('Network request failed'))
-    request.ontimeout = request.onerror
-    request.onload = () => resolve({
-      status: request.status,
-      errorCode: request.getResponseHeader('Error-Code'),
-      response: request.response
-    })
-    request.send(body)
-
-    return () => request.abort()
-  })
-}
+const outcomeOf = ({ status, headers }) => ({ status, errorCode: headers.get('Error-Code') })
 
 // iOS loads the whole body into memory, so a large file is sent as slices.
 async function upload ({ path, headers, ...options }) {
-  const { response, ...outcome } = await send({
+  const answer = await send({
     ...options,
     method: 'PUT',
     headers: { ...headers, 'Content-Type': 'application/octet-stream' },
@@ -56,15 +22,15 @@ async function upload ({ path, headers, ...options }) {
     responseType: 'text'
   })
 
-  return { ...outcome, text: response }
+  return { ...outcomeOf(answer), text: answer.body }
 }
 
 // Into memory, for what must never touch the disk.
 async function read (options) {
-  const { response: blob, ...outcome } = await send({ ...options, method: 'GET', responseType: 'blob' })
+  const { body: blob, ...answer } = await send({ ...options, method: 'GET', responseType: 'blob' })
 
   try {
-    return { ...outcome, base64: blob.size > 0 ? await base64Of(blob) : '' }
+    return { ...outcomeOf(answer), base64: blob.size > 0 ? await base64Of(blob) : '' }
   } finally {
     blob.close()
   }

@@ -88,3 +88,15 @@ test('virtual content read 4 GiB too early has another hash', async () => {
 
   expect(await hashAt(2 ** 32)).not.toBe(await hashAt(0))
 })
+
+test("the stand-in's timers wait while the app is in the background", () => {
+  const { device, controls } = createStandInDevice({ clock: createMovableClock({ frozen: true }) })
+  const firedIn = []
+  device.clock.after(1, () => firedIn.push(device.appState.current()))
+
+  controls.appState.set('background')
+  controls.clock.advance(1)
+  controls.appState.set('active')
+
+  expect(firedIn).toEqual(['active'])
+})
