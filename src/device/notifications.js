@@ -43,16 +43,22 @@ async function initialPress () {
 
 function watchPresses () {
   const listeners = new Set()
+  // The tap that launched the app can come before an account is open to hear it.
+  const unheard = []
 
   async function onEvent ({ type, detail }) {
     const press = type === EventType.PRESS && pressOf(detail.notification)
-    if (press) listeners.forEach((listener) => listener(press))
+    if (!press) return
+
+    if (listeners.size === 0) unheard.push(press)
+    listeners.forEach((listener) => listener(press))
   }
   notifee.onForegroundEvent(onEvent)
   notifee.onBackgroundEvent(onEvent)
 
   return (listener) => {
     listeners.add(listener)
+    for (const press of unheard.splice(0)) listener(press)
 
     return () => { listeners.delete(listener) }
   }
