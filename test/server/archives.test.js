@@ -92,6 +92,17 @@ test('an unlocked folder is included', async () => {
   expect(await pathsIn(owner, work)).toContain('فواتير/يناير.txt')
 })
 
+test('signing a phone out cuts short the zip that it is downloading', async () => {
+  // More than the connection can hold unread, so that the later files still wait on the server.
+  await upload(owner, { bytes: Buffer.alloc(20_000_000), name: '1.bin' })
+  const headers = { Authorization: `Bearer ${owner.token}` }
+  const begun = await fetch(`${server.url}/folders/root/archive`, { headers })
+
+  await owner.post('/auth/signout')
+
+  await expect(begun.arrayBuffer()).rejects.toThrow('terminated')
+})
+
 test('a damaged file cuts the zip short', async () => {
   await flipLastByte((await objectPathsOf(server, contract))[0])
 

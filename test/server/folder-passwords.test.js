@@ -8,7 +8,8 @@ import { expect } from 'expect'
 
 import { items } from '#server/db/schema/items.js'
 import { GRANT_IDLE_MS } from '#server/locks/grants.js'
-import { bodyOf, createHttpClient } from '#test/support/http-client.js'
+import { unlockFolder } from '#server/locks/passwords.js'
+import { bodyOf, createHttpClient, freshCode } from '#test/support/http-client.js'
 import { startTestServer } from '#test/support/server.js'
 import { listed, lock, PASSWORD, share, tryUnlock, unlock } from '#test/support/sharing.js'
 
@@ -64,6 +65,15 @@ describe('a password', () => {
     await unlock(owner, folder)
 
     expect((await owner.put(passwordPath, { password: 'جديدة' })).code).toBe('wrong_password')
+  })
+
+  test('is first set with a null current one', async () => {
+    const owner = await server.signUp()
+    const { id } = await owner.createFolder('خاص')
+
+    const response = await owner.put(`/folders/${id}/password`, { password: PASSWORD, currentPassword: null })
+
+    expect(response.status).toBe(204)
   })
 
   test('is removed with the current one', async () => {
@@ -150,6 +160,17 @@ describe('a grant', () => {
     expect((await open(owner, other)).body.error).toMatchObject({ code: 'folder_locked', folderId: other.id })
   })
 
+  test('is refused to a device that was signed out while its password was checked', async () => {
+    const { owner, folder } = await lockedFolder()
+    const [device] = await listed(owner, '/me/devices')
+    const caller = { uid: owner.user.uid, deviceId: device.id, grants: [] }
+    await owner.post('/auth/signout')
+
+    const unlocking = unlockFolder(server.services, { caller, folderId: folder.id, password: PASSWORD })
+
+    await expect(unlocking).rejects.toMatchObject({ code: 'signed_out' })
+  })
+
   test('lapses when it is left idle', async () => {
     const { owner, folder } = await lockedFolder()
     await unlock(owner, folder)
@@ -181,30 +202,24 @@ describe('a grant', () => {
 })
 
 describe('an owner who forgot the password', () => {
-  async function mailedCode ({ email }) {
-    const { requestId } = bodyOf(await server.stranger.post('/auth/code', { email }))
-
-    return { requestId, code: server.codeFor(email) }
-  }
-
   test('deletes the folder with a mailed code', async () => {
     const { owner, folder } = await lockedFolder()
 
-    await owner.post(`/folders/${folder.id}/delete-locked`, await mailedCode(owner))
+    await owner.post(`/folders/${folder.id}/delete-locked`, await freshCode(server, owner))
 
     expect(await listed(owner, '/locked-folders')).toEqual([])
   })
 
   test('cannot use a code that was mailed to another address', async () => {
     const { owner, folder } = await lockedFolder()
-    const proof = await mailedCode({ email: 'someone.else@example.com' })
+    const proof = await freshCode(server, { email: 'someone.else@example.com' })
 
     expect((await owner.post(`/folders/${folder.id}/delete-locked`, proof)).code).toBe('wrong_code')
   })
 
   test('finds it still locked after restoring it', async () => {
     const { owner, folder } = await lockedFolder()
-    bodyOf(await owner.post(`/folders/${folder.id}/delete-locked`, await mailedCode(owner)))
+    bodyOf(await owner.post(`/folders/${folder.id}/delete-locked`, await freshCode(server, owner)))
 
     bodyOf(await owner.post(`/trash/${folder.id}/restore`))
 

@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm'
 import { expect } from 'expect'
 
 import { users } from '#server/db/schema/accounts.js'
-import { bodyOf } from '#test/support/http-client.js'
+import { bodyOf, freshCode } from '#test/support/http-client.js'
 import { startTestServer } from '#test/support/server.js'
 import { listed, pathOf, rightsOver, share, sharedFolder, tryShare } from '#test/support/sharing.js'
 
@@ -18,8 +18,7 @@ after(() => server.stop())
 const PER_MINUTE = 60
 
 async function deleteAccount (person) {
-  const { requestId } = bodyOf(await person.post('/auth/code', { email: person.email }))
-  bodyOf(await person.delete('/me', { requestId, code: server.codeFor(person.email) }))
+  bodyOf(await person.delete('/me', await freshCode(server, person)))
 }
 
 describe('finding a person', () => {

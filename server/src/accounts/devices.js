@@ -36,6 +36,14 @@ export async function findSignedInDevice ({ db, clock }, token) {
   return device
 }
 
+/** For work that can outlast its request's sign-in. With `hold`, a sign-out waits for the commit. */
+export async function requireSignedIn (db, { deviceId, hold = false }) {
+  const select = db.select({ id: devices.id }).from(devices).where(eq(devices.id, deviceId))
+
+  const [device] = await (hold ? select.for('key share') : select)
+  if (!device) throw new ApiError('signed_out')
+}
+
 export async function listDevices ({ db }, { caller, cursor, limit }) {
   const page = keyset({ columns: [devices.createdAt, devices.id], order: 'desc', cursor, limit })
 

@@ -6,6 +6,7 @@ import { Readable } from 'node:stream'
 import { ZipFile } from 'yazl'
 
 import { requireAccess } from '#server/access/gate.js'
+import { requireSignedIn } from '#server/accounts/devices.js'
 import { ApiError } from '#server/http/api-error.js'
 import { findContent, readContent } from '#server/storage/content.js'
 import { planArchive } from './plan-archive.js'
@@ -19,7 +20,8 @@ export async function sendArchive (context, services, target) {
   const plan = await planArchive(services, target)
 
   async function * readFile ({ blobId }) {
-    // A large zip takes hours, and a revoke must end it.
+    // A large zip takes hours, and a sign-out or a revoke must end it.
+    await requireSignedIn(services.db, target.caller)
     if (!plan.isOwner) await requireAccess(services, { ...target, need: 'view', ignoreLocks: true })
 
     const content = await findContent(services, { blobId })

@@ -1,4 +1,5 @@
-// Tells everyone concerned that an item was renamed, moved or deleted. Call it after the commit.
+// Tells everyone concerned that an item was renamed, moved, locked or deleted. Call it after the
+// commit.
 
 /** `item` is the row as it was before. `affectedUids` are those whose shares the change touched. */
 export function announceChange ({ events }, item, { affectedUids = [], linksDisabled = 0 } = {}) {

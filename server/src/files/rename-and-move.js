@@ -42,7 +42,7 @@ async function moveItem (services, subject, { parentId, name }) {
 
     return {
       item,
-      linksDisabled: await settleLocks({ db: tx }, { itemId: item.id }),
+      linksDisabled: await settleLocks(tx, { itemId: item.id }),
       affectedUids: await recheckSharesAfterMove(tx, { item })
     }
   })

@@ -30,7 +30,7 @@ export async function listLockedFolders (services, { caller, cursor, limit }) {
   const listed = page.result(rows, ({ name, id }) => [name, id])
   const can = ownerRights('folder')
   return {
-    items: listed.items.map((row) => itemJson(row, { can, sharedWith: row.sharedWith })),
+    items: listed.items.map((row) => itemJson(row, { can })),
     nextCursor: listed.nextCursor
   }
 }

@@ -4,8 +4,10 @@ import { eq } from 'drizzle-orm'
 
 import { changeItem } from '#server/access/change-item.js'
 import { requireAccess, requireLockInReach } from '#server/access/gate.js'
+import { requireSignedIn } from '#server/accounts/devices.js'
 import { items } from '#server/db/schema/items.js'
 import { inTransaction } from '#server/db/transaction.js'
+import { announceChange } from '#server/files/announce-change.js'
 import { ApiError } from '#server/http/api-error.js'
 import { participantsAround } from '#server/shares/participants.js'
 import { checkPassword, hashPassword } from './check-password.js'
@@ -24,23 +26,21 @@ export async function replacePassword (services, { caller, folderId, password, c
   if (folder.passwordHash) await checkPassword(services, { caller, folder, typed: currentPassword })
   const passwordHash = password === null ? null : await hashPassword(password)
 
-  const { linksDisabled, uids } = await changeItem(services, request, async ({ tx, access }) => {
+  const changed = await changeItem(services, request, async ({ tx, access }) => {
     requireSamePassword({ checked: folder, current: access.item })
 
     await tx.update(items).set({ passwordHash }).where(eq(items.id, folderId))
     await endGrants(tx, folderId)
 
     return {
-      linksDisabled: await settleLocks({ db: tx }, { itemId: folderId }),
-      uids: await participantsAround(tx, access.item)
+      linksDisabled: await settleLocks(tx, { itemId: folderId }),
+      affectedUids: await participantsAround(tx, access.item)
     }
   })
 
-  services.events.folderChanged({ ownerUid: folder.ownerUid, folderId: folder.parentId })
-  services.events.sharesChanged(uids)
-  if (linksDisabled > 0) services.events.toUser(folder.ownerUid, { kind: 'linksChanged' })
+  announceChange(services, folder, changed)
 
-  return linksDisabled
+  return changed.linksDisabled
 }
 
 export async function unlockFolder (services, { caller, folderId, password }) {
@@ -53,6 +53,7 @@ export async function unlockFolder (services, { caller, folderId, password }) {
   return inTransaction(services, async (tx) => {
     const [current] = await tx.select().from(items).where(eq(items.id, folderId)).for('share')
     requireSamePassword({ checked: folder, current })
+    await requireSignedIn(tx, { deviceId: caller.deviceId, hold: true })
 
     return issueGrant({ ...services, db: tx }, { folderId, deviceId: caller.deviceId })
   })

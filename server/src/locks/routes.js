@@ -18,7 +18,7 @@ const NewPassword = z.string()
   .refine(hasPasswordLength, `must be ${MIN_LENGTH} to ${MAX_LENGTH} characters`)
   .openapi({ minLength: MIN_LENGTH, maxLength: MAX_LENGTH })
 
-const CurrentPassword = z.string().default('')
+const CurrentPassword = z.string().nullish().transform((typed) => typed ?? '')
 
 export function lockRoutes (services) {
   const routes = new OpenAPIHono()

@@ -8,10 +8,10 @@ import { disableHiddenLinks } from '#server/links/disable-links.js'
  * Call it in the transaction that moved or restored the item, or set or removed its password.
  * @returns {Promise<number>} how many public links went under a lock, and so were disabled
  */
-export async function settleLocks ({ db }, { itemId }) {
+export async function settleLocks (tx, { itemId }) {
   // Rows in Trash are marked too, so that a new password also hides what was deleted before it.
   // The walk stops at any row that is already right, since all beneath it is right as well.
-  const { rows: [hidden] } = await db.execute(sql`
+  const { rows: [hidden] } = await tx.execute(sql`
     with recursive settled as (
       select item.id, item.type, item.password_hash is not null as locked,
         (parent.under_lock or parent.password_hash is not null) is true as under_lock
@@ -32,5 +32,5 @@ export async function settleLocks ({ db }, { itemId }) {
   `)
   if (!hidden) return 0
 
-  return disableHiddenLinks(db, { ownerUid: hidden.ownerUid })
+  return disableHiddenLinks(tx, { ownerUid: hidden.ownerUid })
 }

@@ -31,7 +31,7 @@ export async function restoreItem (services, { caller, itemId }) {
     await placeItem(tx, { item, parentId, now: clock.now() })
     await returnToBackup(tx, item)
     await tx.update(items).set({ trashId: null }).where(eq(items.trashId, itemId))
-    await settleLocks({ db: tx }, { itemId })
+    await settleLocks(tx, { itemId })
 
     return { type: item.type, folderId: parentId }
   })
