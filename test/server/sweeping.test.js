@@ -15,6 +15,7 @@ import { saveDerived } from '#server/storage/derived.js'
 import { newObjectName, objectPath } from '#server/storage/object-names.js'
 import { shardOfHour } from '#server/sweeping/stray-objects.js'
 import { sweep } from '#server/sweeping/sweep.js'
+import { bodyOf, freshCode } from '#test/support/http-client.js'
 import { startTestServer } from '#test/support/server.js'
 import { blobIdOf, countObjects, objectPathsOf } from '#test/support/stored-objects.js'
 import { download, partedUpload, upload } from '#test/support/uploads.js'
@@ -142,10 +143,21 @@ test('an upload that has been idle for seven days goes with its parts', async ()
 })
 
 test("a deleted account's bytes go in the sweep that ends its seven days", async () => {
-  const { requestId } = (await owner.post('/auth/code', { email: owner.email })).body
-  await owner.delete('/me', { requestId, code: server.codeFor(owner.email) })
+  await owner.delete('/me', await freshCode(server, owner))
 
   await sweepAfter(ACCOUNT_RESTORE_DAYS - 0.1)
+  expect(existsSync(path)).toBe(true)
+
+  await sweepAfter(0.1)
+  expect(existsSync(path)).toBe(false)
+})
+
+test('starting over leaves the old bytes for as long as a backup may need them', async () => {
+  await owner.delete('/me', await freshCode(server, owner))
+  const returned = await server.signUp({ email: owner.email })
+  bodyOf(await returned.post('/me/start-over'))
+
+  await sweepAfter(6.9)
   expect(existsSync(path)).toBe(true)
 
   await sweepAfter(0.1)

@@ -66,8 +66,7 @@ export function startOver (services, { caller }) {
     const [device] = await tx.select().from(devices).where(eq(devices.id, caller.deviceId))
     if (!device) throw new ApiError('signed_out')
 
-    const condition = isNotNull(users.deletedAt)
-    const deleted = await purgeAccount(tx, { uid: caller.uid, condition, now: services.clock.now() })
+    const deleted = await purgeAccount(tx, { uid: caller.uid, condition: isNotNull(users.deletedAt) })
     if (!deleted) throw new ApiError('no_access')
 
     const { user } = await findOrCreateUser({ ...services, db: tx }, deleted.email)

@@ -31,11 +31,10 @@ export async function releaseBlobs (tx, { blobIds, removeAt }) {
   await tx.delete(blobs).where(inArray(blobs.id, blobIds))
 }
 
-// A deleted account has already waited out the backup window, so its bytes are due at once.
-export async function releaseBlobsOf (tx, { ownerUid, now }) {
+export async function releaseBlobsOf (tx, { ownerUid, removeAt }) {
   const isOwned = eq(blobs.ownerUid, ownerUid)
   const blobIds = tx.select({ id: blobs.id }).from(blobs).where(isOwned)
 
-  await releaseObjects(tx, { where: inArray(objects.blobId, blobIds), removeAt: new Date(now) })
+  await releaseObjects(tx, { where: inArray(objects.blobId, blobIds), removeAt })
   await tx.delete(blobs).where(isOwned)
 }
