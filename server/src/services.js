@@ -7,10 +7,12 @@ import { createEvents } from './events/events.js'
 import { createJobs } from './jobs/jobs.js'
 import { createLog } from './log.js'
 import { createSocketPushSender } from './notifications/socket-push-sender.js'
+import { checkBucket } from './storage/check-bucket.js'
+import { checkDataDir } from './storage/check-data-dir.js'
 import { checkMasterKey } from './storage/master-keys.js'
 import { openStore } from './storage/open-store.js'
 
-/** Migrates the database and checks the key. Whatever is not handed in is the real thing. */
+/** Migrates the database and checks the key and the store. What is not handed in is real. */
 export async function openServices ({
   settings,
   mailer = createSmtpMailer(settings),
@@ -18,12 +20,17 @@ export async function openServices ({
   log = createLog({ level: settings.logLevel }),
   pushSender
 }) {
-  const store = await openStore(settings)
   const { pool, db } = openDatabase({ url: settings.databaseUrl, log })
+  let store
 
   try {
     await migrateDatabase(pool)
     await checkMasterKey({ db, settings })
+
+    // Opening the disk store makes its folders, so that check comes first.
+    if (!settings.s3) await checkDataDir({ db, settings })
+    store = await openStore(settings)
+    if (settings.s3) await checkBucket({ store, log })
   } catch (error) {
     await pool.end()
     throw error

@@ -80,6 +80,14 @@ test('another master key stops the start with one line that names the setting', 
     .toMatchObject({ exitCode: 1, message: expect.stringMatching(/^MASTER_KEY .*\n$/) })
 })
 
+test('an empty folder in place of the stored files stops the start, naming DATA_DIR', async () => {
+  await addFile(await server.signUp())
+
+  const starting = server.startPeer({ DATA_DIR: `${server.env.DATA_DIR}/unmounted` })
+
+  await expect(starting).rejects.toThrow(/^DATA_DIR .*\n$/)
+})
+
 test('a port that is taken stops the start with one line that names the setting', async () => {
   await expect(server.startPeer({ PORT: new URL(server.url).port })).rejects.toThrow(/^PORT .*\n$/)
 })
@@ -104,6 +112,14 @@ test('SIGTERM lets a request in flight finish, and then the process exits with 0
   const [response] = await once(inFlight.end('{"email":"late@example.com"}'), 'response')
 
   expect([response.resume().statusCode, await exited]).toEqual([200, 0])
+})
+
+test('a database that cannot be migrated is named in one line, with the reason', async (context) => {
+  const options = '-c default_transaction_read_only=on'
+  const pool = new pg.Pool({ connectionString: server.env.DATABASE_URL, options })
+  context.after(() => pool.end())
+
+  await expect(migrateDatabase(pool)).rejects.toThrow(/^DATABASE_URL .*read-only.*$/)
 })
 
 test('processes that migrate an empty database at the same moment all succeed', async (context) => {
