@@ -1,7 +1,9 @@
 // One suite that the disk store and the S3 store both pass, and then what is particular to each.
 
 import { randomBytes } from 'node:crypto'
+import { once } from 'node:events'
 import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises'
+import { createServer } from 'node:http'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
@@ -10,6 +12,7 @@ import { after, test } from 'node:test'
 import { expect } from 'expect'
 
 import { readAll } from '#server/storage/byte-reader.js'
+import { checkBucket } from '#server/storage/check-bucket.js'
 import { DamagedObject, StoreUnavailable } from '#server/storage/errors.js'
 import { newObjectName, objectPath } from '#server/storage/object-names.js'
 import { openStore } from '#server/storage/open-store.js'
@@ -41,6 +44,15 @@ async function openUnmountedDisk () {
 
 async function openUnreachableBucket () {
   return openBucket({ url: `http://127.0.0.1:${await freePort()}/bucket` })
+}
+
+// For the failures that a real bucket cannot be made to show: it gives these statuses in turn.
+async function openFaultyBucket (context, statuses) {
+  const bucket = createServer((request, response) => response.writeHead(statuses.shift()).end('bytes'))
+  await once(bucket.listen(0, '127.0.0.1'), 'listening')
+  context.after(() => bucket.close())
+
+  return openBucket({ url: `http://127.0.0.1:${bucket.address().port}`, accessKey: 'id', secretKey: 'key' })
 }
 
 async function put (store, { name = newObjectName(), bytes = BYTES } = {}) {
@@ -146,4 +158,32 @@ test('S3: a missing bucket is not taken for a missing object', NEEDS_S3, async (
   const store = await openBucket({ url: `${S3_ENV.S3_URL}-that-is-not-there` })
 
   await expect(read(store, newObjectName())).rejects.toThrow(StoreUnavailable)
+})
+
+test('S3: the check at start names the setting that the bucket refuses', NEEDS_S3, async () => {
+  const check = async (changes) => checkBucket({ store: await openBucket(changes) })
+
+  await expect(check({ url: `${S3_ENV.S3_URL}-that-is-not-there` })).rejects.toThrow(/^S3_URL /)
+  await expect(check({ accessKey: 'wrong' })).rejects.toThrow(/^S3_ACCESS_KEY /)
+  await expect(check({ secretKey: 'wrong' })).rejects.toThrow(/^S3_SECRET_KEY /)
+})
+
+test('S3: a bucket that is only down is logged, and does not stop the start', NEEDS_S3, async (context) => {
+  const warn = context.mock.fn()
+
+  await checkBucket({ store: await openUnreachableBucket(), log: { warn } })
+
+  expect(warn.mock.callCount()).toBe(1)
+})
+
+test('S3: a read that the bucket fails once is tried again', async (context) => {
+  const store = await openFaultyBucket(context, [503, 206])
+
+  expect(String(await read(store, newObjectName()))).toBe('bytes')
+})
+
+test('S3: a whole object in answer to a range is an outage, not damage', async (context) => {
+  const store = await openFaultyBucket(context, [200])
+
+  await expect(read(store, newObjectName(), { start: 2 })).rejects.toThrow(StoreUnavailable)
 })

@@ -5,6 +5,7 @@ import http from 'node:http'
 import https from 'node:https'
 import { text } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
+import { setTimeout as pause } from 'node:timers/promises'
 
 import { SECOND_MS } from '@khizana/common/time.js'
 import { AwsV4Signer } from 'aws4fetch'
@@ -15,6 +16,8 @@ import { StoreUnavailable } from './errors.js'
 const ANSWER_WITHIN_MS = 20 * SECOND_MS
 const BODY_SILENCE_MS = 90 * SECOND_MS
 const FIRST_REFUSAL_STATUS = 300
+const FIRST_FAILURE_STATUS = 500
+const RETRY_PAUSES_MS = [50, 500]
 
 /** Gives `send`, which resolves with a successful response. A refusal has `status` and `s3Code`. */
 export function createS3Sender ({ url, region, accessKey, secretKey }) {
@@ -23,7 +26,7 @@ export function createS3Sender ({ url, region, accessKey, secretKey }) {
     service: 's3', region, accessKeyId: accessKey, secretAccessKey: secretKey, cache: new Map()
   }
 
-  return async function send ({ method, path, headers, body = [] }) {
+  async function sendOnce ({ method, path, headers, body = [] }) {
     const signed = await new AwsV4Signer({ ...signing, method, url: `${url}/${path}` }).sign()
     const request = transport.request(signed.url, {
       method,
@@ -39,6 +42,23 @@ export function createS3Sender ({ url, region, accessKey, secretKey }) {
     request.destroy()
 
     throw Object.assign(new StoreUnavailable(`The bucket answered ${status} ${s3Code}`), { status, s3Code })
+  }
+
+  // A healthy bucket fails a request now and then, and one zip is thousands of them. A body cannot
+  // be sent twice, so that retry is left to the phone.
+  return async function send (request) {
+    for (const pauseMs of RETRY_PAUSES_MS) {
+      try {
+        return await sendOnce(request)
+      } catch (error) {
+        const mayPass = error.status >= FIRST_FAILURE_STATUS || error.cause?.code === 'ECONNRESET'
+        if (request.body || !mayPass) throw error
+      }
+
+      await pause(pauseMs)
+    }
+
+    return sendOnce(request)
   }
 }
 

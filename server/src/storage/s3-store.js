@@ -1,9 +1,10 @@
 // The store in an S3-compatible bucket. open-store.js describes the calls.
 
-import { DamagedObject } from './errors.js'
+import { DamagedObject, StoreUnavailable } from './errors.js'
 import { objectPath, shardPath } from './object-names.js'
 import { createS3Sender, readText, throwUnreachable, valuesOf } from './s3-requests.js'
 
+const PARTIAL_CONTENT = 206
 const RANGE_NOT_SATISFIABLE = 416
 
 /** `settings.url` is the bucket's own address, with the bucket in its host or in its path. */
@@ -42,7 +43,13 @@ export function createS3Store (settings) {
 
   async function openRange ({ name, start, end }) {
     try {
-      return await send({ method: 'GET', path: objectPath(name), headers: { range: `bytes=${start}-${end}` } })
+      const headers = { range: `bytes=${start}-${end}` }
+      const response = await send({ method: 'GET', path: objectPath(name), headers })
+      if (start === 0 || response.statusCode === PARTIAL_CONTENT) return response
+
+      // Bytes from the wrong place would fail their check, and a sound file be marked as damaged.
+      response.destroy()
+      throw new StoreUnavailable('The bucket ignored a range')
     } catch (error) {
       if (error.status === RANGE_NOT_SATISFIABLE) return []
 
