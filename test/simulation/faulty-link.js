@@ -46,12 +46,22 @@ export function installFaultyLink ({ phone, chance, onStep }) {
     throw new TypeError('Network request failed')
   }
 
-  async function deliver ({ send, bytes }) {
+  // The server drops the parts of an upload whose hash is wrong, and asks for them again.
+  function forgetPartsOf (request) {
+    const uploadPath = request.path.replace(/complete$/, '')
+
+    for (const bytes of confirmed) {
+      if (bytes.startsWith(uploadPath)) confirmed.delete(bytes)
+    }
+  }
+
+  async function deliver ({ request, send, bytes }) {
     if (strikes(LOSS_ODDS)) lose()
     if (strikes(PORTAL_ODDS)) return new Response('<html>Sign in to this network</html>')
 
     const response = await send()
     if (bytes && response.ok) confirmed.add(bytes)
+    if (response.headers.get('Error-Code') === 'hash_mismatch') forgetPartsOf(request)
 
     return new Response(await response.text() || null, response)
   }
@@ -60,7 +70,7 @@ export function installFaultyLink ({ phone, chance, onStep }) {
     const bytes = SOME_BYTES.test(callOf(request)) && bytesNamedBy(request)
     if (confirmed.has(bytes)) link.sentAgain.push(bytes)
 
-    const response = await inItsTurn(() => deliver({ send, bytes }))
+    const response = await inItsTurn(() => deliver({ request, send, bytes }))
 
     return inItsTurn(async () => strikes(LOSS_ODDS) ? lose() : response)
   })
