@@ -31,6 +31,7 @@ function project ({ platform, folders }) {
 
 module.exports = {
   testTimeout: 90000,
+  maxWorkers: '100%',
   projects: [
     project({ platform: 'android', folders: ['acceptance', 'native', 'app'] }),
     project({ platform: 'ios', folders: ['acceptance', 'native'] })
