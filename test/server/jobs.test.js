@@ -66,7 +66,8 @@ test('workers that ask at once never get the same job', async () => {
 
   const leased = await Promise.all(Array.from({ length: 8 }, lease))
 
-  expect(leased.filter(Boolean).map((job) => job.blobId).sort()).toEqual(waiting.map((job) => job.blobId).sort())
+  expect(leased.filter(Boolean).map((job) => job.blobId).sort())
+    .toEqual(waiting.map((job) => job.blobId).sort())
 })
 
 test('a job that someone waits for goes ahead of older ones', async () => {

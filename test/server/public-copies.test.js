@@ -108,12 +108,22 @@ test('H.264 is not converted, keeps its turn, and starts playing before it has a
 })
 
 test('codecs that browsers cannot play become upright H.264 and AAC', async () => {
-  const original = await clip({ codec: 'mpeg4', container: 'mov', onItsSide: true, args: ['-c:a', 'pcm_s16le'] })
+  const args = ['-c:a', 'pcm_s16le']
+  const original = await clip({ codec: 'mpeg4', container: 'mov', onItsSide: true, args })
 
   const { copy } = await publishAndFetch(original)
 
   expect((await describeClip(copy.bytes)).streams)
     .toMatchObject([{ codec_name: 'h264', width: 160, height: 120 }, { codec_name: 'aac' }])
+})
+
+test('the HDR that iPhones film is converted to ordinary colours', async () => {
+  const args = ['-pix_fmt', 'yuv420p10le', '-color_trc', 'arib-std-b67', '-color_primaries', 'bt2020']
+
+  const { copy } = await publishAndFetch(await clip({ args }))
+
+  expect((await describeClip(copy.bytes)).streams[0])
+    .toMatchObject({ pix_fmt: 'yuv420p', color_primaries: 'bt709' })
 })
 
 test('a download is named after the file, with the extension of the copy', async () => {

@@ -8,6 +8,7 @@ import { bodyOf } from '#test/support/http-client.js'
 import { browse, publish } from '#test/support/links.js'
 import { photo } from '#test/support/pictures.js'
 import { startTestServer } from '#test/support/server.js'
+import { lock, share, unlock } from '#test/support/sharing.js'
 import { upload } from '#test/support/uploads.js'
 
 const server = await startTestServer({ worker: true })
@@ -33,7 +34,9 @@ async function viewsOf (owner) {
 
 async function answersAt (path) {
   const addresses = ['', '/media', '/download', '/poster'].map((ending) => path + ending)
-  const answers = await Promise.all(addresses.flatMap((address) => [stranger.get(address), browse(stranger, address)]))
+  const answers = await Promise.all(
+    addresses.flatMap((address) => [stranger.get(address), browse(stranger, address)])
+  )
 
   return answers.map(({ status, headers, bytes }) => [status, headers.get('Cache-Control'), String(bytes)])
 }
@@ -77,9 +80,7 @@ test('a recipient with every permission can neither make nor disable a link', as
   const { owner, folder, file } = await photoInFolder()
   const link = await publish(owner, file)
   const recipient = await server.signUp()
-  const perms = { upload: true, delete: true, rename: true, reshare: true }
-  const { publicId } = recipient.user
-  bodyOf(await owner.post('/shares', { itemType: 'folder', itemId: folder.id, publicId, perms }))
+  await share(owner, folder, recipient, { upload: true, delete: true, rename: true, reshare: true })
 
   expect((await recipient.post('/links', { fileId: file.id })).code).toBe('no_access')
   expect((await recipient.delete(`/links/${link.id}`)).code).toBe('no_access')
@@ -88,8 +89,8 @@ test('a recipient with every permission can neither make nor disable a link', as
 
 test('a photo in a locked folder gets no link, even while the folder is unlocked', async () => {
   const { owner, folder, file } = await photoInFolder()
-  await owner.put(`/folders/${folder.id}/password`, { password: '1234' })
-  owner.grants.push(bodyOf(await owner.post(`/folders/${folder.id}/unlock`, { password: '1234' })).grant)
+  await lock(owner, folder)
+  await unlock(owner, folder)
 
   expect((await owner.post('/links', { fileId: file.id })).code).toBe('folder_locked')
 })
@@ -102,7 +103,8 @@ test('the list pages through the links, newest first', async () => {
   const { body: first } = await owner.get('/links?limit=1')
   const { body: second } = await owner.get(`/links?limit=1&cursor=${first.nextCursor}`)
 
-  expect([...first.items, ...second.items].map((link) => link.file.name)).toEqual(['الثانية.jpg', 'الأولى.jpg'])
+  expect([...first.items, ...second.items].map((link) => link.file.name))
+    .toEqual(['الثانية.jpg', 'الأولى.jpg'])
   expect(second.nextCursor).toBeNull()
 })
 
@@ -162,7 +164,7 @@ for (const [how, end] of Object.entries({
   'was disabled': ({ owner, link }) => owner.delete(`/links/${link.id}`),
   'has expired': () => clock.advance(DAY_MS),
   'lost its folder': ({ owner, folder }) => owner.delete(`/folders/${folder.id}`),
-  'went under a password': ({ owner, folder }) => owner.put(`/folders/${folder.id}/password`, { password: '1234' }),
+  'went under a password': ({ owner, folder }) => lock(owner, folder),
 
   'had its file deleted and restored': async ({ owner, file }) => {
     await owner.delete(`/files/${file.id}`)

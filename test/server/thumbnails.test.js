@@ -44,7 +44,8 @@ for (const orientation of [1, 2, 3, 4, 5, 6, 7, 8]) {
 }
 
 test('a preview is upright and no larger than a screen', async () => {
-  const { owner, file } = await uploadAndLook({ bytes: await photo({ width: 2400, height: 600, orientation: 6 }) })
+  const bytes = await photo({ width: 2400, height: 600, orientation: 6 })
+  const { owner, file } = await uploadAndLook({ bytes })
 
   const preview = await owner.get(`/files/${file.id}/preview`)
 
@@ -103,7 +104,9 @@ test('a video that knows only UTC keeps the gallery\'s local time', async () => 
 })
 
 test('a video that comes with no date takes its own, even in UTC', async () => {
-  const { file } = await uploadAndLook({ bytes: await clip({ metadata: { creation_time: '2020-06-01T08:00:00Z' } }) })
+  const bytes = await clip({ metadata: { creation_time: '2020-06-01T08:00:00Z' } })
+
+  const { file } = await uploadAndLook({ bytes })
 
   expect(file.takenAt).toBe('2020-06-01T08:00:00Z')
 })

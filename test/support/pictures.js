@@ -118,7 +118,10 @@ function dateTags (takenAt) {
   if (!takenAt) return {}
 
   const [, day, time, offset] = takenAt.match(/^(.{10})T(.{8})(.*)$/)
-  return { DateTimeOriginal: `${day.replaceAll('-', ':')} ${time}`, ...(offset && { OffsetTimeOriginal: offset }) }
+  return {
+    DateTimeOriginal: `${day.replaceAll('-', ':')} ${time}`,
+    ...(offset && { OffsetTimeOriginal: offset })
+  }
 }
 
 // The option that sets a rotation differs between versions of ffmpeg, so the first track's

@@ -33,7 +33,8 @@ for (const [address, problem] of [
 
 test('the host shown is the one that a browser would open', () => {
   const piece = fc.constantFrom('bank.example', 'EVIL.example', '@', '\\', '/', '?', '#', ':', ':81', '%2f', ';')
-  const addresses = fc.array(piece, { minLength: 1, maxLength: 6 }).map((pieces) => `https://${pieces.join('')}`)
+  const addresses = fc.array(piece, { minLength: 1, maxLength: 6 })
+    .map((pieces) => `https://${pieces.join('')}`)
 
   fc.assert(fc.property(addresses, (address) => {
     fc.pre(!webAddressProblem(address) && URL.canParse(address))

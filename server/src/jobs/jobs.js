@@ -7,8 +7,8 @@ export function createJobs () {
 
   return {
     // Call it after the commit that added the job, or the worker wakes to find nothing.
-    wake () {
-      emitter.emit('wake')
+    wake ({ urgent = false } = {}) {
+      emitter.emit('wake', { urgent })
     },
 
     onWake (listener) {

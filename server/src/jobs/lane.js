@@ -6,12 +6,21 @@ import { runJob } from './run-job.js'
 
 const POLL_MS = 500
 
+// While uploads reach this process closer together than this, a lane runs one job at a time and
+// leaves the machine to them.
+const RUSH_GAP_MS = 150
+
 /** Resolves once `signal` has aborted and the jobs under way have been handed back. */
 export async function workLane (services, { kind, task, width, signal }) {
   const { db, clock, log, jobs } = services
   const running = new Set()
   const alarm = createAlarm()
-  const stopListening = jobs.onWake(alarm.ring)
+  let rushEndsAt = 0
+
+  const stopListening = jobs.onWake(({ urgent }) => {
+    if (!urgent) rushEndsAt = clock.now() + RUSH_GAP_MS
+    alarm.ring()
+  })
   signal.addEventListener('abort', alarm.ring)
 
   function start (job) {
@@ -26,7 +35,8 @@ export async function workLane (services, { kind, task, width, signal }) {
   }
 
   async function nextJob () {
-    if (running.size >= width) return
+    const atOnce = clock.now() < rushEndsAt ? 1 : width
+    if (running.size >= atOnce) return
 
     return leaseJob(db, { kind, now: clock.now() })
       .catch((error) => log.warn({ error, kind }, 'could not look for jobs'))

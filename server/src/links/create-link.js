@@ -34,7 +34,7 @@ export async function createLink (services, { caller, fileId, expiresAt }) {
     return await renewLink(tx, { file, expiry, now }) ?? insertLink(tx, { file, expiry, now })
   })
 
-  jobs.wake()
+  jobs.wake({ urgent: true })
   events.toUser(caller.uid, { kind: 'linksChanged' })
 
   return findOwnLink(services, { caller, id })

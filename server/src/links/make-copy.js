@@ -1,6 +1,6 @@
 // The jobs that make the cleaned copy behind a public link. The original is only read.
 
-import { mkdir, rm } from 'node:fs/promises'
+import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { and, eq, inArray } from 'drizzle-orm'
@@ -10,7 +10,7 @@ import { items } from '#server/db/schema/items.js'
 import { publicLinks } from '#server/db/schema/links.js'
 import { cleanVideo } from '#server/media/clean-video.js'
 import { lendContent } from '#server/media/lend-content.js'
-import { findOriginal, readPhoto } from '#server/media/original.js'
+import { findOriginal } from '#server/media/original.js'
 import { UnreadableMedia } from '#server/media/unreadable-media.js'
 import { findContent } from '#server/storage/content.js'
 import { saveDerived } from '#server/storage/derived.js'
@@ -19,23 +19,21 @@ import { PUBLIC_COPY } from './public-copy.js'
 export async function makePublicPhoto (services, { blobId, signal }) {
   if (await findContent(services, { blobId, kind: PUBLIC_COPY })) return
 
-  const photo = await readPhoto(services, await findOriginal(services, blobId))
-  const { mime, bytes } = await services.decoder.cleanPhoto({ bytes: photo, signal })
+  const original = await findOriginal(services, blobId)
+  const clean = (url) => services.decoder.cleanCopyOfPhoto({ url, signal })
+  const { mime, bytes } = await lendContent(services, original, clean)
 
   await saveDerived(services, { blobId, kind: PUBLIC_COPY, mime, bytes: Buffer.from(bytes) })
   await tellOwner(services, blobId)
 }
 
-export async function makePublicVideo (services, { blobId, leaseId, signal }) {
+export async function makePublicVideo (services, { blobId, signal }) {
   if (await findContent(services, { blobId, kind: PUBLIC_COPY })) return
   if (!services.hasFfmpeg) throw new UnreadableMedia('A video cannot be cleaned without ffmpeg')
 
   const original = await findOriginal(services, blobId)
-
-  // Named after the content, so that the next try also clears what a killed one left.
-  const folder = join(tmpdir(), `khizana-${blobId}`)
-  const path = join(folder, `${leaseId}.mp4`)
-  await mkdir(folder, { recursive: true, mode: 0o700 })
+  const folder = await mkdtemp(join(tmpdir(), 'khizana-video-'))
+  const path = join(folder, 'copy.mp4')
 
   try {
     await lendContent(services, original, (url) => cleanVideo({ url, path, signal }))

@@ -48,7 +48,7 @@ export async function openLink (services, context) {
   if (copy) return { ...link, copy }
 
   await orderPublicCopy(db, { file: link, now: clock.now() })
-  jobs.wake()
+  jobs.wake({ urgent: true })
 
   throw new ApiError('unavailable', {
     message: 'This link is being prepared; try again in a moment',

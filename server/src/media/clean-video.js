@@ -3,7 +3,7 @@
 import { HOUR_MS } from '@khizana/common/time.js'
 
 import { inputFrom, runTool } from './ffmpeg.js'
-import { probeVideo } from './video.js'
+import { plainPictureFilters, probeVideo } from './video.js'
 
 const TIME_LIMIT_MS = 6 * HOUR_MS
 const PLAYABLE_PIXEL_FORMATS = ['yuv420p', 'yuvj420p']
@@ -34,8 +34,12 @@ function pictureArgs (picture) {
   const plays = picture.codec_name === 'h264' && PLAYABLE_PIXEL_FORMATS.includes(picture.pix_fmt)
   if (plays) return [...chosen, '-c:v', 'copy']
 
-  const evenSides = 'scale=trunc(iw/2)*2:trunc(ih/2)*2'
-  return [...chosen, '-vf', evenSides, '-pix_fmt', 'yuv420p', '-c:v', 'libx264', '-preset', 'veryfast', '-crf', '21']
+  return [
+    ...chosen, '-vf', plainPictureFilters(picture), '-pix_fmt', 'yuv420p',
+    '-c:v', 'libx264', '-preset', 'veryfast', '-crf', '23',
+    // Left to itself, a detailed 4K scene comes out too heavy for a visitor to stream.
+    '-maxrate', '20M', '-bufsize', '40M'
+  ]
 }
 
 function soundArgs (sound) {

@@ -1,10 +1,10 @@
-// Runs the system's ffmpeg and ffprobe, at low priority and with none of our settings in reach.
+// Runs the system's ffmpeg and ffprobe, at a lower priority and without our settings.
 
 import { execFile } from 'node:child_process'
-import { constants, setPriority } from 'node:os'
 import { promisify } from 'node:util'
 import { MINUTE_MS } from '@khizana/common/time.js'
 
+import { lowerPriority } from './lower-priority.cjs'
 import { MAX_PIXELS } from './picture-sizes.js'
 import { UnreadableMedia } from './unreadable-media.js'
 
@@ -12,6 +12,7 @@ const MAX_OUTPUT_BYTES = 64 * 1024 * 1024
 const MAX_COMPLAINT_LENGTH = 300
 // ffmpeg catches SIGINT and SIGTERM, and leaves with this code.
 const TOLD_TO_STOP = 255
+const NOT_THE_VIDEOS_FAULT = /No space left|Cannot allocate memory|Connection (refused|reset)/
 
 // Only plain containers: a playlist posing as a video would have ffmpeg fetch what it names.
 export function inputFrom (url) {
@@ -33,7 +34,7 @@ export async function runTool (tool, { args, signal, timeLimitMs = 10 * MINUTE_M
     killSignal: 'SIGKILL',
     signal
   })
-  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW)
+  if (running.child.pid) lowerPriority(running.child.pid)
 
   try {
     return (await running).stdout
@@ -55,7 +56,6 @@ function explain ({ tool, error }) {
   if (!refused) return new Error(`${tool} did not finish: ${error.signal ?? error.code}`)
 
   const complaint = `${tool}: ${error.stderr.toString().trim().slice(-MAX_COMPLAINT_LENGTH)}`
-  if (complaint.includes('No space left')) return Object.assign(new Error(complaint), { code: 'ENOSPC' })
 
-  return new UnreadableMedia(complaint)
+  return NOT_THE_VIDEOS_FAULT.test(complaint) ? new Error(complaint) : new UnreadableMedia(complaint)
 }

@@ -38,7 +38,7 @@ export async function pictureOf (services, { blobId, kind }) {
 // The worker may be on another machine, so its progress is read from the job's row.
 async function makeNow ({ db, clock, jobs }, blobId) {
   await hurryJob(db, { kind: 'pictures', blobId, now: clock.now() })
-  jobs.wake()
+  jobs.wake({ urgent: true })
 
   for (let waitedMs = 0; waitedMs < PATIENCE_MS; waitedMs += LOOK_EVERY_MS) {
     await pause(LOOK_EVERY_MS)

@@ -1,5 +1,5 @@
-// Lends stored content to ffmpeg at a secret loopback address. ffmpeg has to seek, which a pipe
-// cannot, and a temporary file would put the whole video on disk unencrypted to read one frame.
+// Lends stored content to another process at a secret loopback address. ffmpeg has to seek, which
+// a pipe cannot, and a temporary file would put a whole video on disk unencrypted for one frame.
 
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
@@ -41,7 +41,7 @@ export async function lendContent (services, content, task) {
   server.close()
   server.closeAllConnections()
 
-  // To ffmpeg a store that fails looks like a video that is broken, or that simply ends there.
+  // To the borrower a store that fails looks like a file that is broken, or that simply ends there.
   if (readFailure) throw readFailure
   if (outcome.status === 'rejected') throw outcome.reason
 

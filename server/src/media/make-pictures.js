@@ -7,18 +7,21 @@ import { items } from '#server/db/schema/items.js'
 import { mediaFacts } from '#server/db/schema/media.js'
 import { saveDerived } from '#server/storage/derived.js'
 import { lendContent } from './lend-content.js'
-import { findOriginal, readPhoto } from './original.js'
+import { findOriginal } from './original.js'
 import { posterFrame, probeVideo } from './video.js'
 
 export async function makePictures (services, { blobId, signal }) {
+  const { decoder, hasFfmpeg } = services
   const original = await findOriginal(services, blobId)
   const isVideo = mediaKind(original.mime) === 'video'
 
   // Nothing is recorded, so a request for the poster tries again once ffmpeg is there.
-  if (isVideo && !services.hasFfmpeg) return
+  if (isVideo && !hasFfmpeg) return
 
-  const draw = isVideo ? drawVideo : drawPhoto
-  const { thumbnail, preview, takenAt, durationSeconds } = await draw(services, { original, signal })
+  const draw = isVideo
+    ? (url) => picturesOfVideo({ decoder, url, signal })
+    : (url) => decoder.picturesOfPhoto({ url, signal })
+  const { thumbnail, preview, takenAt, durationSeconds } = await lendContent(services, original, draw)
 
   // The date goes first, so that whoever has seen the thumbnail reads the right one.
   await stampFiles(services, { blobId, takenAt, durationSeconds })
@@ -33,18 +36,12 @@ export async function recordNoPictures (services, { blobId }) {
   await saveFacts(services, { blobId, hasPictures: false })
 }
 
-async function drawPhoto (services, { original, signal }) {
-  return services.decoder.drawPictures({ bytes: await readPhoto(services, original), signal })
-}
+async function picturesOfVideo ({ decoder, url, signal }) {
+  const { picture, takenAt, durationSeconds } = await probeVideo({ url, signal })
+  const frame = await posterFrame({ url, picture, signal })
+  const { thumbnail, preview } = await decoder.picturesOfFrame({ frame, signal })
 
-function drawVideo (services, { original, signal }) {
-  return lendContent(services, original, async (url) => {
-    const { takenAt, durationSeconds } = await probeVideo({ url, signal })
-    const frame = await posterFrame({ url, signal })
-    const { thumbnail, preview } = await services.decoder.drawPictures({ bytes: frame, signal })
-
-    return { thumbnail, preview, takenAt, durationSeconds }
-  })
+  return { thumbnail, preview, takenAt, durationSeconds }
 }
 
 async function saveFacts ({ db }, facts) {

@@ -8,7 +8,8 @@ import { lookUpSlug } from '#server/links/look-up-slug.js'
 import { SlugParams } from '#server/links/schemas.js'
 import { selectTarget, shorten } from './short-links.js'
 
-const ShortLinkJson = z.object({ slug: z.string(), url: z.string(), targetUrl: z.string() }).openapi('ShortLink')
+const ShortLinkJson = z.object({ slug: z.string(), url: z.string(), targetUrl: z.string() })
+  .openapi('ShortLink')
 
 export function shortLinkRoutes (services) {
   const routes = new OpenAPIHono()

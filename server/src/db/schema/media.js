@@ -1,6 +1,8 @@
 // The worker's queue, and what it has read out of each photo and video.
 
-import { boolean, doublePrecision, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean, doublePrecision, index, integer, pgTable, primaryKey, text, uuid
+} from 'drizzle-orm/pg-core'
 
 import { asciiText, moment } from '../columns.js'
 import { blobs } from './blobs.js'

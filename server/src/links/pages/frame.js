@@ -10,7 +10,7 @@ const STYLE = readFileSync(new URL('./style.css', import.meta.url), 'utf8')
 
 const POLICY = [
   "default-src 'none'",
-  "img-src 'self'",
+  "img-src 'self' data:",
   "media-src 'self'",
   `style-src 'sha256-${hash('sha256', STYLE, 'base64')}'`,
   "base-uri 'none'",
@@ -34,6 +34,7 @@ export function frame ({ title, head, body }) {
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${title} · ${SITE_NAME}</title>
+    <link rel="icon" href="data:,">
     ${head}
     <style>${raw(STYLE)}</style>
   </head>

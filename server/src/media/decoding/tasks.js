@@ -1,41 +1,19 @@
-// What a decoder process can be asked to do with the bytes of a photo.
+// What a decoder process can be asked to do. It fetches the photo from the address it is lent at,
+// so the server never holds a whole one.
 
-import sharp from 'sharp'
+import { once } from 'node:events'
+import { get } from 'node:http'
 
-import { PREVIEW_SIDE, THUMBNAIL_SIDE } from '../picture-sizes.js'
-import { photoTakenAt } from '../taken-at.js'
-import { openPhoto } from './open-photo.js'
+import { cleanPhoto, drawPictures } from './draw.js'
 
-// Most pictures with transparency are dark marks meant for paper.
-const BEHIND_TRANSPARENCY = { background: 'white' }
+export const picturesOfFrame = ({ frame }) => drawPictures(frame)
 
-// A format that every browser shows is kept. Any other becomes a JPEG.
-const PUBLIC_FORMATS = { jpeg: { quality: 92 }, webp: { quality: 92 }, png: {}, gif: {} }
+export const picturesOfPhoto = async ({ url }) => drawPictures(await download(url))
 
-export async function drawPictures (bytes) {
-  const { image, metadata } = await openPhoto(bytes)
+export const cleanCopyOfPhoto = async ({ url }) => cleanPhoto(await download(url))
 
-  const { data, info } = await image
-    .resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten(BEHIND_TRANSPARENCY)
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-  const raw = { width: info.width, height: info.height, channels: info.channels }
+async function download (url) {
+  const [response] = await once(get(url), 'response')
 
-  const preview = await sharp(data, { raw }).jpeg({ quality: 80 }).toBuffer()
-  const thumbnail = await sharp(data, { raw })
-    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'outside', withoutEnlargement: true })
-    .jpeg({ quality: 75 })
-    .toBuffer()
-
-  return { thumbnail, preview, takenAt: photoTakenAt(metadata) }
-}
-
-// Drawn afresh from its pixels, so nothing else survives: no tag, and no clip hidden after its end.
-export async function cleanPhoto (bytes) {
-  const { image, metadata } = await openPhoto(bytes, { keepMotion: true })
-  const format = metadata.format in PUBLIC_FORMATS ? metadata.format : 'jpeg'
-  if (format === 'jpeg') image.flatten(BEHIND_TRANSPARENCY)
-
-  return { mime: `image/${format}`, bytes: await image.toFormat(format, PUBLIC_FORMATS[format]).toBuffer() }
+  return Buffer.concat(await response.toArray())
 }
