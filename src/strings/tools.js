@@ -43,6 +43,7 @@ export const generateStrings = {
   empty: 'اكتب النص الذي سيحمله الرمز',
   tooLong: `النص أطول من ${formatNumber(MAX_QR_TEXT_LENGTH)} حرف`,
   doesNotFit: 'لا يتسع رمز واحد لهذا النص. اختصره أو قلّل الرموز التعبيرية فيه.',
+  result: 'رمز QR',
   picture: 'صورة رمز QR',
   save: 'حفظ في المعرض',
   saved: 'تم حفظ الرمز في المعرض',

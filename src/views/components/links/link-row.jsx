@@ -30,7 +30,12 @@ export function LinkRow ({ link, onOpen }) {
         disabled={status === 'failed'}
         onPress={() => copy(url)}
       />
-      <IconButton icon='dots-vertical' tone='secondary' label={linkStrings.actionsOf(file.name)} onPress={onOpen} />
+      <IconButton
+        icon='dots-vertical'
+        tone='secondary'
+        label={linkStrings.actionsOf(file.name)}
+        onPress={onOpen}
+      />
     </>
   )
 

@@ -58,7 +58,10 @@ export function QrCode ({ plan, children }) {
 
 function SaveFailure ({ error }) {
   const { linking } = useDevice()
-  if (error.code !== 'denied') return <Notice icon='alert-circle-outline' tone='error' text={errorText(error)} />
+
+  if (error.code !== 'denied') {
+    return <Notice icon='alert-circle-outline' tone='error' text={errorText(error)} />
+  }
 
   const action = { label: common.openSettings, onPress: () => linking.openSettings() }
   return <Notice text={generateStrings.saveDenied} action={action} />

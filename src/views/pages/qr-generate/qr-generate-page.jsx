@@ -11,6 +11,7 @@ import { Button } from '#views/components/button.jsx'
 import { Field } from '#views/components/field.jsx'
 import { Form } from '#views/components/form.jsx'
 import { QrCode } from '#views/components/qr/qr-code.jsx'
+import { Sheet } from '#views/components/sheet.jsx'
 import { Page } from '#views/layouts/page.jsx'
 
 export function QrGeneratePage () {
@@ -35,9 +36,13 @@ export function QrGeneratePage () {
           error={problem}
           onChangeText={(typed) => setDraft({ text: typed })}
         />
-        {!plan && <Button label={generateStrings.submit} onPress={generate} />}
+        <Button label={generateStrings.submit} onPress={generate} />
       </Form>
-      {plan && <QrCode plan={plan} />}
+      {plan && (
+        <Sheet title={generateStrings.result} onClose={() => setDraft({ text })}>
+          <QrCode plan={plan} />
+        </Sheet>
+      )}
     </Page>
   )
 }
