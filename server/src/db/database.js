@@ -1,20 +1,40 @@
-// The pool of connections to PostgreSQL, and Drizzle over it.
+// The connections to PostgreSQL, and Drizzle over them.
 
 import { SECOND_MS } from '@khizana/common/time.js'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import pg from 'pg'
 
-const POOL_SIZE = 20
+const QUERY_CONNECTIONS = 8
+const TRANSACTION_CONNECTIONS = 12
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
+const KEEP_ALIVE_AFTER_MS = 30 * SECOND_MS
 
+const SESSION_SETTINGS = [
+  // The planner overrates a walk of the tree, and would spend longer compiling it than running it.
+  'jit=off',
+  // A machine that vanishes in a transaction would otherwise hold its owner's lock for hours.
+  'idle_in_transaction_session_timeout=60s'
+]
+
+/**
+ * `db` runs single queries, and `pool` lends connections to transactions. They share none, so that a
+ * listing never queues behind uploads that are waiting for a lock.
+ */
 export function openDatabase ({ url, log }) {
+  const queryPool = openPool({ url, log, size: QUERY_CONNECTIONS })
+  const pool = openPool({ url, log, size: TRANSACTION_CONNECTIONS })
+
+  return { pool, db: drizzleOver(queryPool), close: () => Promise.all([queryPool.end(), pool.end()]) }
+}
+
+function openPool ({ url, log, size }) {
   const pool = new pg.Pool({
     connectionString: url,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
-    // The planner overrates a walk of the tree, and would spend longer compiling it than running it.
-    options: '-c jit=off'
+    keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' ')
   })
 
   // A cut connection emits 'error', which would end the process if nothing listened. The pool
@@ -24,7 +44,7 @@ export function openDatabase ({ url, log }) {
     client.on('error', (error) => log.warn({ error }, 'database connection lost'))
   })
 
-  return { pool, db: drizzleOver(pool) }
+  return pool
 }
 
 export function drizzleOver (client) {

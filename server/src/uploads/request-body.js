@@ -6,9 +6,13 @@ import { MAX_WHOLE_UPLOAD_BYTES } from '@khizana/common/limits.js'
 import { MINUTE_MS } from '@khizana/common/time.js'
 
 import { ApiError } from '#server/http/api-error.js'
+import { createPace } from './pace.js'
 
 // Counted from the last byte, so that a slow link is never cut while it moves.
 const STALLED_BODY_MS = MINUTE_MS
+
+// One for the process, as the event loop is.
+const waitForTurn = createPace()
 
 export function requireDeclaredSize (request, sizeBytes) {
   const declared = request.headers['content-length']
@@ -26,6 +30,7 @@ export async function * readBody (request, { sizeBytes, observe }) {
       received += chunk.length
       if (received > sizeBytes) break
 
+      await waitForTurn(chunk.length)
       observe(chunk)
       yield chunk
     }
