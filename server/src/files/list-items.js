@@ -24,13 +24,15 @@ export async function listItems (services, { caller, folderId, sort, order, curs
   const [lastType, ...lastValues] = cursor ? readCursor({ cursor, columns: [items.type, ...columns] }) : []
   const lastRow = Object.fromEntries(fields.map((field, index) => [field, lastValues[index]]))
 
-  function rowsOfType (type, count) {
+  function rowsOfType (type) {
     const select = type === lastType ? queries[order].afterRow : queries[order].fromStart
-    return select(db, { ...lastRow, placeId: folderId ?? caller.uid, type, count })
+    return select(db, { ...lastRow, placeId: folderId ?? caller.uid, type, count: limit + 1 })
   }
 
-  const folders = lastType === 'file' ? [] : await rowsOfType('folder', limit + 1)
-  const files = await rowsOfType('file', limit + 1 - folders.length)
+  const [files, folders] = await Promise.all([
+    rowsOfType('file'),
+    lastType === 'file' ? [] : rowsOfType('folder')
+  ])
 
   const valuesOf = (row) => [row.type, ...fields.map((field) => row[field])]
   const page = pageOf({ rows: [...folders, ...files], limit, valuesOf })

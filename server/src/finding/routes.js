@@ -5,6 +5,7 @@ import { MAX_NAME_LENGTH } from '@khizana/common/limits.js'
 import { characterCount } from '@khizana/common/text.js'
 
 import { FileJson, ItemJson } from '#server/files/schemas.js'
+import { longJson } from '#server/http/long-json.js'
 import { PageQuery } from '#server/http/paging.js'
 import { route } from '#server/http/route.js'
 import { listOf } from '#server/http/schemas.js'
@@ -30,7 +31,7 @@ export function findingRoutes (services) {
     gives: listOf(ItemJson)
   }), async (context) => {
     const { q: query, ...page } = context.req.valid('query')
-    return context.json(await search(services, { caller: context.get('caller'), query, ...page }))
+    return longJson(context, await search(services, { caller: context.get('caller'), query, ...page }))
   })
 
   routes.openapi(route({
@@ -41,7 +42,7 @@ export function findingRoutes (services) {
     gives: listOf(FileJson)
   }), async (context) => {
     const caller = context.get('caller')
-    return context.json(await listRecents(services, { caller, ...context.req.valid('query') }))
+    return longJson(context, await listRecents(services, { caller, ...context.req.valid('query') }))
   })
 
   routes.openapi(route({
@@ -52,7 +53,7 @@ export function findingRoutes (services) {
     gives: listOf(FileJson)
   }), async (context) => {
     const caller = context.get('caller')
-    return context.json(await listPhotos(services, { caller, ...context.req.valid('query') }))
+    return longJson(context, await listPhotos(services, { caller, ...context.req.valid('query') }))
   })
 
   routes.openapi(route({
