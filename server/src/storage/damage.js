@@ -9,13 +9,17 @@ import { afterBackupWindow, releaseObjects } from './release.js'
 
 export async function recordDamage ({ db, clock, log }, { content, error }) {
   const { blobId, kind, parts } = content
-  log.error({ blobId, kind, reason: error.message }, 'stored content is damaged')
+  const report = () => log.error({ blobId, kind, reason: error.message }, 'stored content is damaged')
 
   if (kind === ORIGINAL) {
-    await db.update(blobs).set({ damaged: true }).where(eq(blobs.id, blobId))
+    const { rowCount } = await db.update(blobs).set({ damaged: true }).where(eq(blobs.id, blobId))
+
+    // A blob with no row was cancelled while it was being read, and its parts are rightly gone.
+    if (rowCount > 0) report()
     return
   }
 
+  report()
   await releaseObjects(db, {
     where: inArray(objects.name, parts.map((part) => part.name)),
     removeAt: afterBackupWindow(clock.now())

@@ -8,11 +8,11 @@ import { ORIGINAL, discardParts, writePart } from '#server/storage/parts.js'
 import { makeFile } from './make-file.js'
 import { readBody, requireDeclaredSize } from './request-body.js'
 import { SNIFFED_BYTES, sniffType } from './sniff-type.js'
-import { askedUpload } from './upload-rows.js'
+import { askedUpload, findUpload, requireSameFile } from './upload-rows.js'
 import { uploadedFileJson } from './uploaded-file-json.js'
 
 export async function receiveWhole (services, { caller, request, ...fields }) {
-  const upload = await askedUpload(services, { caller, ...fields, ignoreLocks: false })
+  const upload = await allowedUpload(services, { caller, fields })
   const { contentHash, ...received } = await storeBody(services, { request, sizeBytes: upload.sizeBytes })
 
   let made
@@ -26,6 +26,21 @@ export async function receiveWhole (services, { caller, request, ...fields }) {
   }
 
   return uploadedFileJson(services, { caller, ...made })
+}
+
+// A request that is repeated gets the same answer, even after the grant that it first came with.
+async function allowedUpload (services, { caller, fields }) {
+  try {
+    return await askedUpload(services, { caller, ...fields, ignoreLocks: false })
+  } catch (error) {
+    const known = error.code === 'folder_locked' && await findUpload(services.db, { caller, id: fields.id })
+    if (!known) throw error
+
+    const asked = await askedUpload(services, { caller, ...fields, ignoreLocks: true })
+    requireSameFile({ known, asked })
+
+    return asked
+  }
 }
 
 async function storeBody ({ settings, store }, { request, sizeBytes }) {

@@ -19,12 +19,15 @@ export const NewUpload = z.object({
   deviceAssetId: z.string().max(MAX_ASSET_ID_LENGTH)
     .refine((id) => !id.includes('\0'), 'must hold no null character').nullish(),
   takenAt: z.iso.datetime({ offset: true, local: true }).max(MAX_DATE_LENGTH).nullish(),
-  keepBoth: z.boolean().optional()
+  keepBoth: z.boolean().nullish()
 })
+
+const NullInQuery = z.enum(['', 'null']).transform(() => null)
 
 export const WholeUploadQuery = NewUpload.omit({ id: true }).extend({
   sizeBytes: z.coerce.number().int().min(0)
     .max(MAX_WHOLE_UPLOAD_BYTES, `one request takes at most ${MAX_WHOLE_UPLOAD_BYTES / 2 ** 20} MiB; send parts`),
+  folderId: z.union([NullInQuery, FolderParams.shape.id], 'must be a UUID or "root"').optional(),
   keepBoth: z.stringbool().optional()
 })
 
