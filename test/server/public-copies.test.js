@@ -117,6 +117,22 @@ test('codecs that browsers cannot play become upright H.264 and AAC', async () =
     .toMatchObject([{ codec_name: 'h264', width: 160, height: 120 }, { codec_name: 'aac' }])
 })
 
+test('a video filmed at an uneven rate is converted with the same frames', async () => {
+  const args = ['-vf', 'setpts=N*N', '-fps_mode', 'passthrough']
+  const original = await clip({ codec: 'mpeg4', seconds: 4, args })
+
+  const { copy } = await publishAndFetch(original)
+
+  const [before, converted] = await Promise.all([original, copy.bytes].map(describeClip))
+  expect(converted.streams[0].nb_frames).toBe(before.streams[0].nb_frames)
+})
+
+test('H.264 with reordered frames is converted when it comes in an AVI', async () => {
+  const { copy } = await publishAndFetch(await clip({ container: 'avi', args: ['-bf', '2'] }))
+
+  expect((await describeClip(copy.bytes)).streams[0].has_b_frames).toBe(0)
+})
+
 test('the HDR that iPhones film is converted to ordinary colours', async () => {
   const args = ['-pix_fmt', 'yuv420p10le', '-color_trc', 'arib-std-b67', '-color_primaries', 'bt2020']
 

@@ -4,7 +4,7 @@ import { after, test } from 'node:test'
 import { DAY_MS, MINUTE_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
-import { bodyOf } from '#test/support/http-client.js'
+import { bodyOf, freshCode } from '#test/support/http-client.js'
 import { browse, publish } from '#test/support/links.js'
 import { photo } from '#test/support/pictures.js'
 import { startTestServer } from '#test/support/server.js'
@@ -177,8 +177,7 @@ for (const [how, end] of Object.entries({
   },
 
   'lost its account': async ({ owner }) => {
-    const { requestId } = bodyOf(await stranger.post('/auth/code', { email: owner.email }))
-    await owner.delete('/me', { requestId, code: await server.codeFor(owner.email) })
+    await owner.delete('/me', await freshCode(server, owner))
   }
 })) {
   test(`a link that ${how} answers just as an unknown one does`, async () => {

@@ -19,6 +19,7 @@ export async function probeVideo ({ url, signal }) {
   if (!picture) throw new UnreadableMedia('The video has no picture')
 
   return {
+    container: format.format_name,
     picture,
     sound: streams.find((stream) => stream.codec_type === 'audio' && stream.codec_name),
     takenAt: videoTakenAt(format.tags),
