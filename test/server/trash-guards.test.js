@@ -1,4 +1,5 @@
-// What a full Trash drops, and how a folder's lock goes on covering what was deleted from it.
+// What a full Trash drops, how a folder's lock goes on covering what was deleted from it, and what
+// an owner can learn before deleting.
 
 import { after, test } from 'node:test'
 
@@ -145,4 +146,29 @@ test('a locked folder comes back from Trash locked', async () => {
   bodyOf(await restore(person, vault))
 
   expect((await person.get(`/folders/${vault.id}/items`)).code).toBe('folder_locked')
+})
+
+async function exposureOf (person, item) {
+  return (await person.post('/items/exposure', { ids: [item.id] })).body
+}
+
+test('before deleting, an owner can learn of a share and a link deep inside', async (context) => {
+  const [owner, recipient] = await Promise.all([server.signUp(), server.signUp()])
+  const outer = await owner.createFolder('أسرة')
+  const inner = await owner.createFolder('صور', outer)
+  const picture = await addFile(owner, inner, { bytes: Buffer.from('ffd8ffe00010', 'hex') })
+  await share(owner, inner, recipient)
+  await owner.post('/links', { fileId: picture.id })
+
+  await context.test('of the folder that holds them', async () => {
+    expect(await exposureOf(owner, outer)).toEqual({ hasShares: true, hasLinks: true })
+  })
+
+  await context.test('but not of a share above the item, which outlives it', async () => {
+    expect(await exposureOf(owner, picture)).toEqual({ hasShares: false, hasLinks: true })
+  })
+
+  await context.test('and a recipient learns of neither', async () => {
+    expect(await exposureOf(recipient, inner)).toEqual({ hasShares: false, hasLinks: false })
+  })
 })
