@@ -20,7 +20,7 @@ export async function openServices ({
   log = createLog({ level: settings.logLevel }),
   pushSender
 }) {
-  const { pool, db } = openDatabase({ url: settings.databaseUrl, log })
+  const { pool, db, close: closeDatabase } = openDatabase({ url: settings.databaseUrl, log })
   let store
 
   try {
@@ -32,7 +32,7 @@ export async function openServices ({
     store = await openStore(settings)
     if (settings.s3) await checkBucket({ store, log })
   } catch (error) {
-    await pool.end()
+    await closeDatabase()
     throw error
   }
 
@@ -42,7 +42,7 @@ export async function openServices ({
 
   async function close () {
     await events.stop()
-    await pool.end()
+    await closeDatabase()
   }
 
   return { settings, db, pool, store, mailer, pushSender, clock, log, events, jobs, close }

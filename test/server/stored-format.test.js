@@ -45,10 +45,10 @@ async function loadFixture () {
   const { entries } = JSON.parse(await readFile(journalPath))
   await writeFile(journalPath, JSON.stringify({ entries: entries.slice(0, MIGRATIONS_OF_THE_FIXTURE) }))
 
-  const { db, pool } = openDatabase({ url: database.url, log: createLog({ level: 'error' }) })
+  const { db, pool, close } = openDatabase({ url: database.url, log: createLog({ level: 'error' }) })
   await migrate(db, { migrationsFolder })
   await pool.query(await readFile(new URL('rows.sql', FIXTURE), 'utf8'))
-  await pool.end()
+  await close()
 }
 
 async function named (name, folder) {

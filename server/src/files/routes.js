@@ -2,6 +2,7 @@
 
 import { OpenAPIHono } from '@hono/zod-openapi'
 
+import { longJson } from '#server/http/long-json.js'
 import { route } from '#server/http/route.js'
 import { IdParams, listOf } from '#server/http/schemas.js'
 import { deleteItem } from '#server/trash/delete-item.js'
@@ -49,7 +50,9 @@ export function fileRoutes (services) {
     gives: listOf(ItemJson)
   }), async (context) => {
     const { caller, itemId: folderId } = subjectOf(context, 'folder')
-    return context.json(await listItems(services, { caller, folderId, ...context.req.valid('query') }))
+    const page = await listItems(services, { caller, folderId, ...context.req.valid('query') })
+
+    return longJson(context, page)
   })
 
   routes.openapi(route({

@@ -6,7 +6,7 @@ import { route } from './route.js'
 
 const DOCUMENT = { openapi: '3.1.0', info: { title: 'Khizana', version: '1' } }
 
-export function serviceRoutes ({ pool }, app) {
+export function serviceRoutes ({ db }, app) {
   const routes = new OpenAPIHono()
   let description
 
@@ -18,7 +18,7 @@ export function serviceRoutes ({ pool }, app) {
     path: '/health',
     summary: 'Check that the server and its database answer'
   }), async (context) => {
-    await pool.query('select 1')
+    await db.execute('select 1')
     return context.body(null, 204)
   })
 
