@@ -203,6 +203,18 @@ test('an upload opened under a grant finishes without it', async () => {
   expect((await upload.complete()).status).toBe(200)
 })
 
+test('an upload in one request, repeated without its grant, ends with only the id of its file', async () => {
+  const { owner, outer } = await nestedPhoto()
+  const sent = { id: randomUUID(), bytes: Buffer.from('وصية') }
+  await lock(owner, outer)
+  await unlock(owner, outer)
+  const file = await addFile(owner, outer, sent)
+
+  forgetGrants(owner)
+
+  expect(await addFile(owner, outer, sent)).toEqual({ id: file.id })
+})
+
 describe('the copies that a phone must drop', () => {
   async function withdrawnOf (person, asked) {
     return bodyOf(await person.post('/items/withdrawn', { ids: asked.map(({ id }) => id) })).ids

@@ -168,6 +168,18 @@ describe('editing and ending a share', () => {
 
     expect(await listed(owner, `/shares?itemId=${folder.id}`)).toEqual([])
   })
+
+  test("reshares made while their source's account is deleted succeed or are refused", async () => {
+    const { recipient, folder } = await sharedFolder(server, { reshare: true })
+    const [second, third] = await Promise.all([server.signUp(), server.signUp()])
+    await share(recipient, folder, second, { reshare: true })
+
+    const deleting = deleteAccount(recipient)
+    const answers = await Promise.all(Array.from({ length: 12 }, () => tryShare(second, folder, third)))
+    await deleting
+
+    expect(answers.filter(({ status }) => status !== 200 && status !== 403)).toEqual([])
+  })
 })
 
 describe('leaving and blocking', () => {

@@ -62,6 +62,12 @@ test('a gallery date from a clock that was never set is not kept', async () => {
   expect(file.takenAt).toBe(file.createdAt)
 })
 
+for (const folderId of ['', 'null', 'root']) {
+  test(`a folderId of "${folderId}" in the query is the top`, async () => {
+    expect((await upload(owner, { bytes, folderId })).folderId).toBe(null)
+  })
+}
+
 const REFUSALS = [
   ['a wrong hash', { contentHash: hashOf('other') }, 'hash_mismatch'],
   ['too few bytes', { sizeBytes: bytes.length + 1 }, 'size_mismatch'],

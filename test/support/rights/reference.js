@@ -14,7 +14,7 @@ export function isLive (item) {
   return lineage(item).every(({ deleted }) => !deleted)
 }
 
-export function heldOver (world, person, item) {
+function heldOver (world, person, item) {
   return world.shares.filter((share) => share.to === person && lineage(item).includes(share.item))
 }
 
