@@ -4,6 +4,7 @@ import { mayReadGallery } from './scanner.js'
 import { createTimeLeft } from './time-left.js'
 
 const MAX_FAILURES_LISTED = 50
+const MAX_WAITING_LISTED = 8
 
 export function createProgress (backup) {
   const { device, settings, tally, queue, room, galleryUploads, scanner } = backup
@@ -60,6 +61,7 @@ export function createProgress (backup) {
       deletedCount: deleted,
       failedCount: failed.length,
       failures: failed.slice(0, MAX_FAILURES_LISTED).map((upload) => ({ ...upload })),
+      waitingAssets: phase === 'off' ? [] : queued.slice(0, MAX_WAITING_LISTED).map(({ asset }) => asset),
       current: currentFile(queued),
       timeLeftMs: timeLeftMs({ phase, waiting, queued })
     }

@@ -17,6 +17,7 @@ const initialState = {
   deletedCount: 0,
   failedCount: 0,
   failures: [],
+  waitingAssets: [],
   current: null,
   timeLeftMs: null
 }
