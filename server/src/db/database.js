@@ -32,6 +32,8 @@ function openPool ({ url, log, size }) {
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Lets a transaction send statements without waiting for the answers to earlier ones.
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' ')

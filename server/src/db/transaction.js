@@ -17,3 +17,16 @@ export async function inTransaction ({ pool }, task) {
     client.release()
   }
 }
+
+/**
+ * For steps of one transaction that do not depend on each other, and so can share a round trip.
+ * A failure waits for the other steps, since none may go on after the transaction has ended.
+ */
+export async function together (steps) {
+  try {
+    return await Promise.all(steps)
+  } catch (error) {
+    await Promise.allSettled(steps)
+    throw error
+  }
+}

@@ -4,11 +4,30 @@ import { and, countDistinct, eq, inArray, isNotNull, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
 import { isAtOrAbove } from '#server/access/lineage.js'
+import { prepared } from '#server/db/prepared.js'
 import { devices } from '#server/db/schema/accounts.js'
 import { items } from '#server/db/schema/items.js'
 import { unlockGrants } from '#server/db/schema/locks.js'
 import { shares } from '#server/db/schema/shares.js'
 import { isInUse } from '#server/locks/grants.js'
+
+const selectFolders = prepared('folder_audiences', (db) => {
+  const lock = alias(items, 'lock')
+  const grantees = db.select({ uid: shares.granteeUid }).from(shares)
+    .where(isAtOrAbove(shares.itemId, items.id))
+  const locks = db.select({ id: lock.id }).from(lock)
+    .where(and(isAtOrAbove(lock.id, items.id), isNotNull(lock.passwordHash)))
+
+  return db
+    .select({
+      id: items.id,
+      ownerUid: items.ownerUid,
+      granteeUids: sql`array${grantees}`,
+      lockIds: sql`array${locks}`
+    })
+    .from(items)
+    .where(sql`${items.id} = any(${sql.placeholder('folderIds')})`)
+})
 
 /**
  * A change is `{ folderId }`, `{ renamedId }`, or a delivery that is already addressed.
@@ -29,7 +48,7 @@ async function folderDeliveries (services, folderIds) {
   if (folderIds.length === 0) return []
 
   const deliveries = []
-  for (const { id, ownerUid, granteeUids, lockIds } of await readFolders(services.db, folderIds)) {
+  for (const { id, ownerUid, granteeUids, lockIds } of await selectFolders(services.db, { folderIds })) {
     const uids = [ownerUid, ...granteeUids]
     const to = lockIds.length === 0 ? uids : await devicesPastLocks(services, { uids, lockIds })
 
@@ -37,24 +56,6 @@ async function folderDeliveries (services, folderIds) {
   }
 
   return deliveries
-}
-
-function readFolders (db, folderIds) {
-  const lock = alias(items, 'lock')
-  const grantees = db.select({ uid: shares.granteeUid }).from(shares)
-    .where(isAtOrAbove(shares.itemId, items.id))
-  const locks = db.select({ id: lock.id }).from(lock)
-    .where(and(isAtOrAbove(lock.id, items.id), isNotNull(lock.passwordHash)))
-
-  return db
-    .select({
-      id: items.id,
-      ownerUid: items.ownerUid,
-      granteeUids: sql`array${grantees}`,
-      lockIds: sql`array${locks}`
-    })
-    .from(items)
-    .where(inArray(items.id, folderIds))
 }
 
 async function devicesPastLocks ({ db, clock }, { uids, lockIds }) {

@@ -1,8 +1,11 @@
 // Adds a file or a folder to a tree. Charging a file to the quota is the upload's job.
 
+import { randomUUID } from 'node:crypto'
+
 import { mediaKind } from '@khizana/common/media-kind.js'
 import { and, eq, exists, isNotNull, or, sql } from 'drizzle-orm'
 
+import { placeholders } from '#server/db/placeholders.js'
 import { prepared } from '#server/db/prepared.js'
 import { deletedHashes, items } from '#server/db/schema/items.js'
 import { freeName } from './free-name.js'
@@ -19,12 +22,12 @@ const FILE_FACTS = {
 }
 
 const COLUMNS = [
-  'type', 'ownerUid', 'parentId', 'name', 'nameKey', 'searchKey', 'uploaderUid', 'uploaderName',
+  'id', 'type', 'ownerUid', 'parentId', 'name', 'nameKey', 'searchKey', 'uploaderUid', 'uploaderName',
   'takenAt', 'createdAt', 'updatedAt', ...Object.keys(FILE_FACTS)
 ]
 
 const insertIfNameIsFree = prepared('insert_item', (db) => {
-  const given = Object.fromEntries(COLUMNS.map((column) => [column, sql.placeholder(column)]))
+  const given = placeholders(COLUMNS)
 
   const underLock = exists(db.select({ id: items.id }).from(items)
     .where(and(eq(items.id, given.parentId), or(items.underLock, isNotNull(items.passwordHash)))))
@@ -43,12 +46,14 @@ const insertIfNameIsFree = prepared('insert_item', (db) => {
 })
 
 /** Call it with the owner locked. A name that is taken gets a number. Gives the new row. */
-export async function insertItem (tx, { uploader, now, takenAt, ...item }) {
+export async function insertItem (tx, { id = randomUUID(), uploader, now, takenAt, ...item }) {
   const createdAt = new Date(now)
   const isMedia = item.type === 'file' && mediaKind(item.mime) !== null
   const values = {
+    id,
     ...FILE_FACTS,
     ...item,
+    ...nameColumns(item.name),
     uploaderUid: uploader.uid,
     uploaderName: uploader.displayName,
     takenAt: isMedia ? takenAt ?? createdAt.toISOString() : null,
@@ -56,7 +61,7 @@ export async function insertItem (tx, { uploader, now, takenAt, ...item }) {
     updatedAt: createdAt
   }
 
-  const [row] = await insertIfNameIsFree(tx, { ...values, ...nameColumns(item.name) })
+  const [row] = await insertIfNameIsFree(tx, values)
   if (row) return row
 
   const [numbered] = await insertIfNameIsFree(tx, { ...values, ...nameColumns(await freeName(tx, item)) })

@@ -18,10 +18,10 @@ export async function findMediaFacts (db, blobId) {
 }
 
 /** Gives `{ waiting, takenAt, durationSeconds }`, or null for content that is not media. */
-export async function registerMedia (tx, { blobId, mime, now }) {
+export async function registerMedia (tx, { blobId, mime, isNew, now }) {
   if (!mediaKind(mime)) return null
 
-  const facts = await findMediaFacts(tx, blobId)
+  const facts = !isNew && await findMediaFacts(tx, blobId)
   if (facts) return { waiting: false, takenAt: facts.takenAt, durationSeconds: facts.durationSeconds }
 
   await addJob(tx, { kind: 'pictures', blobId, now })

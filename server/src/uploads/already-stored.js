@@ -18,13 +18,19 @@ const selectBlob = prepared('find_stored_blob', (db) => db
   ))
   .for('key share'))
 
-/**
- * `blob` holds the same bytes. `twin` is a file that the upload ends with in place of a new one: for
- * a backup any file with this content, and for a manual upload a damaged one in the same folder,
- * which it repairs. A sound one in the same folder is refused as `duplicate_content`.
- */
-export async function findAlreadyStored (tx, upload) {
+/** The owner's blob with the same bytes, if there is one. */
+export async function findStoredBlob (tx, upload) {
   const [blob] = await selectBlob(tx, upload)
+
+  return blob
+}
+
+/**
+ * `blob` is what `findStoredBlob` gave. `twin` is a file that the upload ends with in place of a new
+ * one: for a backup any file with this content, and for a manual upload a damaged one in the same
+ * folder, which it repairs. A sound one in the same folder is refused as `duplicate_content`.
+ */
+export async function findAlreadyStored (tx, { upload, blob }) {
   if (!blob) return {}
 
   const isBackup = upload.source === 'gallerySync'

@@ -1,17 +1,19 @@
 // The one transaction that turns checked bytes into a file. The blob, the item, the charge to the
 // quota and the end of the upload are committed together or not at all.
 
+import { randomUUID } from 'node:crypto'
+
 import { childRights } from '#server/access/rights.js'
-import { inTransaction } from '#server/db/transaction.js'
+import { inTransaction, together } from '#server/db/transaction.js'
 import { ensureGalleryFolder } from '#server/files/gallery-folder.js'
 import { insertItem } from '#server/files/insert-item.js'
 import { lockOwner } from '#server/files/lock-owner.js'
 import { ApiError } from '#server/http/api-error.js'
 import { registerMedia } from '#server/media/register-media.js'
 import { discardParts } from '#server/storage/parts.js'
-import { findAlreadyStored } from './already-stored.js'
+import { findAlreadyStored, findStoredBlob } from './already-stored.js'
 import { keepOneBlob } from './keep-one-blob.js'
-import { chargeQuota } from './quota.js'
+import { chargeQuota, isHeld } from './quota.js'
 import { findUpload, finishUpload, requireSameFile, requireUploadAccess } from './upload-rows.js'
 
 /**
@@ -31,29 +33,40 @@ export async function makeFile (services, { caller, upload, received }) {
   return made
 }
 
+// An owner's uploads pass through here one at a time, so each round trip saved speeds up a backup.
 async function writeRows ({ db: tx, clock }, { caller, upload, received }) {
   const owner = await lockOwner(tx, upload.ownerUid)
-  const access = await requireUploadAccess({ db: tx, clock }, { caller, folderId: upload.folderId })
+  const [access, known, storedBlob] = await together([
+    requireUploadAccess({ db: tx, clock }, { caller, folderId: upload.folderId }),
+    findUpload(tx, { caller, id: upload.id, lock: true }),
+    findStoredBlob(tx, upload)
+  ])
 
-  const known = await findUpload(tx, { caller, id: upload.id, lock: true })
   if (known) requireSameFile({ known, asked: upload })
   if (known?.fileId) return { made: { fileId: known.fileId }, unusedParts: received?.newParts ?? [] }
 
-  const stored = await findAlreadyStored(tx, upload)
+  const stored = await findAlreadyStored(tx, { upload, blob: storedBlob })
   if (!stored.needsNoBytes) requireBytes({ known, upload, received })
 
   const now = clock.now()
-  const { blob, unusedParts } = await keepOneBlob(tx, { upload, known, received, stored, now })
-  const media = await registerMedia(tx, { blobId: blob.id, mime: blob.mime, now })
-  const { made, changedFolderIds } = stored.twin
-    ? { made: { fileId: stored.twin.id } }
-    : await addFile(tx, { caller, owner, access, upload, blob, media, now })
+  const isNewFile = !stored.twin
+  const areHeld = Boolean(known) && isHeld(known, now)
+  const [{ blob, unusedParts }, gallery] = await together([
+    keepOneBlob(tx, { upload, known, received, stored, now }),
+    isNewFile && upload.source === 'gallerySync' && ensureGalleryFolder(tx, { owner, caller, now }),
+    isNewFile && chargeQuota(tx, { ownerUid: owner.uid, bytes: upload.sizeBytes, areHeld, now })
+  ])
 
-  // This ends the upload's own hold, which the charge would otherwise count a second time.
-  await finishUpload(tx, { ...upload, fileId: made.fileId, lastActiveAt: new Date(now) })
-  if (!stored.twin) await chargeQuota(tx, { ownerUid: owner.uid, bytes: upload.sizeBytes, now })
+  const isNew = blob.id !== storedBlob?.id
+  const media = await registerMedia(tx, { blobId: blob.id, mime: blob.mime, isNew, now })
 
-  return { made, changedFolderIds, hasMediaJob: media?.waiting, unusedParts }
+  const fileId = stored.twin?.id ?? randomUUID()
+  const [outcome] = await together([
+    isNewFile ? addFile(tx, { fileId, caller, access, gallery, upload, blob, media, now }) : { made: { fileId } },
+    finishUpload(tx, { ...upload, fileId, lastActiveAt: new Date(now) })
+  ])
+
+  return { ...outcome, hasMediaJob: media?.waiting, unusedParts }
 }
 
 // Parts are checked before the transaction, and may have been cancelled or thrown away since.
@@ -65,13 +78,13 @@ function requireBytes ({ known, upload, received }) {
   throw new ApiError(known.mismatched ? 'hash_mismatch' : 'parts_missing')
 }
 
-async function addFile (tx, { caller, owner, access, upload, blob, media, now }) {
-  const gallery = upload.source === 'gallerySync' && await ensureGalleryFolder(tx, { owner, caller, now })
+async function addFile (tx, { fileId, caller, access, gallery, upload, blob, media, now }) {
   const parentId = gallery ? gallery.id : upload.folderId
 
   const row = await insertItem(tx, {
+    id: fileId,
     type: 'file',
-    ownerUid: owner.uid,
+    ownerUid: upload.ownerUid,
     parentId,
     name: upload.name,
     uploader: caller,

@@ -8,7 +8,7 @@ import { uploads } from '#server/db/schema/uploads.js'
 import { inTransaction } from '#server/db/transaction.js'
 import { lockOwner } from '#server/files/lock-owner.js'
 import { ApiError } from '#server/http/api-error.js'
-import { findAlreadyStored } from './already-stored.js'
+import { findAlreadyStored, findStoredBlob } from './already-stored.js'
 import { holdEnd, isHeld, requireRoom } from './quota.js'
 import {
   askedUpload, findUpload, isUpload, requireSameFile, requireUpload, requireUploadAccess, uploadJson
@@ -51,7 +51,8 @@ async function takeHold ({ db: tx, clock }, { caller, upload }) {
 
   // An upload that ends with a file the owner already has takes no room.
   const now = clock.now()
-  const { twin, needsNoBytes } = await findAlreadyStored(tx, upload)
+  const blob = await findStoredBlob(tx, upload)
+  const { twin, needsNoBytes } = await findAlreadyStored(tx, { upload, blob })
   if (!twin && !isHeld(upload, now)) {
     await requireRoom(tx, { ownerUid: upload.ownerUid, bytes: upload.sizeBytes, now })
   }

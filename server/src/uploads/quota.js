@@ -21,12 +21,14 @@ const chargeIfRoom = prepared('charge_quota', (db) => db
   .returning({ uid: users.uid }))
 
 export async function requireRoom (tx, { ownerUid, bytes, now }) {
-  const [owner] = await selectIfRoom(tx, { ownerUid, bytes, now: new Date(now) })
+  const [owner] = await selectIfRoom(tx, { ownerUid, neededBytes: bytes, now: new Date(now) })
   if (!owner) throw new ApiError('storage_full')
 }
 
-export async function chargeQuota (tx, { ownerUid, bytes, now }) {
-  const [owner] = await chargeIfRoom(tx, { ownerUid, bytes, now: new Date(now) })
+/** With `areHeld`, an upload's hold already counts these bytes, and the caller ends it afterwards. */
+export async function chargeQuota (tx, { ownerUid, bytes, areHeld = false, now }) {
+  const neededBytes = areHeld ? 0 : bytes
+  const [owner] = await chargeIfRoom(tx, { ownerUid, bytes, neededBytes, now: new Date(now) })
   if (!owner) throw new ApiError('storage_full')
 }
 
@@ -57,6 +59,6 @@ function ownerHasRoom (db) {
 
   return and(
     eq(users.uid, ownerUid),
-    sql`${users.usedBytes} + ${heldBytes} + ${sql.placeholder('bytes')} <= ${users.quotaBytes}`
+    sql`${users.usedBytes} + ${heldBytes} + ${sql.placeholder('neededBytes')} <= ${users.quotaBytes}`
   )
 }
