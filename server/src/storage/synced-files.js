@@ -1,13 +1,12 @@
 // Writes that are on the disk itself, and not only in the system's cache, when they resolve.
 
 import { open } from 'node:fs/promises'
-import { Writable } from 'node:stream'
-import { pipeline } from 'node:stream/promises'
-import { callbackify } from 'node:util'
 
 import { StoreUnavailable } from './errors.js'
 
-const QUEUED_BYTES = 256 * 1024
+// Handing a write to another thread costs about what sealing a chunk does, so chunks go in batches.
+// A client that stalls leaves up to this much waiting in memory.
+const BATCH_BYTES = 256 * 1024
 const EARLY_SYNC_BYTES = 1536 * 1024
 const PRIVATE_FILE = 0o600
 
@@ -16,27 +15,56 @@ export async function writeSynced ({ path, sizeBytes, source }) {
   const syncs = []
   let written = 0
 
-  async function writeAll (queued) {
-    written += (await file.writev(queued.map(({ chunk }) => chunk))).bytesWritten
+  async function write (batch) {
+    written += (await file.writev(batch)).bytesWritten
 
     // The disk works while the rest is still arriving, which leaves the last sync little to do.
     const isDue = written >= (syncs.length + 1) * EARLY_SYNC_BYTES && written < sizeBytes
-    if (isDue) syncs.push(file.datasync().catch((error) => error))
+    if (isDue) syncs.push(awaitedLater(file.datasync()))
   }
 
   try {
-    await pipeline(source, new Writable({ highWaterMark: QUEUED_BYTES, writev: callbackify(writeAll) }))
+    // The next batch is gathered while this one is written.
+    let writing
+    for await (const batch of batchesOf(source)) {
+      await writing
+      writing = awaitedLater(write(batch))
+    }
+    await writing
 
     // A full disk takes part of a write and reports no error.
     if (written !== sizeBytes) throw new StoreUnavailable('The disk took only part of an object')
     await file.sync()
 
     // The system reports a failed write to one sync only, so none of them may be ignored.
-    const failure = (await Promise.all(syncs)).find(Boolean)
-    if (failure) throw failure
+    await Promise.all(syncs)
   } finally {
     await file.close()
   }
+}
+
+// Node ends the process over a rejection that nothing awaits yet. It is still thrown where it is awaited.
+function awaitedLater (promise) {
+  promise.catch(() => {})
+
+  return promise
+}
+
+async function * batchesOf (source) {
+  let batch = []
+  let batchBytes = 0
+
+  for await (const chunk of source) {
+    batch.push(chunk)
+    batchBytes += chunk.length
+    if (batchBytes < BATCH_BYTES) continue
+
+    yield batch
+    batch = []
+    batchBytes = 0
+  }
+
+  if (batchBytes > 0) yield batch
 }
 
 export async function syncFolder (path) {
