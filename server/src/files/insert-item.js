@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { mediaKind } from '@khizana/common/media-kind.js'
-import { and, eq, exists, isNotNull, or, sql } from 'drizzle-orm'
+import { and, eq, exists, isNotNull, or } from 'drizzle-orm'
 
 import { placeholders } from '#server/db/placeholders.js'
 import { prepared } from '#server/db/prepared.js'

@@ -48,25 +48,10 @@ async function writeRows ({ db: tx, clock }, { caller, upload, received }) {
   const stored = await findAlreadyStored(tx, { upload, blob: storedBlob })
   if (!stored.needsNoBytes) requireBytes({ known, upload, received })
 
-  const now = clock.now()
-  const isNewFile = !stored.twin
-  const areHeld = Boolean(known) && isHeld(known, now)
-  const [{ blob, unusedParts }, gallery] = await together([
-    keepOneBlob(tx, { upload, known, received, stored, now }),
-    isNewFile && upload.source === 'gallerySync' && ensureGalleryFolder(tx, { owner, caller, now }),
-    isNewFile && chargeQuota(tx, { ownerUid: owner.uid, bytes: upload.sizeBytes, areHeld, now })
-  ])
+  const arrival = { upload, known, received, stored, now: clock.now() }
+  if (stored.twin) return endWithTwin(tx, arrival)
 
-  const isNew = blob.id !== storedBlob?.id
-  const media = await registerMedia(tx, { blobId: blob.id, mime: blob.mime, isNew, now })
-
-  const fileId = stored.twin?.id ?? randomUUID()
-  const [outcome] = await together([
-    isNewFile ? addFile(tx, { fileId, caller, access, gallery, upload, blob, media, now }) : { made: { fileId } },
-    finishUpload(tx, { ...upload, fileId, lastActiveAt: new Date(now) })
-  ])
-
-  return { ...outcome, hasMediaJob: media?.waiting, unusedParts }
+  return endWithNewFile(tx, { caller, owner, access, arrival })
 }
 
 // Parts are checked before the transaction, and may have been cancelled or thrown away since.
@@ -78,10 +63,55 @@ function requireBytes ({ known, upload, received }) {
   throw new ApiError(known.mismatched ? 'hash_mismatch' : 'parts_missing')
 }
 
-async function addFile (tx, { fileId, caller, access, gallery, upload, blob, media, now }) {
-  const parentId = gallery ? gallery.id : upload.folderId
+async function endWithTwin (tx, arrival) {
+  const fileId = arrival.stored.twin.id
 
-  const row = await insertItem(tx, {
+  const { media, unusedParts } = await keepContent(tx, arrival)
+  await finishUpload(tx, { ...arrival.upload, fileId, lastActiveAt: new Date(arrival.now) })
+
+  return { made: { fileId }, hasMediaJob: media?.waiting, unusedParts }
+}
+
+async function endWithNewFile (tx, { caller, owner, access, arrival }) {
+  const { upload, known, now } = arrival
+  const areHeld = Boolean(known) && isHeld(known, now)
+
+  const [{ blob, media, unusedParts }, gallery] = await together([
+    keepContent(tx, arrival),
+    upload.source === 'gallerySync' && ensureGalleryFolder(tx, { owner, caller, now }),
+    chargeQuota(tx, { ownerUid: owner.uid, bytes: upload.sizeBytes, areHeld, now })
+  ])
+
+  const fileId = randomUUID()
+  const parentId = gallery ? gallery.id : upload.folderId
+  const [row] = await together([
+    insertFile(tx, { fileId, parentId, caller, upload, blob, media, now }),
+    finishUpload(tx, { ...upload, fileId, lastActiveAt: new Date(now) })
+  ])
+
+  return {
+    made: {
+      fileId,
+      row: access.isOwner ? row : asIfFirstSeen({ row, upload }),
+      can: childRights(access, 'file')
+    },
+    changedFolderIds: gallery.created ? [null, parentId] : [parentId],
+    hasMediaJob: media?.waiting,
+    unusedParts
+  }
+}
+
+async function keepContent (tx, arrival) {
+  const { blob, unusedParts } = await keepOneBlob(tx, arrival)
+
+  const isNew = blob.id !== arrival.stored.blob?.id
+  const media = await registerMedia(tx, { blobId: blob.id, mime: blob.mime, isNew, now: arrival.now })
+
+  return { blob, media, unusedParts }
+}
+
+function insertFile (tx, { fileId, parentId, caller, upload, blob, media, now }) {
+  return insertItem(tx, {
     id: fileId,
     type: 'file',
     ownerUid: upload.ownerUid,
@@ -98,15 +128,6 @@ async function addFile (tx, { fileId, caller, access, gallery, upload, blob, med
     durationSeconds: media?.durationSeconds ?? null,
     now
   })
-
-  return {
-    made: {
-      fileId: row.id,
-      row: access.isOwner ? row : asIfFirstSeen({ row, upload }),
-      can: childRights(access, 'file')
-    },
-    changedFolderIds: gallery.created ? [null, parentId] : [parentId]
-  }
 }
 
 // Facts already read from equal content would tell a recipient that the owner has it elsewhere.
