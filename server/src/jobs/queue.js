@@ -28,8 +28,11 @@ export async function hurryJob (db, { kind, blobId, now }) {
     .onConflictDoUpdate({ target: [jobs.blobId, jobs.kind], set: { urgent: true } })
 }
 
+const selectJob = prepared('find_job', (db) => db.select().from(jobs)
+  .where(and(eq(jobs.blobId, sql.placeholder('blobId')), eq(jobs.kind, sql.placeholder('kind')))))
+
 export async function findJob (db, { kind, blobId }) {
-  const [job] = await db.select().from(jobs).where(and(eq(jobs.blobId, blobId), eq(jobs.kind, kind)))
+  const [job] = await selectJob(db, { kind, blobId })
 
   return job
 }

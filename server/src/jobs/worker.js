@@ -12,11 +12,13 @@ import { workLane } from './lane.js'
 
 // Each photo being decoded is a process of its own, with the whole picture in memory.
 const MAX_PHOTOS_AT_ONCE = 8
+// A job also waits for the disk and the database, and one more keeps the cores busy meanwhile.
+const PHOTOS_TO_FILL_THE_CORES = availableParallelism() + 1
 
 const LANES = [
   {
     kind: 'pictures',
-    width: Math.min(availableParallelism(), MAX_PHOTOS_AT_ONCE),
+    width: Math.min(PHOTOS_TO_FILL_THE_CORES, MAX_PHOTOS_AT_ONCE),
     task: { run: makePictures, giveUp: recordNoPictures }
   },
   { kind: 'publicPhoto', width: 2, task: { run: makePublicPhoto, giveUp: failLinks } },

@@ -5,14 +5,26 @@ import { createReadStream } from 'node:fs'
 import { stat } from 'node:fs/promises'
 
 import { PART_BYTES } from '@khizana/common/limits.js'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
+import { placeholders } from '#server/db/placeholders.js'
+import { prepared } from '#server/db/prepared.js'
 import { blobs, objects } from '#server/db/schema/blobs.js'
 import { inTransaction } from '#server/db/transaction.js'
+import { findWrappedKey } from './blob-rows.js'
 import { findContent } from './content.js'
 import { unwrapBlobKey } from './master-keys.js'
 import { discardParts, writePart } from './parts.js'
 import { afterBackupWindow, releaseObjects } from './release.js'
+
+const lockBlob = prepared('lock_blob', (db) => db
+  .select({ id: blobs.id }).from(blobs).where(eq(blobs.id, sql.placeholder('blobId'))).for('no key update'))
+
+const selectCopy = prepared('find_derived_part', (db) => db
+  .select({ name: objects.name }).from(objects).where(isCopy(placeholders(['blobId', 'kind']))))
+
+const insertPart = prepared('record_derived_part', (db) => db
+  .insert(objects).values(placeholders(['name', 'blobId', 'kind', 'number', 'sizeBytes', 'mime'])))
 
 /**
  * Stores `bytes`, or the file at `path`, as the blob's copy of that kind, unless it has one.
@@ -21,10 +33,10 @@ import { afterBackupWindow, releaseObjects } from './release.js'
 export async function saveDerived (services, { blobId, kind, mime, bytes, path }) {
   const { db, settings, store } = services
 
-  const [blob] = await db.select().from(blobs).where(eq(blobs.id, blobId))
-  if (!blob) return null
+  const wrapped = await findWrappedKey(db, blobId)
+  if (!wrapped) return null
 
-  const key = unwrapBlobKey(settings, { blobId, ...blob })
+  const key = unwrapBlobKey(settings, wrapped)
   const parts = []
   for (const piece of await splitIntoPieces({ bytes, path })) {
     parts.push(await writePart(store, { key, kind, ...piece }))
@@ -57,10 +69,11 @@ async function splitIntoPieces ({ bytes, path }) {
 
 // The blob's row is locked so that two writers never leave a mixture of their parts.
 async function recordParts (tx, { blobId, kind, mime, parts }) {
-  const [blob] = await tx.select({ id: blobs.id }).from(blobs).where(eq(blobs.id, blobId)).for('no key update')
-  if (!blob || await tx.$count(objects, isCopy({ blobId, kind })) > 0) return false
+  const [blob] = await lockBlob(tx, { blobId })
+  const [standing] = await selectCopy(tx, { blobId, kind })
+  if (!blob || standing) return false
 
-  for (const part of parts) await tx.insert(objects).values({ ...part, blobId, mime })
+  for (const part of parts) await insertPart(tx, { ...part, blobId, mime })
   return true
 }
 
