@@ -2,8 +2,10 @@
 // right-to-left line around them would scramble "0 B / 50 GB".
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066'
+const RIGHT_TO_LEFT_ISOLATE = '\u2067'
 const FIRST_STRONG_ISOLATE = '\u2068'
 const END_OF_ISOLATE = '\u2069'
+const ARABIC_LETTER = /[\u0621-\u064A]/
 
 // Made once: on Hermes each `toLocaleString` builds a formatter on the native side.
 const WESTERN_NUMBERS = new Intl.NumberFormat('en-US')
@@ -14,9 +16,12 @@ const WHOLE_NUMBERS_FROM = 100
 const SECONDS_IN_MINUTE = 60
 const SECONDS_IN_HOUR = 3600
 
-// For a name, which runs the way its first letter does.
+// For a name. One with any Arabic in it runs from the right, even if it opens with a Latin word,
+// or a line would show its last words first and cut off its beginning.
 export function isolate (text) {
-  return FIRST_STRONG_ISOLATE + text + END_OF_ISOLATE
+  const opening = ARABIC_LETTER.test(text) ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE
+
+  return opening + text + END_OF_ISOLATE
 }
 
 export function isolateLtr (text) {

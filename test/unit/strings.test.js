@@ -8,7 +8,9 @@ import { expect } from 'expect'
 
 import { formatDate, formatDateTime, formatMonth, formatTimeSpan } from '#strings/dates.js'
 import { errorText } from '#strings/errors.js'
-import { formatDuration, formatPercent, formatSize, formatSizeOf, isolateLtr } from '#strings/format.js'
+import {
+  formatDuration, formatPercent, formatSize, formatSizeOf, isolate, isolateLtr
+} from '#strings/format.js'
 import { plural } from '#strings/plural.js'
 
 const MIB = 1024 ** 2
@@ -28,6 +30,10 @@ test('a count takes each of the six plural forms', () => {
 
 test('used and total space stand in one left-to-right isolate', () => {
   expect(formatSizeOf({ part: 0, whole: 50 * GIB })).toBe('\u20660 B / 50 GB\u2069')
+})
+
+test('an Arabic name runs from the right even when it opens with a Latin word', () => {
+  expect(isolate('Q4 تقرير.pdf')).toBe('\u2067Q4 تقرير.pdf\u2069')
 })
 
 test('a size has a decimal only below 100', () => {

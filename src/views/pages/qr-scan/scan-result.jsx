@@ -11,11 +11,13 @@ import { Card } from '#views/components/card.jsx'
 import { Form } from '#views/components/form.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useAction } from '#views/hooks/use-action.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useCopy } from '#views/hooks/use-copy.js'
 import { useDevice } from '#views/hooks/use-core.js'
 
 export function ScannedText ({ text }) {
   const address = webAddressIn(text)
+  useAnnouncement(address ?? text)
 
   return (
     <>
@@ -27,7 +29,7 @@ export function ScannedText ({ text }) {
       )}
       <Card>
         <Text variant='caption' tone='secondary'>{scanStrings.result}</Text>
-        <Text aria-live='polite'>{isolate(address ?? text)}</Text>
+        <Text>{address ? isolateLtr(address) : isolate(text)}</Text>
       </Card>
     </>
   )
