@@ -48,12 +48,9 @@ function Unlocked ({ openPages }) {
   useNotificationTaps()
 
   return (
-    <>
-      <OverlayHost>
-        {restorableUntil ? <RestoreAccountPage /> : <PageStack openPages={openPages} />}
-        <DuplicateDialog />
-      </OverlayHost>
-      <Toasts />
-    </>
+    <OverlayHost above={<Toasts />}>
+      {restorableUntil ? <RestoreAccountPage /> : <PageStack openPages={openPages} />}
+      <DuplicateDialog />
+    </OverlayHost>
   )
 }

@@ -14,8 +14,13 @@ import { useInFront } from '#views/hooks/use-in-front.js'
 
 const OpenOverlays = createContext(null)
 
+export function useOverlayIsOpen () {
+  return useContext(OpenOverlays).openIds.length > 0
+}
+
 // A screen reader is given only the topmost overlay, or the app while none is open.
-export function OverlayHost ({ children }) {
+// `above` is drawn over them all.
+export function OverlayHost ({ above, children }) {
   const [openIds, setOpenIds] = useState([])
 
   return (
@@ -23,6 +28,7 @@ export function OverlayHost ({ children }) {
       <Portal.Host>
         <View aria-hidden={openIds.length > 0} collapsable={false} style={styles.fill}>{children}</View>
       </Portal.Host>
+      {above}
     </OpenOverlays>
   )
 }

@@ -1,4 +1,5 @@
 // Shows the current toast over everything else, clear of the tab bar and the add button.
+// While a sheet or a dialog is open it stands at the top, clear of their buttons.
 
 import { SECOND_MS } from '@khizana/common/time.js'
 import { useEffect } from 'react'
@@ -13,10 +14,12 @@ import { useDevice } from '#views/hooks/use-core.js'
 import { useEntrance } from '#views/hooks/use-entrance.js'
 
 import { Button } from './button.jsx'
+import { useOverlayIsOpen } from './overlay.jsx'
 import { Text } from './text.jsx'
 
 const READING_MS = 4 * SECOND_MS
 const DECIDING_MS = 10 * SECOND_MS
+const ABOVE_BARS = 2 * sizes.row + space.md
 
 export function Toasts () {
   const toast = useSelector((state) => state.toasts.current)
@@ -27,7 +30,8 @@ export function Toasts () {
 function Toast ({ id, text, action }) {
   const dispatch = useDispatch()
   const { clock } = useDevice()
-  const marginBottom = useSafeAreaInsets().bottom
+  const insets = useSafeAreaInsets()
+  const place = useOverlayIsOpen() ? { top: insets.top + space.sm } : { bottom: insets.bottom + ABOVE_BARS }
   const opacity = useEntrance({ from: 0, to: 1 })
 
   useAnnouncement(text)
@@ -41,7 +45,7 @@ function Toast ({ id, text, action }) {
   }
 
   return (
-    <Animated.View style={[styles.toast, !action && styles.passive, { opacity, marginBottom }]}>
+    <Animated.View style={[styles.toast, !action && styles.passive, place, { opacity }]}>
       <Text role='alert' variant='label' style={styles.text}>{text}</Text>
       {action && <Button kind='accentText' label={action.label} onPress={act} />}
     </Animated.View>
@@ -53,7 +57,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: space.md,
     end: space.md,
-    bottom: 2 * sizes.row + space.md,
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
