@@ -38,6 +38,7 @@ export const shareStrings = {
   revokeOf: (name) => `إلغاء وصول ${isolate(name)}`,
   revokeQuestion: (name) => `إلغاء وصول ${isolate(name)}؟`,
   revokeWarning: 'تنتهي هذه المشاركة، وكل مشاركة تفرّعت عنها.',
+  keepAccess: 'إبقاء المشاركة',
   revoked: 'أُلغي الوصول'
 }
 
@@ -59,7 +60,8 @@ export const sharedStrings = {
   block: (name) => `المغادرة وحظر ${isolate(name)}`,
   blockQuestion: (name) => `حظر ${isolate(name)}؟`,
   blockWarning: 'تنتهي كل مشاركات هذا الشخص معك ولا يصلك منه جديد. يمكنك إلغاء الحظر من الإعدادات.',
-  confirmBlock: 'حظر'
+  confirmBlock: 'حظر',
+  blocked: (name) => `تم حظر ${isolate(name)}`
 }
 
 export const blockedStrings = {

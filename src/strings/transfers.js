@@ -9,7 +9,6 @@ const CHANGED = 'تغيّر الملف أثناء رفعه'
 const CUT = 'انقطع الرفع مرارًا'
 
 const FAILURES = {
-  no_space: 'لا توجد مساحة كافية في الهاتف',
   unreadable: 'تعذّرت قراءة الملف',
   not_copied: 'تعذّرت قراءة الملف. اختره من جديد',
   vanished: 'تعذّر العثور على الملف في الهاتف',
@@ -56,7 +55,8 @@ export const transferStrings = {
   cancelAll: 'إلغاء الكل',
   cancelAllTitle: 'إلغاء كل عمليات الرفع؟',
   cancelAllMessage: 'ما اكتمل رفعه يبقى في ملفاتك، ولن يُرفع الباقي.',
-  stopUploading: 'إيقاف الرفع',
+  confirmCancelAll: 'إلغاء الرفع',
+  keepUploading: 'متابعة الرفع',
   unlock: 'فتح المجلد لإكمال الرفع',
 
   duplicateTitle: 'الملف موجود من قبل',

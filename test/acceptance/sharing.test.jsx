@@ -28,7 +28,7 @@ async function shareFromSheet (app, { name, recipient, permission }) {
   await app.see('عمر')
   if (permission) await app.press(permission)
   await app.press('مشاركة')
-  await app.see('تمت المشاركة مع عمر')
+  await app.control('إلغاء وصول عمر')
   await app.pressSystemBack()
 }
 

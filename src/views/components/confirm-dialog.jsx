@@ -4,10 +4,13 @@ import { common } from '#strings/common.js'
 
 import { Dialog } from './dialog.jsx'
 
-export function ConfirmDialog ({ title, message, confirmLabel, danger, busy, onConfirm, onClose }) {
+/** `cancelLabel` is for a question about cancelling, to which "Cancel" could mean yes. */
+export function ConfirmDialog ({
+  title, message, confirmLabel, cancelLabel = common.cancel, danger, busy, onConfirm, onClose
+}) {
   const actions = [
     { label: confirmLabel, kind: danger ? 'danger' : 'primary', busy, onPress: onConfirm },
-    { label: common.cancel, onPress: onClose }
+    { label: cancelLabel, onPress: onClose }
   ]
 
   return <Dialog title={title} message={message} actions={actions} onClose={onClose} />

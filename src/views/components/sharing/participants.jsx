@@ -93,6 +93,7 @@ function RevokeDialog ({ share, onClose }) {
       title={shareStrings.revokeQuestion(share.granteeName)}
       message={shareStrings.revokeWarning}
       confirmLabel={shareStrings.revoke}
+      cancelLabel={shareStrings.keepAccess}
       busy={revoke.busy}
       onConfirm={revoke.start}
       onClose={onClose}

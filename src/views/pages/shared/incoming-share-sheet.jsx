@@ -29,7 +29,7 @@ export function IncomingShareSheet ({ share, onClose }) {
         <MenuRow icon='dots-horizontal' title={sharedStrings.itemActions[item.type]} onPress={() => setStep('item')} />
       )}
       <MenuRow
-        icon='exit-to-app'
+        icon='account-minus-outline'
         tone='error'
         title={sharedStrings.leave}
         disabled={!online}
@@ -51,7 +51,7 @@ function LeaveDialog ({ share, block, onClose }) {
   const leave = useAction({
     run: () => api.sharing.leave({ shareId: share.id, block }),
     stale: [...SHARE_KEYS, ['blocks']],
-    done: sharedStrings.left,
+    done: block ? sharedStrings.blocked(share.grantedByName) : sharedStrings.left,
     onDone: onClose
   })
 

@@ -71,7 +71,8 @@ export function TransfersPage () {
           danger
           title={transferStrings.cancelAllTitle}
           message={transferStrings.cancelAllMessage}
-          confirmLabel={transferStrings.stopUploading}
+          confirmLabel={transferStrings.confirmCancelAll}
+          cancelLabel={transferStrings.keepUploading}
           onConfirm={cancelAll}
           onClose={() => setIsCancelling(false)}
         />
