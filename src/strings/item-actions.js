@@ -24,7 +24,7 @@ export const actionStrings = {
 
   stop: 'إيقاف',
   progress: ({ count, total }) => `${formatNumber(count)} من ${formatNumber(total)}`,
-  andMore: (count) => `و${formatNumber(count)} غير ذلك`
+  andMore: (count) => `غير المعروض هنا: ${formatNumber(count)}`
 }
 
 export const nameStrings = {
@@ -58,6 +58,8 @@ export const moveStrings = {
 export const deleteStrings = {
   question: (items) => `حذف ${named(items)}؟`,
   endsShares: 'ستنتهي المشاركة فورًا، ولن تعود إذا استعدت ما حذفته.',
+  endsLinks: 'ستتعطّل الروابط العامة لما تحذفه فورًا، ولن تعود إذا استعدته.',
+  endsBoth: 'ستنتهي المشاركة وتتعطّل الروابط العامة فورًا، ولن تعود إذا استعدت ما حذفته.',
   notYours: 'ينتقل ما تحذفه إلى سلة محذوفات المالك، وهو وحده من يستطيع استعادته.',
   running: 'جارٍ الحذف',
   done: (items) => `تم حذف ${named(items)}`,

@@ -1,5 +1,8 @@
 // The calls for folders, files, search and Trash.
 
+import { MAX_PAGE_SIZE } from '@khizana/common/limits.js'
+
+import { inBatches } from '#core/batches.js'
 import { ROOT_ID } from '#core/files/root-id.js'
 
 const pathOf = (item) => `/${item.type}s/${item.id}`
@@ -14,6 +17,18 @@ export function fileCalls ({ request }) {
     return request({ method: 'PATCH', path: pathOf(item), body: { [field]: idInBody(folderId) } })
   }
 
+  // Whether these items, or anything inside them, are shared or have a public link.
+  async function exposure (items) {
+    const found = { hasShares: false, hasLinks: false }
+    for (const ids of inBatches(items.map((item) => item.id), MAX_PAGE_SIZE)) {
+      const answer = await request({ method: 'POST', path: '/items/exposure', body: { ids } })
+      found.hasShares ||= answer.hasShares
+      found.hasLinks ||= answer.hasLinks
+    }
+
+    return found
+  }
+
   return {
     folder: (folderId) => request({ path: `/folders/${folderId}` }),
     file: (fileId) => request({ path: `/files/${fileId}` }),
@@ -24,6 +39,7 @@ export function fileCalls ({ request }) {
     rename: ({ item, name }) => request({ method: 'PATCH', path: pathOf(item), body: { name } }),
     move,
     remove: (item) => request({ method: 'DELETE', path: pathOf(item) }),
+    exposure,
 
     search: ({ query, cursor, signal }) => request({ path: '/search', query: { q: query, cursor }, signal }),
     recents: ({ cursor, signal }) => request({ path: '/recents', query: { cursor }, signal }),

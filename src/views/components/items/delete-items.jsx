@@ -4,19 +4,20 @@ import { useState } from 'react'
 
 import { common } from '#strings/common.js'
 import { deleteStrings } from '#strings/item-actions.js'
-import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
 import { useToast } from '#views/hooks/use-toast.js'
 
 import { BatchRun } from './batch-run.jsx'
+import { DeleteQuestion } from './delete-question.jsx'
 import { useUndoDeletion } from './use-undo-deletion.js'
 
-export function DeleteItems ({ items, onDone, onClose }) {
+export function DeleteItems ({ items: selected, onDone, onClose }) {
   const { api } = useAccount()
   const toast = useToast()
   const undoDeletion = useUndoDeletion()
   const [confirmed, setConfirmed] = useState(false)
-  const warning = warningFor(items)
+  // What is ticked while the server is being asked was not part of the question.
+  const [items] = useState(selected)
 
   function announce ({ items: deleted }) {
     const undo = { label: common.undo, onPress: () => undoDeletion(deleted) }
@@ -25,17 +26,8 @@ export function DeleteItems ({ items, onDone, onClose }) {
     onDone?.()
   }
 
-  if (warning && !confirmed) {
-    return (
-      <ConfirmDialog
-        danger
-        title={deleteStrings.question(items)}
-        message={warning}
-        confirmLabel={common.delete}
-        onConfirm={() => setConfirmed(true)}
-        onClose={onClose}
-      />
-    )
+  if (!confirmed) {
+    return <DeleteQuestion items={items} onConfirm={() => setConfirmed(true)} onClose={onClose} />
   }
 
   return (
@@ -47,11 +39,4 @@ export function DeleteItems ({ items, onDone, onClose }) {
       onClose={onClose}
     />
   )
-}
-
-function warningFor (items) {
-  if (items.some((item) => !item.can.own)) return deleteStrings.notYours
-  if (items.some((item) => item.sharedWith > 0)) return deleteStrings.endsShares
-
-  return null
 }

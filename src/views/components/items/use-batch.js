@@ -5,16 +5,14 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { TREE_KEYS } from '#core/files/queries.js'
 import { runForEach } from '#core/files/run-for-each.js'
 import { useAccount } from '#views/hooks/use-core.js'
-
-// Work that ends sooner than this would only flash its dialog.
-const SLOW_AFTER_MS = 300
+import { useSlow } from '#views/hooks/use-slow.js'
 
 /** `onDone({ items, results })` is told of those that succeeded, if any did. */
 export function useBatch ({ items, run, onDone, onClose, asksToUnlock = true }) {
-  const { device, queryClient } = useAccount()
+  const { queryClient } = useAccount()
   const [controller] = useState(() => new AbortController())
   const [count, setCount] = useState(0)
-  const [slow, setSlow] = useState(false)
+  const slow = useSlow()
   const [lock, setLock] = useState(null)
   const [failed, setFailed] = useState([])
   const mounted = useRef(true)
@@ -38,15 +36,13 @@ export function useBatch ({ items, run, onDone, onClose, asksToUnlock = true }) 
   })
 
   useEffect(() => {
-    const cancelTimer = device.clock.after(SLOW_AFTER_MS, () => setSlow(true))
     start()
 
     return () => {
       mounted.current = false
       controller.abort()
-      cancelTimer()
     }
-  }, [controller, device])
+  }, [controller])
 
   return { count, slow, lock, failed, stop: () => controller.abort() }
 }
