@@ -1,6 +1,7 @@
 // Browsing Files, and what can be done to one item or to many.
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { photo } from '#test/support/pictures.js'
 import { addFile, lock, PASSWORD, share, sharedFolder } from '#test/support/sharing.js'
 
 const server = serverForThisFile()
@@ -8,14 +9,14 @@ const server = serverForThisFile()
 const namesOf = (items) => items.map((item) => item.name)
 
 // Files open on the top of an account that holds these folders and files.
-async function openFiles ({ folders = [], files = [], arrange }) {
+async function openFiles ({ folders = [], files = [], arrange, prepare }) {
   const owner = await server.signUp()
   const made = {}
   for (const name of folders) made[name] = await owner.createFolder(name)
   for (const name of files) made[name] = await addFile(owner, null, { name })
   await arrange?.({ owner, made })
 
-  return { owner, made, app: await openApp({ server, email: owner.email }) }
+  return { owner, made, app: await openApp({ server, email: owner.email, prepare }) }
 }
 
 async function choose (app, name, action) {
@@ -84,6 +85,35 @@ describe('browsing', () => {
     expect(app.hasControl('إضافة')).toBe(false)
     await app.longPress('عقد.txt')
     expect(await app.control('حذف')).toBeDisabled()
+  })
+
+  test('offline, a folder that was browsed in one order opens in another', async () => {
+    const { app } = await openFiles({ files: ['أ.txt', 'ب.txt'] })
+    await app.see('ب.txt')
+    app.controls.network.set('offline')
+    await app.press('الترتيب')
+    await app.press('الاسم: من الياء إلى الألف')
+
+    await app.restart()
+
+    await app.see('ب.txt')
+    expect(app.texts().filter((text) => text.endsWith('.txt'))).toEqual(['ب.txt', 'أ.txt'])
+  })
+
+  test('a listing is marked as old for as long as the server does not answer', async () => {
+    const prepare = (phone) => phone.account().queryClient.setQueryDefaults([], { retry: false })
+    const { app } = await openFiles({ files: ['عقد.txt'], prepare })
+    await app.see('عقد.txt')
+    const mendServer = app.controls.network.intercept(() => Promise.reject(new Error('lost')))
+
+    app.controls.appState.set('background')
+    app.controls.appState.set('active')
+
+    await app.see(/قد يكون ما تراه قديمًا/)
+    expect(app.hasControl('عقد.txt')).toBe(true)
+    mendServer()
+    await app.press('إعادة المحاولة')
+    await app.seeNo(/قد يكون ما تراه قديمًا/)
   })
 
   test('a picked document is listed and counted in the storage bar', async () => {
@@ -164,6 +194,17 @@ describe('deleting', () => {
     await choose(app, 'عمل', 'حذف')
 
     await app.see(/ستنتهي المشاركة/)
+    expect(await owner.list()).toHaveLength(1)
+  })
+
+  test('it asks first when a public link deeper inside would end', async () => {
+    const { app, owner, made } = await openFiles({ folders: ['عمل'] })
+    const picture = await addFile(owner, made['عمل'], { name: 'شعار.jpg', bytes: await photo({}) })
+    await owner.post('/links', { fileId: picture.id })
+
+    await choose(app, 'عمل', 'حذف')
+
+    await app.see(/ستتعطّل الروابط العامة/)
     expect(await owner.list()).toHaveLength(1)
   })
 

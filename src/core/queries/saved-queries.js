@@ -1,6 +1,8 @@
 // Keeps listings on the phone, so that screens draw before the network answers and without it.
 // Each is stored under its own key and read only when a screen asks for it.
 
+import { partialMatchKey } from '@tanstack/react-query'
+
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { createTurns } from '#core/turns.js'
 
@@ -57,6 +59,15 @@ export function createSavedQueries ({ api, device, live, openStorage, queryClien
     if (data && !answered) queryClient.setQueryData(query.queryKey, data, { updatedAt: 0 })
   }
 
+  /** The data last saved under any key that starts with `keyStart`, or null. */
+  function latest (keyStart) {
+    return inTurn(() => {
+      const hash = [...index.keys()].reverse().find((saved) => partialMatchKey(JSON.parse(saved), keyStart))
+
+      return hash ? storage.get(hash) : null
+    })
+  }
+
   async function save ({ queryHash, queryKey, state }) {
     const data = firstPages(state.data)
     const records = recordsOf(data)
@@ -88,7 +99,7 @@ export function createSavedQueries ({ api, device, live, openStorage, queryClien
     await inTurn(() => forget(hashes))
   }
 
-  return { start, stop }
+  return { start, stop, latest }
 }
 
 function isUnderLock (record) {

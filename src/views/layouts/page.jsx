@@ -1,4 +1,4 @@
-// The frame of every page: its title bar, the offline banner, and room for the system's bars.
+// The frame of every page: its title bar, the connection banner, and room for the system's bars.
 
 import { createContext, useContext } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { common } from '#strings/common.js'
 import { colors, sizes, space } from '#styles/tokens.js'
+import { ConnectionBanner } from '#views/components/connection-banner.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
-import { OfflineBanner } from '#views/components/offline-banner.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useGoBack } from '#views/hooks/use-go-back.js'
 
@@ -29,7 +29,7 @@ export function Page ({ title, back, actions, scroll, footer, children }) {
         </Text>
         {actions}
       </View>
-      <OfflineBanner />
+      <ConnectionBanner />
       {scroll
         ? (
           <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrolled}>

@@ -1,5 +1,5 @@
-// A folder and its items in the chosen order. When the server is out of reach, a folder that is
-// kept offline comes from the phone's own records.
+// A folder and its items in the chosen order. When the server is out of reach, they come from
+// the phone's own records.
 
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
@@ -10,8 +10,10 @@ import { itemsQuery } from '#core/files/queries.js'
 import { recordsOf } from '#core/queries/paged-query.js'
 import { useFolder } from '#views/components/items/use-folder.js'
 import { useAccount } from '#views/hooks/use-core.js'
-import { useKeptListing } from '#views/hooks/use-kept-listing.js'
 import { useOnline } from '#views/hooks/use-online.js'
+import { useStandingError } from '#views/hooks/use-standing-error.js'
+
+import { useKeptListing, useResortedListing } from './use-local-listing.js'
 
 export function useListing (folderId) {
   const { api } = useAccount()
@@ -23,23 +25,26 @@ export function useListing (folderId) {
   const folder = useFolder({ folderId, listedAt: query.dataUpdatedAt })
   const items = useMemo(() => recordsOf(query.data), [query.data])
 
-  const outOfReach = !online || (query.isError && isPassingFailure(query.error))
+  const error = useStandingError(query)
+  const outOfReach = !online || isPassingFailure(error)
   const kept = useKeptListing({ folderId, sort, order, enabled: outOfReach })
+  const resorted = useResortedListing({ folderId, sort, order, enabled: outOfReach && !query.data })
+  const local = kept ?? resorted
 
   const { refetch } = query
-  const keptListing = useMemo(() => {
-    return kept && asListing({ kept, queryOptions, refetch })
-  }, [kept, queryOptions, refetch])
+  const localListing = useMemo(() => {
+    return local && asListing({ local, queryOptions, refetch })
+  }, [local, queryOptions, refetch])
 
-  return keptListing ?? { folder, items, loaded: query.data !== undefined, query, queryOptions }
+  return { folder, items, loaded: query.data !== undefined, query, queryOptions, ...localListing }
 }
 
-// The Viewer swipes through the query's pages, so the kept items become its one page.
-function asListing ({ kept, queryOptions, refetch }) {
-  const data = { pages: [{ items: kept.items, nextCursor: null }], pageParams: [null] }
+// The Viewer swipes through the query's pages, so these items become its one page.
+function asListing ({ local, queryOptions, refetch }) {
+  const data = { pages: [{ items: local.items, nextCursor: null }], pageParams: [null] }
 
   return {
-    ...kept,
+    ...local,
     loaded: true,
     query: { data, refetch },
     queryOptions: { ...queryOptions, initialData: data }
