@@ -30,7 +30,7 @@ async function openMadeUpPhotos (months) {
     const start = Number(query.get('cursor'))
     const end = Math.min(count, start + Number(query.get('limit')))
     const items = Array.from({ length: end - start }, (_, place) => `${month}-${start + place}`)
-      .map((id) => ({ id, type: 'file', name: `${id}.jpg`, mime: 'image/jpeg' }))
+      .map((id) => ({ id, type: 'file', name: `${id}.jpg`, mime: 'image/jpeg', can: { own: true } }))
     monthsFetched.add(month)
 
     return { items, nextCursor: end < count ? String(end) : null }
@@ -103,6 +103,16 @@ test('the Viewer goes on from one month into the next', async () => {
   await app.see('2026-11-0.jpg')
 })
 
+test('a whole month is selected at once, beyond the photos that were loaded', async () => {
+  const { app } = await openMadeUpPhotos([{ month: '2026-12', count: 1 }, { month: '2026-11', count: 1500 }])
+  await app.longPress('2026-12-0.jpg')
+  await app.press('تحديد')
+
+  await app.press('تحديد كل صور نوفمبر 2026')
+
+  expect(await app.see('1,501 عنصر محدَّد')).toBeVisible()
+})
+
 function startEndlessUpload (app) {
   return new Promise((resolve) => {
     app.controls.network.intercept((request, send) => {
@@ -115,6 +125,16 @@ function startEndlessUpload (app) {
     app.account().backup.turnOn()
   })
 }
+
+test('a photo that waits for Wi-Fi already shows', async () => {
+  const app = await openPhotos()
+  app.controls.network.set('mobile')
+  app.controls.gallery.add({ content: 'x' })
+
+  app.account().backup.turnOn()
+
+  expect(await app.control('بانتظار النسخ الاحتياطي')).toBeVisible()
+})
 
 test("an upload's progress draws no photo again", async () => {
   const { app } = await openMadeUpPhotos([{ month: '2026-12', count: 6 }, { month: '2026-11', count: 100000 }])

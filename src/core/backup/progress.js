@@ -61,7 +61,7 @@ export function createProgress (backup) {
       deletedCount: deleted,
       failedCount: failed.length,
       failures: failed.slice(0, MAX_FAILURES_LISTED).map((upload) => ({ ...upload })),
-      waitingAssets: phase === 'off' ? [] : queued.slice(0, MAX_WAITING_LISTED).map(({ asset }) => asset),
+      waitingAssets: ['off', 'denied'].includes(phase) ? [] : tally.firstPending(MAX_WAITING_LISTED),
       current: currentFile(queued),
       timeLeftMs: timeLeftMs({ phase, waiting, queued })
     }

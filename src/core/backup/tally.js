@@ -34,10 +34,18 @@ export function createTally () {
     }
   }
 
+  // Progress asks for these often, so a backlog of thousands is not copied to take a few.
+  function firstPending (count) {
+    const assets = pendingById.values()
+
+    return Array.from({ length: Math.min(count, pendingById.size) }, () => assets.next().value)
+  }
+
   return {
     note,
     forget,
     keepOnly,
+    firstPending,
     has: (id) => columnById.has(id),
     pendingAsset: (id) => pendingById.get(id),
     counts: () => ({ ...counts })

@@ -1,16 +1,7 @@
 // Everything directly in a folder, however many pages that takes.
 
-import { MAX_PAGE_SIZE } from '@khizana/common/limits.js'
+import { fetchEveryPage } from '#core/queries/paged-query.js'
 
-export async function allItems ({ api, folderId, signal }) {
-  const items = []
-  let cursor = null
-
-  do {
-    const page = await api.files.items({ folderId, cursor, limit: MAX_PAGE_SIZE, signal })
-    items.push(...page.items)
-    cursor = page.nextCursor
-  } while (cursor)
-
-  return items
+export function allItems ({ api, folderId, signal }) {
+  return fetchEveryPage((page) => api.files.items({ folderId, signal, ...page }))
 }

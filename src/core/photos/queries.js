@@ -3,7 +3,7 @@
 import { MAX_PAGE_SIZE } from '@khizana/common/limits.js'
 import { HOUR_MS } from '@khizana/common/time.js'
 
-import { pagedQuery } from '#core/queries/paged-query.js'
+import { fetchEveryPage, pagedQuery } from '#core/queries/paged-query.js'
 
 // A few screens' worth, so that a month draws quickly. Whoever scrolls past it gets whole pages.
 const FIRST_PAGE_SIZE = 120
@@ -13,6 +13,10 @@ const monthKey = (month) => ['photos', 'month', month]
 
 function fetchMonthPage ({ api, month, cursor, signal }) {
   return api.content.photos({ month, cursor, limit: cursor ? MAX_PAGE_SIZE : FIRST_PAGE_SIZE, signal })
+}
+
+export function allPhotosOf ({ api, month }) {
+  return fetchEveryPage((page) => api.content.photos({ month, ...page }))
 }
 
 export function photoMonthsQuery ({ api }) {

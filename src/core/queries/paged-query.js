@@ -1,4 +1,6 @@
-// React Query's options for one of the server's `{ items, nextCursor }` lists.
+// The server's `{ items, nextCursor }` lists: as React Query's options, or fetched whole.
+
+import { MAX_PAGE_SIZE } from '@khizana/common/limits.js'
 
 export function pagedQuery ({ queryKey, fetchPage, ...options }) {
   return {
@@ -8,6 +10,19 @@ export function pagedQuery ({ queryKey, fetchPage, ...options }) {
     getNextPageParam: (page) => page.nextCursor,
     ...options
   }
+}
+
+export async function fetchEveryPage (fetchPage) {
+  const items = []
+  let cursor = null
+
+  do {
+    const page = await fetchPage({ cursor, limit: MAX_PAGE_SIZE })
+    items.push(...page.items)
+    cursor = page.nextCursor
+  } while (cursor)
+
+  return items
 }
 
 // The records in a query's data, whether it holds pages, one list or one record.

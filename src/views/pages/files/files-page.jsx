@@ -3,6 +3,7 @@
 import { useState } from 'react'
 import { useNavigate, useParams } from 'react-router-native'
 
+import { allItems } from '#core/files/all-items.js'
 import { ROOT_ID } from '#core/files/root-id.js'
 import { isRefusal } from '#core/queries/query-client.js'
 import { filesStrings } from '#strings/files.js'
@@ -11,7 +12,10 @@ import { tabNames } from '#strings/tabs.js'
 import { Button } from '#views/components/button.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { NewFolderSheet } from '#views/components/items/name-sheets.jsx'
+import { selectionFrame } from '#views/components/items/selection-frame.jsx'
+import { useSelection } from '#views/components/items/use-selection.js'
 import { NotificationBell } from '#views/components/notification-bell.jsx'
+import { useAccount } from '#views/hooks/use-core.js'
 import { useOnline } from '#views/hooks/use-online.js'
 import { useStandingError } from '#views/hooks/use-standing-error.js'
 import { Page } from '#views/layouts/page.jsx'
@@ -21,17 +25,15 @@ import { AddSheet } from './add-sheet.jsx'
 import { EmptyFolder } from './empty-folder.jsx'
 import { FilesToolbar } from './files-toolbar.jsx'
 import { FolderItems } from './folder-items.jsx'
-import { SelectionBar } from './selection-bar.jsx'
 import { StorageBar } from './storage-bar.jsx'
 import { useListing } from './use-listing.js'
-import { useSelection } from './use-selection.js'
 
 export function FilesPage () {
   const { folderId = ROOT_ID } = useParams()
   const online = useOnline()
   const listing = useListing(folderId)
   const refused = isRefusal(useStandingError(listing.query))
-  const selection = useSelection({ folderId, refused })
+  const selection = useSelection({ refused })
   const [sheet, setSheet] = useState(null)
 
   const { folder, items, loaded } = listing
@@ -43,7 +45,7 @@ export function FilesPage () {
   const closeSheet = () => setSheet(null)
 
   const frame = selecting
-    ? selectionFrame(selection)
+    ? { ...selectionFrame(selection), actions: <SelectAllButton folderId={folderId} selection={selection} /> }
     : { title: tabNames.files, back: !isTop, actions: <TitleActions /> }
 
   const empty = (
@@ -65,13 +67,11 @@ export function FilesPage () {
   )
 }
 
-function selectionFrame ({ items, clear, selectAll, selectingAll }) {
-  return {
-    title: filesStrings.selected(items.size),
-    back: clear,
-    actions: <Button kind='text' label={filesStrings.selectAll} busy={selectingAll} onPress={selectAll} />,
-    footer: <SelectionBar items={[...items.values()]} onDone={clear} />
-  }
+function SelectAllButton ({ folderId, selection }) {
+  const { api } = useAccount()
+  const selectAll = () => selection.addFetched(() => allItems({ api, folderId }))
+
+  return <Button kind='text' label={filesStrings.selectAll} busy={selection.fetching} onPress={selectAll} />
 }
 
 function TitleActions () {

@@ -11,6 +11,7 @@ import { GalleryAccess } from '#views/components/backup/gallery-access.jsx'
 import { Button } from '#views/components/button.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
+import { withToggled } from '#views/components/items/use-selection.js'
 import { PagedList } from '#views/components/paged-list.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount, useDevice } from '#views/hooks/use-core.js'
@@ -50,11 +51,7 @@ function AssetGrid ({ destination }) {
     onDone: () => goBack()
   })
 
-  const toggle = useCallback((asset) => setPicked((before) => {
-    const after = new Map(before)
-    if (!after.delete(asset.id)) after.set(asset.id, asset)
-    return after
-  }), [])
+  const toggle = useCallback((asset) => setPicked((before) => withToggled(before, asset)), [])
 
   return (
     <>

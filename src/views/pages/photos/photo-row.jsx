@@ -9,6 +9,7 @@ import { monthPhotosQuery } from '#core/photos/queries.js'
 import { recordsOf } from '#core/queries/paged-query.js'
 import { formatDuration } from '#strings/format.js'
 import { colors, radius, sizes, space } from '#styles/tokens.js'
+import { CheckMark } from '#views/components/check-mark.jsx'
 import { OfflineBadge } from '#views/components/content/offline-badge.jsx'
 import { Thumbnail } from '#views/components/content/thumbnail.jsx'
 import { Icon } from '#views/components/icon.jsx'
@@ -16,19 +17,27 @@ import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
 
-const GAP = 2
+import { TILE_GAP } from './use-grid.js'
 
-export const PhotoRow = memo(function PhotoRow ({ month, start, end, width, columns, onOpen, onActions }) {
+/** While `selected` holds any photo, the tiles are checkboxes. */
+export const PhotoRow = memo(function PhotoRow ({ month, start, end, size, selected, onPress, onActions }) {
   const { files, hasFailed } = useMonthPhotos({ month, end })
-  const size = (width - GAP * (columns - 1)) / columns
   const places = Array.from({ length: end - start }, (_, place) => files[start + place])
 
   // Keyed by place, so that the list can hand the row's views to other photos.
   function drawPlace (file, place) {
     if (!file) return <Placeholder key={place} size={size} hasFailed={hasFailed} />
 
-    const open = () => onOpen({ file, month })
-    return <Tile key={place} file={file} size={size} onPress={open} onActions={onActions} />
+    return (
+      <Tile
+        key={place}
+        file={file}
+        size={size}
+        checked={selected.size > 0 ? selected.has(file.id) : undefined}
+        onPress={() => onPress(file, month)}
+        onActions={onActions}
+      />
+    )
   }
 
   return <View style={styles.row}>{places.map(drawPlace)}</View>
@@ -47,10 +56,20 @@ function useMonthPhotos ({ month, end }) {
   return { files, hasFailed: query.isError }
 }
 
-function Tile ({ file, size, onPress, onActions }) {
+function Tile ({ file, size, checked, onPress, onActions }) {
+  const selecting = checked !== undefined
+
   return (
-    <Touchable label={file.name} onPress={onPress} onLongPress={() => onActions(file)}>
+    <Touchable
+      label={file.name}
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      onPress={onPress}
+      onLongPress={selecting ? undefined : () => onActions(file)}
+    >
       <Thumbnail plain item={file} size={size} />
+      {checked && <View style={[StyleSheet.absoluteFill, styles.checked]} />}
+      {selecting && <View style={styles.checkMark}><CheckMark checked={checked} /></View>}
       <View style={styles.badge}>
         <OfflineBadge item={file} />
       </View>
@@ -73,8 +92,16 @@ function Placeholder ({ size, hasFailed }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
+  row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
   placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
+  checked: { borderWidth: 2 * sizes.hairline, borderColor: colors.accent },
+  checkMark: {
+    position: 'absolute',
+    top: space.xs,
+    start: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.scrim
+  },
   badge: { position: 'absolute', top: space.xs, end: space.xs },
   duration: {
     position: 'absolute',

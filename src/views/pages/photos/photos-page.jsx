@@ -2,19 +2,20 @@
 
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useMemo, useRef, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
-import { photoMonthsQuery, timelineQuery } from '#core/photos/queries.js'
+import { allPhotosOf, photoMonthsQuery, timelineQuery } from '#core/photos/queries.js'
 import { timelineRows } from '#core/photos/timeline-rows.js'
 import { recordsOf } from '#core/queries/paged-query.js'
+import { backupStrings } from '#strings/backup.js'
 import { photosStrings } from '#strings/photos.js'
 import { tabNames } from '#strings/tabs.js'
 import { BackupStrip } from '#views/components/backup/backup-strip.jsx'
-import { Button } from '#views/components/button.jsx'
-import { EmptyState } from '#views/components/empty-state.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { ItemActions } from '#views/components/items/item-actions.jsx'
+import { selectionFrame } from '#views/components/items/selection-frame.jsx'
+import { useSelection } from '#views/components/items/use-selection.js'
 import { NotificationBell } from '#views/components/notification-bell.jsx'
 import { PagedList } from '#views/components/paged-list.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
@@ -22,10 +23,10 @@ import { Page } from '#views/layouts/page.jsx'
 
 import { MonthHeading } from './month-heading.jsx'
 import { MonthSheet } from './month-sheet.jsx'
+import { NoPhotos } from './no-photos.jsx'
 import { PhotoRow } from './photo-row.jsx'
-
-const FEWEST_COLUMNS = 4
-const WIDEST_TILE = 128
+import { useGrid } from './use-grid.js'
+import { WaitingPhotos } from './waiting-photos.jsx'
 
 const kindOf = (row) => row.kind
 
@@ -36,22 +37,46 @@ export function PhotosPage () {
   const list = useRef(null)
   const [jumpingFrom, setJumpingFrom] = useState(null)
   const [pressedFile, setPressedFile] = useState(null)
+  const selection = useSelection()
+  const selecting = selection.items.size > 0
 
-  const { width } = useWindowDimensions()
-  const columns = Math.max(FEWEST_COLUMNS, Math.ceil(width / WIDEST_TILE))
+  const { columns, tileSize } = useGrid()
   const query = useQuery(photoMonthsQuery({ api }))
   const months = useMemo(() => recordsOf(query.data), [query.data])
-  const { rows, headingIndexes } = useMemo(() => timelineRows({ months, columns }), [months, columns])
+  const hasWaiting = useSelector((state) => state.backup.waitingAssets.length > 0)
+  const { rows, headingIndexes } = useMemo(() => {
+    return timelineRows({ months, columns, hasWaiting })
+  }, [months, columns, hasWaiting])
 
-  const open = useCallback(({ file, month }) => {
+  const open = useCallback((file, month) => {
     navigate(`/view/${file.id}`, { state: { file, query: timelineQuery({ api, queryClient, month }) } })
   }, [navigate, api, queryClient])
 
-  const renderRow = useCallback(({ item: row }) => {
-    if (row.kind === 'month') return <MonthHeading month={row.month} onPress={setJumpingFrom} />
+  const selectMonth = (month) => selection.addFetched(() => allPhotosOf({ api, month }))
 
-    return <PhotoRow {...row} width={width} columns={columns} onOpen={open} onActions={setPressedFile} />
-  }, [width, columns, open])
+  function renderRow ({ item: row }) {
+    if (row.kind === 'waiting') return <WaitingPhotos />
+    if (row.kind === 'month') {
+      return (
+        <MonthHeading
+          month={row.month}
+          busy={selection.fetching}
+          onPress={setJumpingFrom}
+          onSelect={selecting && selectMonth}
+        />
+      )
+    }
+
+    return (
+      <PhotoRow
+        {...row}
+        size={tileSize}
+        selected={selection.items}
+        onPress={selecting ? selection.toggle : open}
+        onActions={setPressedFile}
+      />
+    )
+  }
 
   function refetch (options) {
     queryClient.invalidateQueries({ queryKey: ['photos', 'month'] }, options)
@@ -73,24 +98,20 @@ export function PhotosPage () {
           onPress={() => setJumpingFrom(months[0].month)}
         />
       )}
-      <IconButton icon='cloud-sync-outline' label={photosStrings.backup} onPress={() => navigate('/backup')} />
+      <IconButton icon='cloud-sync-outline' label={backupStrings.title} onPress={() => navigate('/backup')} />
       <NotificationBell />
     </>
   )
-  const empty = (
-    <EmptyState icon='image-multiple-outline' title={photosStrings.emptyTitle} hint={photosStrings.emptyHint}>
-      <Button label={photosStrings.startBackup} onPress={() => navigate('/backup')} />
-    </EmptyState>
-  )
+  const frame = selecting ? selectionFrame(selection) : { title: tabNames.photos, actions }
 
   return (
-    <Page title={tabNames.photos} actions={actions}>
+    <Page {...frame}>
       <BackupStrip />
       <PagedList
         ref={list}
         query={{ ...query, refetch }}
         items={rows}
-        empty={empty}
+        empty={<NoPhotos />}
         renderItem={renderRow}
         getItemType={kindOf}
         stickyHeaderIndices={headingIndexes}
@@ -103,7 +124,9 @@ export function PhotosPage () {
           onClose={() => setJumpingFrom(null)}
         />
       )}
-      {pressedFile && <ItemActions item={pressedFile} onClose={() => setPressedFile(null)} />}
+      {pressedFile && (
+        <ItemActions item={pressedFile} onSelect={selection.toggle} onClose={() => setPressedFile(null)} />
+      )}
     </Page>
   )
 }

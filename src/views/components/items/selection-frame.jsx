@@ -1,15 +1,17 @@
-// What can be done to all the selected items at once.
+// A page's frame while items are selected: their count, and what can be done to all of them at once.
 
 import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { filesStrings } from '#strings/files.js'
 import { actionStrings } from '#strings/item-actions.js'
 import { colors, sizes, space } from '#styles/tokens.js'
 import { Button } from '#views/components/button.jsx'
-import { DeleteItems } from '#views/components/items/delete-items.jsx'
-import { KeepItems } from '#views/components/items/keep-items.jsx'
-import { MoveItems } from '#views/components/items/move-items.jsx'
 import { useOnline } from '#views/hooks/use-online.js'
+
+import { DeleteItems } from './delete-items.jsx'
+import { KeepItems } from './keep-items.jsx'
+import { MoveItems } from './move-items.jsx'
 
 const ACTIONS = [
   { name: 'move', kind: 'text', Flow: MoveItems, allows: (item) => item.can.own },
@@ -17,7 +19,16 @@ const ACTIONS = [
   { name: 'delete', kind: 'dangerText', Flow: DeleteItems, allows: (item) => item.can.delete }
 ]
 
-export function SelectionBar ({ items, onDone }) {
+/** Gives Page's props for what `useSelection` gives. */
+export function selectionFrame ({ items, clear }) {
+  return {
+    title: filesStrings.selected(items.size),
+    back: clear,
+    footer: <SelectionBar items={[...items.values()]} onDone={clear} />
+  }
+}
+
+function SelectionBar ({ items, onDone }) {
   const online = useOnline()
   const [chosen, setChosen] = useState(null)
   const didSome = useRef(false)

@@ -1,0 +1,50 @@
+// The next few photos that the backup will send, drawn from the phone's gallery above the timeline.
+
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+
+import { photosStrings } from '#strings/photos.js'
+import { colors, radius, sizes, space } from '#styles/tokens.js'
+import { Icon } from '#views/components/icon.jsx'
+import { SectionTitle } from '#views/components/section-title.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
+import { AssetPicture } from '#views/components/uploads/asset-picture.jsx'
+
+import { TILE_GAP, useGrid } from './use-grid.js'
+
+// One row however many wait, so that the timeline under it holds still as they go.
+export function WaitingPhotos () {
+  const navigate = useNavigate()
+  const { columns, tileSize } = useGrid()
+  const assets = useSelector((state) => state.backup.waitingAssets)
+  if (assets.length === 0) return null
+
+  return (
+    <Touchable label={photosStrings.waiting} onPress={() => navigate('/backup')}>
+      <SectionTitle>{photosStrings.waiting}</SectionTitle>
+      <View style={styles.row}>
+        {assets.slice(0, columns).map((asset) => (
+          <View key={asset.id}>
+            <AssetPicture asset={asset} style={{ width: tileSize, height: tileSize }} />
+            <View style={styles.mark}>
+              <Icon name='cloud-upload-outline' tone='text' size={sizes.smallIcon} />
+            </View>
+          </View>
+        ))}
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: TILE_GAP },
+  mark: {
+    position: 'absolute',
+    bottom: space.xs,
+    end: space.xs,
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.scrim
+  }
+})
