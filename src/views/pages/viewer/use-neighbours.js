@@ -11,7 +11,7 @@ import { recordsOf } from '#core/queries/paged-query.js'
 const LOAD_MORE_WITHIN = 5
 const NO_LIST = { queryKey: [], queryFn: skipToken, getNextPageParam: () => null }
 
-export function useNeighbours (file) {
+export function useNeighbours ({ file, deletedIds }) {
   const queryClient = useQueryClient()
   const location = useLocation()
   const list = location.state?.query ?? NO_LIST
@@ -24,7 +24,9 @@ export function useNeighbours (file) {
     gcTime: 0,
     meta: { persist: false }
   })
-  const media = useMemo(() => recordsOf(data).filter((item) => mediaKind(item.mime)), [data])
+  const media = useMemo(() => {
+    return recordsOf(data).filter((item) => mediaKind(item.mime) && !deletedIds.includes(item.id))
+  }, [data, deletedIds])
   const index = media.findIndex((item) => item.id === file.id)
 
   useEffect(() => {

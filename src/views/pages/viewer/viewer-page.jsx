@@ -27,7 +27,10 @@ import { ViewerBar } from './viewer-bar.jsx'
 
 export function ViewerPage () {
   const { file, refusal, query, show } = useViewedFile()
-  if (file) return <OpenFile file={file} onShow={show} />
+  const [deletedIds, setDeletedIds] = useState([])
+  const noteDeleted = ({ id }) => setDeletedIds((ids) => [...ids, id])
+
+  if (file) return <OpenFile file={file} deletedIds={deletedIds} onShow={show} onDeleted={noteDeleted} />
 
   return (
     <Page back scroll title={viewerStrings.title}>
@@ -38,11 +41,21 @@ export function ViewerPage () {
   )
 }
 
-function OpenFile ({ file, onShow }) {
+function OpenFile ({ file, deletedIds, onShow, onDeleted }) {
   const goBack = useGoBack()
-  const neighbours = useNeighbours(file)
+  const neighbours = useNeighbours({ file, deletedIds })
   const [sheet, setSheet] = useState(null)
   const closeSheet = () => setSheet(null)
+
+  // Someone who is weeding photos stays in the Viewer for as long as there is another.
+  function moveOn () {
+    const { files, index } = neighbours
+    const next = files[index + 1] ?? files[index - 1]
+    if (!next) return goBack()
+
+    onDeleted(file)
+    onShow(next)
+  }
 
   const actions = (
     <>
@@ -54,8 +67,14 @@ function OpenFile ({ file, onShow }) {
 
   return (
     <Page back title={isolate(file.name)} actions={actions} footer={bar}>
-      <Content file={file} neighbours={neighbours} onShow={onShow} onDownload={() => setSheet('export')} />
-      {sheet === 'actions' && <ItemActions item={file} onClose={closeSheet} onDeleted={goBack} />}
+      <Content
+        key={deletedIds.length}
+        file={file}
+        neighbours={neighbours}
+        onShow={onShow}
+        onDownload={() => setSheet('export')}
+      />
+      {sheet === 'actions' && <ItemActions key={file.id} item={file} onClose={closeSheet} onDeleted={moveOn} />}
       {sheet === 'export' && <ExportSheet file={file} onClose={closeSheet} />}
       {sheet === 'details' && (
         <Sheet title={viewerStrings.details} onClose={closeSheet}>
