@@ -8,7 +8,7 @@ export const appLockStrings = {
   unlock: 'فتح القفل',
 
   unlockPrompt: 'فتح خِزانة',
-  turnOnPrompt: 'تفعيل قفل التطبيق',
+  turnOnPrompt: 'تشغيل قفل التطبيق',
   turnOffPrompt: 'إيقاف قفل التطبيق',
 
   row: 'قفل التطبيق',

@@ -1,6 +1,7 @@
 // Downloading a folder, or the whole account, as one zip.
 
 import { formatSize, joinDetails, quoted } from './format.js'
+import { itemStrings } from './items.js'
 import { plural } from './plural.js'
 
 const NAMES_SHOWN = 5
@@ -12,11 +13,7 @@ function listNames (items) {
 }
 
 export function filesAndSize ({ fileCount, sizeBytes }) {
-  const files = plural(fileCount, {
-    zero: 'لا ملفات', one: 'ملف واحد', two: 'ملفان', few: '# ملفات', many: '# ملفًا', other: '# ملف'
-  })
-
-  return joinDetails([files, fileCount > 0 && formatSize(sizeBytes)])
+  return joinDetails([itemStrings.fileCount(fileCount), fileCount > 0 && formatSize(sizeBytes)])
 }
 
 export const archiveStrings = {

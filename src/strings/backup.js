@@ -45,7 +45,7 @@ export const backupStrings = {
   usesMobileData: 'قد تُستخدم بيانات الهاتف',
   recheck: 'التحقق من النسخ الاحتياطي',
   rechecking: 'جارٍ التحقق…',
-  recheckDetail: 'يجري كل أسبوع، ويعيد رفع ما ينقص على الخادم',
+  recheckDetail: 'يجري كل أسبوع، ويعيد رفع ما ينقص في الخادم',
   rechecked: 'اكتمل التحقق من النسخ الاحتياطي',
 
   denied: 'لا يمكن نسخ المعرض دون إذن الوصول إلى الصور ومقاطع الفيديو. امنح الإذن من إعدادات الهاتف.',
@@ -70,7 +70,6 @@ export const backupStrings = {
     many: 'تعذّر نسخ # ملفًا',
     other: 'تعذّر نسخ # ملف'
   }),
-  moreFailures: (count) => `غير المعروض هنا: ${formatNumber(count)}`,
 
   albums: 'الألبومات',
   allAlbums: 'كل الألبومات',
@@ -80,8 +79,5 @@ export const backupStrings = {
   noAlbumsHint: 'تظهر هنا الألبومات التي تنشئها في المعرض',
   albumCount: (count) => plural(count, {
     one: 'ألبوم واحد', two: 'ألبومان', few: '# ألبومات', many: '# ألبومًا', other: '# ألبوم'
-  }),
-  fileCount: (count) => plural(count, {
-    zero: 'لا ملفات', one: 'ملف واحد', two: 'ملفان', few: '# ملفات', many: '# ملفًا', other: '# ملف'
   })
 }

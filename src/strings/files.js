@@ -13,7 +13,7 @@ export const filesStrings = {
 
   add: 'إضافة',
   upload: 'رفع ملفات',
-  uploadMedia: 'صور وفيديو من المعرض',
+  uploadMedia: 'صور ومقاطع فيديو من المعرض',
   uploadDocuments: 'ملفات من الهاتف',
 
   showGrid: 'عرض شبكي',

@@ -7,6 +7,9 @@ export const itemStrings = {
   locked: 'محمي بكلمة مرور',
   actionsOf: (name) => `خيارات ${quoted(name)}`,
   uploadedBy: (name) => `بواسطة ${isolate(name)}`,
+  fileCount: (count) => plural(count, {
+    zero: 'لا ملفات', one: 'ملف واحد', two: 'ملفان', few: '# ملفات', many: '# ملفًا', other: '# ملف'
+  }),
   sharedWith: (count) => plural(count, {
     one: 'مشارَك مع شخص واحد',
     two: 'مشارَك مع شخصين',

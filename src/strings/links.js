@@ -32,7 +32,7 @@ export const linkStrings = {
   copy: 'نسخ الرابط',
   copyOf: (name) => `نسخ رابط ${quoted(name)}`,
   actionsOf: (name) => `خيارات رابط ${quoted(name)}`,
-  send: 'إرسال عبر تطبيق آخر',
+  send: 'الإرسال إلى تطبيق آخر',
   qrCode: 'رمز QR',
   disable: 'تعطيل الرابط',
   disableTitle: 'تعطيل هذا الرابط؟',

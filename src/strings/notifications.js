@@ -21,7 +21,7 @@ export const notificationStrings = {
   shareFrom: (name) => `مشاركة من ${isolate(name)}`,
   sharedItem: ({ itemType, itemName }) => itemName ? `${NAMED[itemType]} ${quoted(itemName)}` : UNNAMED[itemType],
   unread: 'جديد',
-  markAllRead: 'تعليم الكل مقروءًا',
+  markAllRead: 'اعتبار الكل مقروءًا',
   emptyTitle: 'لا توجد إشعارات',
   emptyHint: 'سنخبرك هنا عندما يشارك أحد معك ملفًا أو مجلدًا'
 }

@@ -6,16 +6,16 @@ import { plural } from './plural.js'
 export const offlineStrings = {
   title: 'الملفات دون اتصال',
   total: 'المساحة المستخدمة في الهاتف',
-  emptyTitle: 'لا توجد ملفات دون اتصال',
+  emptyTitle: 'لا توجد ملفات متاحة دون اتصال',
   emptyHint: 'اختر «الإتاحة دون اتصال» من خيارات أي ملف أو مجلد لتفتحه بلا إنترنت.',
   remove: (name) => `إزالة ${quoted(name)} من الهاتف`,
   retry: (name) => `إعادة محاولة تنزيل ${quoted(name)}`,
   now: (name) => `تنزيل ${quoted(name)} الآن عبر بيانات الهاتف`,
 
-  clear: 'مسح الكل',
-  clearTitle: 'مسح الملفات دون اتصال؟',
+  clear: 'إزالة الكل',
+  clearTitle: 'إزالة كل الملفات المتاحة دون اتصال؟',
   clearMessage: 'تُزال من هذا الهاتف فقط، وتبقى محفوظة في خِزانة.',
-  clearConfirm: 'مسح',
+  clearConfirm: 'إزالة',
 
   statuses: {
     saved: 'متاح دون اتصال',

@@ -14,17 +14,6 @@ export const settingsStrings = {
   showIdCode: 'عرض رمز QR للمعرّف',
 
   storage: 'التخزين',
-  backup: 'نسخ المعرض احتياطيًا',
-  transfers: 'عمليات الرفع',
-  offlineFiles: 'الملفات دون اتصال',
-
   security: 'الأمان والخصوصية',
-  lockedFolders: 'المجلدات المحمية',
-  devices: 'الأجهزة',
-  blocked: 'المحظورون',
-
-  account: 'الحساب',
-  downloadAll: 'تنزيل كل ملفاتي',
-  signOut: 'تسجيل الخروج',
-  deleteAccount: 'حذف الحساب'
+  account: 'الحساب'
 }

@@ -33,9 +33,9 @@ export const viewerStrings = {
     duration: 'المدة',
     taken: 'تاريخ الالتقاط',
     uploaded: 'تاريخ الرفع',
-    uploader: 'رفعه'
+    uploader: 'رُفع بواسطة'
   },
-  kinds: { photo: 'صورة', video: 'فيديو', pdf: 'مستند', text: 'نص', other: 'ملف' }
+  kinds: { photo: 'صورة', video: 'مقطع فيديو', pdf: 'مستند', text: 'نص', other: 'ملف' }
 }
 
 export const exportStrings = {

@@ -62,7 +62,7 @@ test('a listed link shows its views and can be sent to another app', async () =>
   const { app, link } = await openLinkFromList()
 
   await app.see('مشاهدة واحدة')
-  await app.press('إرسال عبر تطبيق آخر')
+  await app.press('الإرسال إلى تطبيق آخر')
 
   await eventually(() => expect(app.controls.shareSheet.shared).toEqual([{ text: link.url }]))
 })

@@ -79,7 +79,7 @@ test('saving a code puts its picture in the gallery and leaves no file behind', 
   const png = await paintQrCode(app)
   app.screen.UNSAFE_getAllByType(Svg).at(-1).instance.toDataURL = (give) => give(png.toString('base64'))
 
-  await app.press('حفظ في المعرض')
+  await app.press('الحفظ في المعرض')
   await app.see('تم حفظ الرمز في المعرض')
 
   expect(await decodeQrCode(app.controls.gallery.saved[0].bytes)).toBe('مرحبًا')

@@ -98,7 +98,7 @@ describe('uploads by hand', () => {
     app.addPhotos(1, { isVideo: true, name: 'حفل.mp4' })
 
     await app.press('رفع ملفات')
-    await app.press('صور وفيديو من المعرض')
+    await app.press('صور ومقاطع فيديو من المعرض')
     await app.press(/^مقطع فيديو/)
     await app.press('رفع ملف واحد')
 

@@ -49,6 +49,19 @@ test('the next photo of a folder is one step away, past files of other kinds', a
   expect(await app.control('التالي')).toBeDisabled()
 })
 
+test('deleting a photo goes on to the next, and deletes no other', async () => {
+  const app = await appWith({ '1.jpg': await photo({ seed: 1 }), '2.jpg': await photo({ seed: 2 }) })
+  await app.press('1.jpg')
+  await app.control('التالي')
+
+  await app.press('خيارات «1.jpg»')
+  await app.press('حذف')
+
+  await app.screen.findByRole('img', { name: '2.jpg' })
+  expect(app.hasControl('السابق')).toBe(false)
+  expect((await app.account().api.files.items({ folderId: 'root' })).items).toMatchObject([{ name: '2.jpg' }])
+})
+
 test('a video streams from the server without being downloaded first', async () => {
   const app = await appWith({ 'حفل.mp4': await clip({}) })
 
@@ -189,9 +202,9 @@ test('Settings shows the room that offline files take, and clears them after ask
   await app.press('الملفات دون اتصال')
   await app.see('4 B')
 
-  await app.press('مسح الكل')
-  await app.press('مسح')
+  await app.press('إزالة الكل')
+  await app.press('إزالة')
 
-  await app.see('لا توجد ملفات دون اتصال')
+  await app.see('لا توجد ملفات متاحة دون اتصال')
   expect(app.controls.files.paths()).toEqual([])
 })

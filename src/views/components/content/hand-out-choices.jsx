@@ -2,18 +2,15 @@
 
 import { StyleSheet, View } from 'react-native'
 
-import { common } from '#strings/common.js'
-import { errorText } from '#strings/errors.js'
 import { formatSizeOf } from '#strings/format.js'
 import { exportStrings } from '#strings/viewer.js'
 import { space } from '#styles/tokens.js'
 import { Button } from '#views/components/button.jsx'
 import { Form } from '#views/components/form.jsx'
 import { MenuRow } from '#views/components/menu-row.jsx'
-import { Notice } from '#views/components/notice.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
+import { SaveFailure } from '#views/components/save-failure.jsx'
 import { Text } from '#views/components/text.jsx'
-import { useDevice } from '#views/hooks/use-core.js'
 
 const ICONS = { gallery: 'image-multiple-outline', files: 'folder-download-outline', app: 'export-variant' }
 
@@ -22,7 +19,7 @@ export function HandOutChoices ({ handOut, destinations, sizeBytes }) {
 
   return (
     <>
-      {handOut.error && <Failure error={handOut.error} />}
+      {handOut.error && <SaveFailure error={handOut.error} />}
       {destinations.map((destination) => (
         <MenuRow
           key={destination}
@@ -53,14 +50,6 @@ function Progress ({ handOut, sizeBytes }) {
       <Button kind='secondary' label={exportStrings.cancel} onPress={handOut.cancel} />
     </Form>
   )
-}
-
-function Failure ({ error }) {
-  const { linking } = useDevice()
-  if (error.code !== 'denied') return <Notice icon='alert-circle-outline' tone='error' text={errorText(error)} />
-
-  const action = { label: common.openSettings, onPress: linking.openSettings }
-  return <Notice text={exportStrings.galleryDenied} action={action} />
 }
 
 const styles = StyleSheet.create({

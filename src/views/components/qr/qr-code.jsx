@@ -5,13 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 
 import { saveQrCode } from '#core/links/qr-code.js'
-import { common } from '#strings/common.js'
-import { errorText } from '#strings/errors.js'
 import { generateStrings } from '#strings/tools.js'
 import { colors, space } from '#styles/tokens.js'
 import { Button } from '#views/components/button.jsx'
 import { Form } from '#views/components/form.jsx'
-import { Notice } from '#views/components/notice.jsx'
+import { SaveFailure } from '#views/components/save-failure.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useDevice } from '#views/hooks/use-core.js'
 
@@ -54,17 +52,6 @@ export function QrCode ({ plan, children }) {
       {save.error && <SaveFailure error={save.error} />}
     </>
   )
-}
-
-function SaveFailure ({ error }) {
-  const { linking } = useDevice()
-
-  if (error.code !== 'denied') {
-    return <Notice icon='alert-circle-outline' tone='error' text={errorText(error)} />
-  }
-
-  const action = { label: common.openSettings, onPress: () => linking.openSettings() }
-  return <Notice text={generateStrings.saveDenied} action={action} />
 }
 
 // iOS reports a failure by calling back with nothing.

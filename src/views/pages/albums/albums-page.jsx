@@ -10,6 +10,7 @@ import { recordsOf } from '#core/queries/paged-query.js'
 import { backupStrings } from '#strings/backup.js'
 import { common } from '#strings/common.js'
 import { isolate } from '#strings/format.js'
+import { itemStrings } from '#strings/items.js'
 import { GalleryAccess } from '#views/components/backup/gallery-access.jsx'
 import { Button } from '#views/components/button.jsx'
 import { CheckMark } from '#views/components/check-mark.jsx'
@@ -67,7 +68,7 @@ function AlbumChoice () {
       role='checkbox'
       aria-checked={ticked.includes(title)}
       title={isolate(title)}
-      detail={backupStrings.fileCount(count)}
+      detail={itemStrings.fileCount(count)}
       mark={<CheckMark checked={ticked.includes(title)} />}
       onPress={() => toggle(title)}
     />

@@ -3,6 +3,7 @@
 import { useSelector } from 'react-redux'
 
 import { backupStrings } from '#strings/backup.js'
+import { actionStrings } from '#strings/item-actions.js'
 import { transferStrings } from '#strings/transfers.js'
 import { Button } from '#views/components/button.jsx'
 import { Form } from '#views/components/form.jsx'
@@ -30,7 +31,7 @@ export function FailureList () {
       ))}
       {failedCount > failures.length && (
         <Form>
-          <Text variant='caption' tone='secondary'>{backupStrings.moreFailures(failedCount - failures.length)}</Text>
+          <Text variant='caption' tone='secondary'>{actionStrings.andMore(failedCount - failures.length)}</Text>
         </Form>
       )}
     </>

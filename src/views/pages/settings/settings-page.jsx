@@ -6,9 +6,16 @@ import { useNavigate } from 'react-router-native'
 
 import { ROOT_ID } from '#core/files/root-id.js'
 import { selectOfflineBytes } from '#core/offline/slice.js'
+import { deleteAccountStrings, deviceStrings, signOutStrings } from '#strings/account.js'
+import { archiveStrings } from '#strings/archive.js'
+import { backupStrings } from '#strings/backup.js'
+import { folderLockStrings } from '#strings/folder-locks.js'
 import { formatSize } from '#strings/format.js'
+import { offlineStrings } from '#strings/offline.js'
 import { settingsStrings } from '#strings/settings.js'
+import { blockedStrings } from '#strings/sharing.js'
 import { tabNames } from '#strings/tabs.js'
+import { transferStrings } from '#strings/transfers.js'
 import { trashStrings } from '#strings/trash.js'
 import { PlanRow } from '#views/components/account/plan-row.jsx'
 import { SignOutDialog } from '#views/components/account/sign-out-dialog.jsx'
@@ -31,9 +38,9 @@ export function SettingsPage () {
 
       <SectionTitle>{settingsStrings.security}</SectionTitle>
       <AppLockRow />
-      <PageRow title={settingsStrings.lockedFolders} to='/settings/locked-folders' />
-      <PageRow title={settingsStrings.devices} to='/settings/devices' />
-      <PageRow title={settingsStrings.blocked} to='/settings/blocked' />
+      <PageRow title={folderLockStrings.listTitle} to='/settings/locked-folders' />
+      <PageRow title={deviceStrings.title} to='/settings/devices' />
+      <PageRow title={blockedStrings.title} to='/settings/blocked' />
 
       <SectionTitle>{settingsStrings.account}</SectionTitle>
       <AccountRows />
@@ -47,9 +54,9 @@ function StorageRows () {
 
   return (
     <>
-      <PageRow title={settingsStrings.backup} detail={backupStatus} to='/backup' />
-      <PageRow title={settingsStrings.transfers} to='/transfers' />
-      <PageRow title={settingsStrings.offlineFiles} detail={formatSize(offlineBytes)} to='/settings/offline' />
+      <PageRow title={backupStrings.title} detail={backupStatus} to='/backup' />
+      <PageRow title={transferStrings.title} to='/transfers' />
+      <PageRow title={offlineStrings.title} detail={formatSize(offlineBytes)} to='/settings/offline' />
       <PageRow title={trashStrings.title} detail={trashStrings.keptFor} to='/trash' />
     </>
   )
@@ -62,9 +69,9 @@ function AccountRows () {
   return (
     <>
       <PlanRow />
-      <ListRow title={settingsStrings.downloadAll} onPress={() => setOpen('archive')} />
-      <ListRow title={settingsStrings.signOut} onPress={() => setOpen('signOut')} />
-      <PageRow title={settingsStrings.deleteAccount} tone='error' to='/settings/delete-account' />
+      <ListRow title={archiveStrings.titleOfAll} onPress={() => setOpen('archive')} />
+      <ListRow title={signOutStrings.signOut} onPress={() => setOpen('signOut')} />
+      <PageRow title={deleteAccountStrings.title} tone='error' to='/settings/delete-account' />
 
       {open === 'archive' && <ArchiveSheet folder={{ id: ROOT_ID }} onClose={close} />}
       {open === 'signOut' && <SignOutDialog onClose={close} />}
