@@ -13,6 +13,9 @@
       <h1>Khizana preview</h1>
       <p>The phone's screens on a stand-in phone that lives in this tab. Reloading gives a new phone.</p>
 
+      <h2>Prompts and notifications</h2>
+      <ul id="prompts"></ul>
+
       <h2>Mail</h2>
       <ul id="mail"></ul>
 
@@ -34,9 +37,6 @@
         <button id="wake">Run the background task</button>
       </p>
       <p id="gallery-count" role="status"></p>
-
-      <h2>Prompts and notifications</h2>
-      <ul id="prompts"></ul>
     </main>
     <script type="module" src="./panel.js"></script>
   </body>

@@ -61,7 +61,9 @@ function connect (controls) {
   byId('network').onchange = ({ target }) => controls.network.set(target.value)
   byId('background').onchange = ({ target }) => controls.appState.set(target.checked ? 'background' : 'active')
   byId('picker').onchange = async ({ target }) => controls.picker.willPick(await chosenFiles(target))
-  byId('scan').onchange = ({ target }) => controls.scan(target.value)
+  byId('scan').onkeydown = ({ key, target }) => {
+    if (key === 'Enter') controls.scan(target.value)
+  }
   byId('skip').onclick = () => controls.clock.advance(SKIPPED_MS)
   byId('wake').onclick = () => controls.background.wake()
 
