@@ -28,8 +28,9 @@ async function shareFromSheet (app, { name, recipient, permission }) {
   await app.see('عمر')
   if (permission) await app.press(permission)
   await app.press('مشاركة')
+  await app.see('تمت المشاركة مع عمر')
   await app.control('إلغاء وصول عمر')
-  await app.pressSystemBack()
+  await app.press('إغلاق')
 }
 
 describe('check 5: a folder shared with only upload granted', () => {
