@@ -2,6 +2,7 @@
 
 import '@testing-library/react-native/dont-cleanup-after-each'
 
+import { timeoutManager } from '@tanstack/react-query'
 import { cleanupAsync, configure } from '@testing-library/react-native'
 
 jest.mock('react-native/Libraries/ReactNative/NativeI18nManager', () => ({
@@ -32,6 +33,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: frame(900),
     measureItemLayout: frame(64)
   }
+})
+
+// An answer that arrives after its test has ended starts a five-minute timer in React Query, which
+// must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, ms) => setTimeout(task, ms).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval
 })
 
 // The app changes whenever the real server answers, which no act() can enclose. So React schedules
