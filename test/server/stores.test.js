@@ -1,13 +1,14 @@
 // One suite that the disk store and the S3 store both pass, and then what is particular to each.
 
 import { randomBytes } from 'node:crypto'
-import { once } from 'node:events'
+import { EventEmitter, once } from 'node:events'
 import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises'
 import { createServer } from 'node:http'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
 import { after, test } from 'node:test'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 
 import { expect } from 'expect'
 
@@ -47,8 +48,12 @@ async function openUnreachableBucket () {
 }
 
 // For the failures that a real bucket cannot be made to show: it gives these statuses in turn.
-async function openFaultyBucket (context, statuses) {
-  const bucket = createServer((request, response) => response.writeHead(statuses.shift()).end('bytes'))
+function openFaultyBucket (context, statuses) {
+  return openBucketThat(context, (request, response) => response.writeHead(statuses.shift()).end('bytes'))
+}
+
+async function openBucketThat (context, answer) {
+  const bucket = createServer(answer)
   await once(bucket.listen(0, '127.0.0.1'), 'listening')
   context.after(() => bucket.close())
 
@@ -186,4 +191,27 @@ test('S3: a whole object in answer to a range is an outage, not damage', async (
   const store = await openFaultyBucket(context, [200])
 
   await expect(read(store, newObjectName(), { start: 2 })).rejects.toThrow(StoreUnavailable)
+})
+
+// The route reads the rest of a refused body, and would wait for ever on one that is still held.
+test('S3: a write that the bucket cuts has let go of its source when it fails', async (context) => {
+  const cut = new EventEmitter()
+  const store = await openBucketThat(context, ({ socket }) => socket.destroy().on('close', () => cut.emit('cut')))
+  let isHeld = true
+
+  async function * slowSource () {
+    try {
+      yield BYTES.subarray(0, 1)
+      await once(cut, 'cut')
+      for (let turn = 0; turn < 100; turn++) await nextTurn()
+      yield BYTES.subarray(1)
+    } finally {
+      isHeld = false
+    }
+  }
+
+  const writing = store.put({ name: newObjectName(), sizeBytes: BYTES.length, source: slowSource() })
+
+  await expect(writing).rejects.toThrow(StoreUnavailable)
+  expect(isHeld).toBe(false)
 })

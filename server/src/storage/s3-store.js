@@ -23,10 +23,14 @@ export function createS3Store (settings) {
       }
     }
 
+    const chunks = body()
+
     try {
       const headers = { 'content-length': sizeBytes }
-      await readText(await send({ method: 'PUT', path: objectPath(name), headers, body: body() }))
+      await readText(await send({ method: 'PUT', path: objectPath(name), headers, body: chunks }))
     } catch (error) {
+      // The request can fail while the source waits for a chunk, and the caller needs it back first.
+      await chunks.return()
       throw sourceError ?? error
     }
   }
