@@ -6,7 +6,7 @@ import { StoreUnavailable } from './errors.js'
 
 // Handing a write to another thread costs about what sealing a chunk does, so chunks go in batches.
 // A client that stalls leaves up to this much waiting in memory.
-const BATCH_BYTES = 256 * 1024
+const BATCH_BYTES = 128 * 1024
 const EARLY_SYNC_BYTES = 1536 * 1024
 const PRIVATE_FILE = 0o600
 
@@ -16,7 +16,8 @@ export async function writeSynced ({ path, sizeBytes, source }) {
   let written = 0
 
   async function write (batch) {
-    written += (await file.writev(batch)).bytesWritten
+    // The batch is emptied, or its bytes would stay in memory until the next one had arrived.
+    written += (await file.writev(batch.splice(0))).bytesWritten
 
     // The disk works while the rest is still arriving, which leaves the last sync little to do.
     const isDue = written >= (syncs.length + 1) * EARLY_SYNC_BYTES && written < sizeBytes
