@@ -10,7 +10,7 @@ import { expect } from 'expect'
 import pg from 'pg'
 
 import { withDatabaseName } from '#dev/database.js'
-import { inTransaction } from '#server/db/transaction.js'
+import { inTransaction, together } from '#server/db/transaction.js'
 import { isOutage } from '#server/http/outage.js'
 import { createLog } from '#server/log.js'
 import { startTestServer } from '#test/support/server.js'
@@ -173,6 +173,17 @@ test('a database that has turned read-only, as in a failover, counts as an outag
   }).catch((thrown) => thrown)
 
   expect(isOutage(error)).toBe(true)
+})
+
+test('steps sent together fail with the cause, even when a step that it aborted ends first', async () => {
+  const failing = inTransaction(server.services, (tx) => {
+    const cause = tx.execute(sql`select 1 / 0`).finally(() => Promise.allSettled([aborted]))
+    const aborted = tx.execute(sql`select 1`).execute()
+
+    return together([cause, aborted])
+  })
+
+  await expect(failing).rejects.toThrow('1 / 0')
 })
 
 test('a connection that dies as its transaction begins goes back to the pool', async () => {

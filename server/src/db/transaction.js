@@ -3,6 +3,8 @@
 
 import { drizzleOver } from './database.js'
 
+const TRANSACTION_ABORTED = '25P02'
+
 // One Drizzle object a connection, so that what `prepared` builds for it is kept.
 const databases = new WeakMap()
 
@@ -23,10 +25,10 @@ export async function inTransaction ({ pool }, task) {
  * A failure waits for the other steps, since none may go on after the transaction has ended.
  */
 export async function together (steps) {
-  try {
-    return await Promise.all(steps)
-  } catch (error) {
-    await Promise.allSettled(steps)
-    throw error
-  }
+  const outcomes = await Promise.allSettled(steps)
+  const errors = outcomes.filter(({ status }) => status === 'rejected').map(({ reason }) => reason)
+  if (errors.length === 0) return outcomes.map(({ value }) => value)
+
+  // Once one statement has failed, PostgreSQL refuses the rest, and those refusals explain nothing.
+  throw errors.find((error) => error.cause?.code !== TRANSACTION_ABORTED) ?? errors[0]
 }
