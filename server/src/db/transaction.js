@@ -25,9 +25,10 @@ export async function inTransaction ({ pool }, task) {
  * A failure waits for the other steps, since none may go on after the transaction has ended.
  */
 export async function together (steps) {
-  const outcomes = await Promise.allSettled(steps)
-  const errors = outcomes.filter(({ status }) => status === 'rejected').map(({ reason }) => reason)
-  if (errors.length === 0) return outcomes.map(({ value }) => value)
+  const errors = []
+  const noteError = (error) => errors.push(error)
+  const results = await Promise.all(steps.map((step) => Promise.resolve(step).catch(noteError)))
+  if (errors.length === 0) return results
 
   // Once one statement has failed, PostgreSQL refuses the rest, and those refusals explain nothing.
   throw errors.find((error) => error.cause?.code !== TRANSACTION_ABORTED) ?? errors[0]
