@@ -1,5 +1,10 @@
 // Screen tests. Acceptance and native tests run once for each platform, the others as Android.
 
+const { availableParallelism } = require('node:os')
+
+// Each worker runs a server, and PostgreSQL takes 100 connections by default.
+const MAX_WORKERS = 4
+
 // Packages that ship modules or JSX for Metro to compile.
 const UNCOMPILED = [
   'react-native[^/]*',
@@ -31,7 +36,7 @@ function project ({ platform, folders }) {
 
 module.exports = {
   testTimeout: 90000,
-  maxWorkers: '100%',
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
   projects: [
     project({ platform: 'android', folders: ['acceptance', 'native', 'app'] }),
     project({ platform: 'ios', folders: ['acceptance', 'native'] })
