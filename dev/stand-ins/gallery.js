@@ -39,7 +39,7 @@ export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
     if (!cursor) return 0
     if (platform === 'android') return Number(cursor)
 
-    const position = listed.findIndex((entry) => entry.id === cursor)
+    const position = listed.indexOf(library.find(cursor))
 
     return position === -1 ? listed.length : position + 1
   }

@@ -31,7 +31,7 @@ export function createBackup (account) {
   // Nothing travels again until a scan has found it in the new choice.
   async function setAlbums (albums) {
     scanner.cancel()
-    tally.keepOnly(new Set())
+    tally.forgetAll()
     await settings.change({ albums })
     await runs.run()
   }

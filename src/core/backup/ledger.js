@@ -20,25 +20,25 @@ export function hasSameDates (first, second) {
   return first.modifiedAt === second.modifiedAt && first.takenAt === second.takenAt
 }
 
-export function createLedger (account) {
+export function createLedger (account, { assetTable }) {
   const saved = openSavedRecords(account, 'backup-ledger')
   const pages = []
-  const placeById = new Map()
   let placesTaken = 0
   let loading = null
 
   const pageNumberOf = (place) => Math.floor(place / ENTRIES_PER_PAGE)
 
   function find (id) {
-    const place = placeById.get(id)
-    return place === undefined ? undefined : pages[pageNumberOf(place)][place % ENTRIES_PER_PAGE]
+    const { place } = assetTable.rowOf(id)
+
+    return place === null ? null : pages[pageNumberOf(place)][place % ENTRIES_PER_PAGE]
   }
 
   async function readPages () {
     for (const [key, page] of Object.entries(await saved.readAll())) {
       const firstPlace = Number(key) * ENTRIES_PER_PAGE
       pages[Number(key)] = page
-      page.forEach((entry, index) => placeById.set(entry.id, firstPlace + index))
+      page.forEach((entry, index) => { assetTable.rowOf(entry.id).place = firstPlace + index })
       placesTaken = Math.max(placesTaken, firstPlace + page.length)
     }
   }
@@ -55,12 +55,12 @@ export function createLedger (account) {
   async function record (entries) {
     const touched = new Set()
     for (const entry of entries) {
-      if (!placeById.has(entry.id)) placeById.set(entry.id, placesTaken++)
+      const row = assetTable.rowOf(entry.id)
+      row.place ??= placesTaken++
 
-      const place = placeById.get(entry.id)
-      const pageNumber = pageNumberOf(place)
+      const pageNumber = pageNumberOf(row.place)
       pages[pageNumber] ??= []
-      pages[pageNumber][place % ENTRIES_PER_PAGE] = entry
+      pages[pageNumber][row.place % ENTRIES_PER_PAGE] = entry
       touched.add(pageNumber)
     }
 

@@ -1,6 +1,7 @@
 // Builds the backup's parts. An asset goes through them in this order:
 // scanner → feeder (hash, ask the server) → gallery uploads (the queue) → ledger.
 
+import { createAssetTable } from './asset-table.js'
 import { createFeeder } from './feeder.js'
 import { createGalleryUploads } from './gallery-uploads.js'
 import { createKnownContent } from './known-content.js'
@@ -39,8 +40,9 @@ export function createBackupParts (account, { lifetime }) {
   }
 
   backup.settings = createSettings(account, backup)
-  backup.ledger = createLedger(account)
-  backup.tally = createTally()
+  backup.assetTable = createAssetTable()
+  backup.ledger = createLedger(account, backup)
+  backup.tally = createTally(backup)
   backup.room = createRoom(backup)
   backup.knownContent = createKnownContent(backup)
   backup.galleryUploads = createGalleryUploads(account, backup)

@@ -8,14 +8,19 @@ export function mayReadGallery (permission) {
 }
 
 export function createScanner (backup) {
-  const { device, settings, ledger, tally, galleryUploads, feeders, onChange } = backup
+  const { device, settings, assetTable, ledger, tally, galleryUploads, feeders, onChange } = backup
   const status = { isScanning: false, hasFailed: false, permission: null }
   let controller = null
   let isScanWanted = false
+  let scanNumber = 0
   let missedLastTime = new Set()
+
+  const wasSeen = (row) => row.seenInScan === scanNumber
 
   function notePage (assets) {
     for (const asset of assets) {
+      assetTable.rowOf(asset.id).seenInScan = scanNumber
+
       const outcome = ledger.outcomeOf(asset)
       tally.note(asset, outcome)
       if (!outcome) backup.offer(asset)
@@ -24,8 +29,8 @@ export function createScanner (backup) {
   }
 
   // A deletion between two pages makes a scan skip other assets, so one miss proves nothing.
-  async function dropUploadsMissedTwice (seenIds) {
-    const missed = galleryUploads.all().filter((upload) => !seenIds.has(upload.key))
+  async function dropUploadsMissedTwice () {
+    const missed = galleryUploads.all().filter((upload) => !wasSeen(assetTable.rowOf(upload.key)))
     const missedTwice = missed.filter((upload) => missedLastTime.has(upload))
 
     missedLastTime = new Set(missed)
@@ -45,15 +50,12 @@ export function createScanner (backup) {
     for (const feeder of Object.values(feeders)) feeder.startOver()
 
     const { albums } = settings.current()
-    const seenIds = new Set()
-    await forEachGalleryPage({ gallery: device.gallery, albums, signal }, (assets) => {
-      for (const asset of assets) seenIds.add(asset.id)
-      notePage(assets)
-    })
+    scanNumber += 1
+    await forEachGalleryPage({ gallery: device.gallery, albums, signal }, notePage)
     if (signal.aborted) return
 
-    tally.keepOnly(seenIds)
-    await dropUploadsMissedTwice(seenIds)
+    tally.keepOnly(wasSeen)
+    await dropUploadsMissedTwice()
     await settings.change({ lastRunAt: device.clock.now() })
   }
 

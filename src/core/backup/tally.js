@@ -1,36 +1,32 @@
 // Where each asset of the chosen albums stands. It lasts from scan to scan, so that the counts on
 // screen never start again from zero.
 
-export function createTally () {
-  const columnById = new Map()
+export function createTally ({ assetTable }) {
   const pendingById = new Map()
   const counts = { stored: 0, deleted: 0, pendingPhotos: 0, pendingVideos: 0 }
 
-  function uncount (id) {
-    const column = columnById.get(id)
-    if (column) counts[column] -= 1
-    pendingById.delete(id)
-  }
+  function uncount (row) {
+    if (!row.column) return
 
-  function forget (id) {
-    uncount(id)
-    columnById.delete(id)
+    counts[row.column] -= 1
+    row.column = null
+    pendingById.delete(row.id)
   }
 
   /** @param {'stored'|'deleted'|null} outcome Null while the asset needs work */
   function note (asset, outcome) {
+    const row = assetTable.rowOf(asset.id)
     const pendingColumn = asset.isVideo ? 'pendingVideos' : 'pendingPhotos'
-    const column = outcome ?? pendingColumn
 
-    uncount(asset.id)
-    counts[column] += 1
-    columnById.set(asset.id, column)
+    uncount(row)
+    row.column = outcome ?? pendingColumn
+    counts[row.column] += 1
     if (!outcome) pendingById.set(asset.id, asset)
   }
 
-  function keepOnly (ids) {
-    for (const id of columnById.keys()) {
-      if (!ids.has(id)) forget(id)
+  function keepOnly (isKept) {
+    for (const row of assetTable.rows()) {
+      if (!isKept(row)) uncount(row)
     }
   }
 
@@ -43,10 +39,11 @@ export function createTally () {
 
   return {
     note,
-    forget,
     keepOnly,
     firstPending,
-    has: (id) => columnById.has(id),
+    forget: (id) => uncount(assetTable.rowOf(id)),
+    forgetAll: () => keepOnly(() => false),
+    has: (id) => assetTable.rowOf(id).column !== null,
     pendingAsset: (id) => pendingById.get(id),
     counts: () => ({ ...counts })
   }
