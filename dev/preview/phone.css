@@ -28,8 +28,18 @@ html, body, #phone {
   scrollbar-width: none;
 }
 
+/* A phone lets a text shrink below its longest word, and breaks the word. */
+:where(#phone *) {
+  min-width: 0;
+}
+
 input, textarea {
   outline: none;
+}
+
+/* React Native for Web ignores a field's `selectionColor`. */
+::selection {
+  background: color-mix(in srgb, currentColor 35%, transparent);
 }
 
 /* A right-to-left phone swaps the left and right of a text. These are React Native for Web's

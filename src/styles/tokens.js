@@ -27,4 +27,6 @@ export const radius = { control: 4, sheet: 8 }
 
 export const sizes = { touch: 48, row: 64, thumbnail: 44, icon: 24, smallIcon: 16, hairline: 1 }
 
+export const DIMMED_OPACITY = 0.45
+
 export const ENTRANCE_MS = 180

@@ -15,5 +15,9 @@ export const textStyles = {
   display: { fontFamily: fonts.semibold, fontSize: 32, lineHeight: 52 }
 }
 
-// How far text in a fixed frame, such as a tab or a badge, follows the system's text size.
+// How far each size follows the system's text size, which on iOS goes past three times. Reading
+// text doubles, and what is large already grows only enough to stay the larger.
+export const largestScales = { caption: 2, label: 2, body: 2, heading: 1.6, title: 1.5, display: 1.25 }
+
+// The same for text in a fixed frame, such as a tab or a badge.
 export const FRAMED_TEXT_SCALE = 1.2

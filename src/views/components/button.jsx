@@ -24,6 +24,7 @@ export function Button ({ label, onPress, kind = 'primary', busy, disabled, acce
       label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
+      dimmed={Boolean(disabled)}
       onPress={() => onPress()}
       style={[styles.button, styles[frame], style]}
     >

@@ -13,20 +13,16 @@ export function Dialog ({ title, message, children, actions, onClose }) {
   return (
     <Overlay onDismiss={onClose} style={styles.overlay}>
       <View style={styles.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps='handled'
-          contentContainerStyle={styles.content}
-        >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role='heading' variant='heading'>{title}</Text>
           {Boolean(message) && <Text tone='secondary'>{message}</Text>}
           {children}
-          <View style={styles.actions}>
-            {actions.map((action, index) => (
-              <Button key={action.label} kind={index === 0 ? 'primary' : 'secondary'} {...action} />
-            ))}
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {actions.map((action, index) => (
+            <Button key={action.label} kind={index === 0 ? 'primary' : 'secondary'} {...action} />
+          ))}
+        </View>
       </View>
     </Overlay>
   )
@@ -41,6 +37,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: colors.raised
   },
-  content: { gap: space.sm, padding: space.lg },
-  actions: { gap: space.sm, marginTop: space.sm }
+  content: { gap: space.sm, padding: space.lg, paddingBottom: space.sm },
+  actions: { gap: space.sm, padding: space.lg, paddingTop: space.sm }
 })

@@ -4,9 +4,10 @@ import { useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
 import { colors, radius, sizes, space } from '#styles/tokens.js'
-import { fonts, textStyles } from '#styles/type.js'
+import { fonts, largestScales, textStyles } from '#styles/type.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
+import { useKeptInView } from './form-scroll.jsx'
 import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 
@@ -18,6 +19,7 @@ export function Field ({
 }) {
   const [text, setText] = useTypedText(value)
   const [focused, setFocused] = useState(false)
+  const frameRef = useKeptInView({ focused, error })
 
   function change (typed) {
     setText(typed)
@@ -25,7 +27,7 @@ export function Field ({
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={frameRef} style={styles.field}>
       <Text aria-hidden variant='caption' tone='secondary'>{label}</Text>
       <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
         <TextInput
@@ -34,6 +36,7 @@ export function Field ({
           onChangeText={change}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
+          maxFontSizeMultiplier={largestScales.body}
           keyboardAppearance='dark'
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}

@@ -8,6 +8,9 @@ import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
+// Buttons that would leave less than this, as they do with large text, go on a line of their own.
+const LEAST_SHARE_FOR_TEXTS = '56%'
+
 /** `badges` stand before the detail, and `mark` after the texts, inside the row's press. */
 export function ListRow ({
   title, detail, detailTone = 'secondary', tone, icon, start, badges, mark, chevron, end,
@@ -34,7 +37,7 @@ export function ListRow ({
   const mainStyle = [styles.main, end && styles.beforeEnd]
 
   return (
-    <View style={[styles.row, divider && styles.divider, style]}>
+    <View style={[styles.row, end && styles.wrapping, divider && styles.divider, style]}>
       {touchableProps.onPress
         ? <Touchable {...spoken} {...touchableProps} style={mainStyle}>{content}</Touchable>
         : <View style={mainStyle}>{content}</View>}
@@ -45,9 +48,11 @@ export function ListRow ({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.row, flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'stretch', justifyContent: 'flex-end' },
   divider: { borderBottomWidth: sizes.hairline, borderBottomColor: colors.hairline },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: LEAST_SHARE_FOR_TEXTS,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm + space.xs,

@@ -1,15 +1,17 @@
 // A bottom sheet, shown for as long as it is mounted. Its rows run from edge to edge.
 
 import { useState } from 'react'
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { common } from '#strings/common.js'
 import { colors, radius, sizes, space } from '#styles/tokens.js'
+import { FRAMED_TEXT_SCALE } from '#styles/type.js'
 import { useDragAway } from '#views/hooks/use-drag-away.js'
 import { useEntrance } from '#views/hooks/use-entrance.js'
 
 import { Dialog } from './dialog.jsx'
+import { FormScroll } from './form-scroll.jsx'
 import { Overlay } from './overlay.jsx'
 import { Text } from './text.jsx'
 
@@ -52,11 +54,11 @@ function Panel ({ title, tall, onDismiss, children }) {
     <Animated.View style={[styles.panel, tall && styles.tall, { transform, paddingBottom }]}>
       <View {...drag.handlers} style={styles.header}>
         <View style={styles.handle} />
-        <Text role='heading' variant='heading' numberOfLines={2}>{title}</Text>
+        <Text role='heading' variant='heading' numberOfLines={2} maxFontSizeMultiplier={FRAMED_TEXT_SCALE}>
+          {title}
+        </Text>
       </View>
-      {tall
-        ? children
-        : <ScrollView bounces={false} keyboardShouldPersistTaps='handled'>{children}</ScrollView>}
+      {tall ? children : <FormScroll bounces={false}>{children}</FormScroll>}
     </Animated.View>
   )
 }

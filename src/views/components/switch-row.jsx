@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native'
 
-import { colors, sizes } from '#styles/tokens.js'
+import { colors, DIMMED_OPACITY, sizes } from '#styles/tokens.js'
 
 import { ListRow } from './list-row.jsx'
 
@@ -10,15 +10,25 @@ const THUMB_SIZE = 18
 const TRACK_WIDTH = 44
 const TRACK_PADDING = 3
 
-export function SwitchRow ({ value, onChange, ...rowProps }) {
+/** A disabled row's `detail` says why, so only its title and its switch are dimmed. */
+export function SwitchRow ({ value, disabled, onChange, ...rowProps }) {
   const track = (
-    <View style={[styles.track, value && styles.trackOn]}>
+    <View style={[styles.track, value && styles.trackOn, disabled && styles.dimmed]}>
       <View style={[styles.thumb, value && styles.thumbOn]} />
     </View>
   )
 
   return (
-    <ListRow {...rowProps} role='switch' aria-checked={value} mark={track} onPress={() => onChange(!value)} />
+    <ListRow
+      {...rowProps}
+      role='switch'
+      aria-checked={value}
+      disabled={disabled}
+      dimmed={false}
+      tone={disabled ? 'outline' : 'text'}
+      mark={track}
+      onPress={() => onChange(!value)}
+    />
   )
 }
 
@@ -38,5 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: THUMB_SIZE / 2,
     backgroundColor: colors.secondary
   },
-  thumbOn: { backgroundColor: colors.onAccent }
+  thumbOn: { backgroundColor: colors.onAccent },
+  dimmed: { opacity: DIMMED_OPACITY }
 })

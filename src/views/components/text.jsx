@@ -1,14 +1,21 @@
 // All of the app's text, in one of six sizes and a colour role.
 
+import { createContext, useContext } from 'react'
 import { StyleSheet } from 'react-native'
 import { Text as PaperText } from 'react-native-paper'
 
 import { colors } from '#styles/tokens.js'
-import { fonts, textStyles } from '#styles/type.js'
+import { fonts, FRAMED_TEXT_SCALE, largestScales, textStyles } from '#styles/type.js'
+
+// True inside a bar that has one line for all its texts, such as a page's title and buttons.
+export const Framed = createContext(false)
 
 export function Text ({ variant = 'body', tone = 'text', strong, align, style, ...textProps }) {
+  const framed = useContext(Framed)
+
   return (
     <PaperText
+      maxFontSizeMultiplier={framed ? FRAMED_TEXT_SCALE : largestScales[variant]}
       {...textProps}
       style={[textStyles[variant], { color: colors[tone] }, strong && styles.strong, styles[align], style]}
     />

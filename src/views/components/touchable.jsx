@@ -3,12 +3,15 @@
 import { StyleSheet } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
-import { colors } from '#styles/tokens.js'
+import { colors, DIMMED_OPACITY } from '#styles/tokens.js'
 
 // Android would draw its ripple behind the children, where a photo hides it.
 const RIPPLE = { color: colors.pressed, foreground: true }
 
-export function Touchable ({ label, role = 'button', disabled, style, children, ...pressableProps }) {
+/** A disabled one is `dimmed`, unless that is turned off because its text must still be read. */
+export function Touchable ({
+  label, role = 'button', disabled, dimmed = disabled, style, children, ...pressableProps
+}) {
   return (
     <TouchableRipple
       {...pressableProps}
@@ -18,7 +21,7 @@ export function Touchable ({ label, role = 'button', disabled, style, children, 
       background={RIPPLE}
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
-      style={[style, disabled && styles.disabled]}
+      style={[style, dimmed && styles.dimmed]}
     >
       <>{children}</>
     </TouchableRipple>
@@ -26,5 +29,5 @@ export function Touchable ({ label, role = 'button', disabled, style, children, 
 }
 
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.45 }
+  dimmed: { opacity: DIMMED_OPACITY }
 })

@@ -1,14 +1,15 @@
 // The frame of every page: its title bar, the connection banner, and room for the system's bars.
 
 import { createContext, useContext } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { common } from '#strings/common.js'
 import { colors, sizes, space } from '#styles/tokens.js'
 import { ConnectionBanner } from '#views/components/connection-banner.jsx'
+import { FormScroll } from '#views/components/form-scroll.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
-import { Text } from '#views/components/text.jsx'
+import { Framed, Text } from '#views/components/text.jsx'
 import { useGoBack } from '#views/hooks/use-go-back.js'
 
 // True under a tab bar, which then keeps clear of the home bar in the page's place.
@@ -18,10 +19,24 @@ export const AboveTabs = createContext(false)
 export function Page ({ title, back, actions, scroll, footer, children }) {
   const insets = useSafeAreaInsets()
   const aboveTabs = useContext(AboveTabs)
-  const goBack = useGoBack()
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+      <TitleBar title={title} back={back} actions={actions} />
+      <ConnectionBanner />
+      {scroll
+        ? <FormScroll contentContainerStyle={styles.scrolled}>{children}</FormScroll>
+        : <View style={styles.body}>{children}</View>}
+      {footer}
+    </View>
+  )
+}
+
+function TitleBar ({ title, back, actions }) {
+  const goBack = useGoBack()
+
+  return (
+    <Framed value>
       <View style={styles.bar}>
         {back && <IconButton icon='back' label={common.back} onPress={back === true ? goBack : back} />}
         <Text role='heading' variant='title' numberOfLines={1} style={[styles.title, !back && styles.first]}>
@@ -29,16 +44,7 @@ export function Page ({ title, back, actions, scroll, footer, children }) {
         </Text>
         {actions}
       </View>
-      <ConnectionBanner />
-      {scroll
-        ? (
-          <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrolled}>
-            {children}
-          </ScrollView>
-          )
-        : <View style={styles.body}>{children}</View>}
-      {footer}
-    </View>
+    </Framed>
   )
 }
 
