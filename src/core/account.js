@@ -36,7 +36,7 @@ const SERVICES = {
   notifications: createNotifications
 }
 
-export function createAccount ({ device, store, user, token, justSignedIn, onUser, onSignedOut }) {
+export function createAccount ({ device, store, user, token, justSignedIn, saveUser, onSignedOut }) {
   const storages = []
   const services = []
 
@@ -73,7 +73,7 @@ export function createAccount ({ device, store, user, token, justSignedIn, onUse
     api: createApi({ device, token, readGrants, onSignedOut }),
     queryClient: createQueryClient({ store }),
     openStorage,
-    saveUser: onUser,
+    saveUser,
     start,
     stop,
     wipe

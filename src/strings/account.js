@@ -6,7 +6,7 @@ import { DAY_MS } from '@khizana/common/time.js'
 import { formatTimeSpan } from './dates.js'
 import { formatSize, isolate, isolateLtr } from './format.js'
 
-const RESTORE_SPAN = formatTimeSpan(ACCOUNT_RESTORE_DAYS * DAY_MS)
+export const RESTORE_SPAN = formatTimeSpan(ACCOUNT_RESTORE_DAYS * DAY_MS)
 
 export const planStrings = {
   title: 'الخطة',
@@ -16,21 +16,21 @@ export const planStrings = {
 export const signOutStrings = {
   signOut: 'تسجيل الخروج',
   title: 'تسجيل الخروج من هذا الهاتف؟',
-  message: 'تبقى ملفاتك محفوظة في حسابك. سيتوقف الرفع والنسخ الاحتياطي، وتُحذف من هذا الهاتف الملفات المتاحة دون اتصال.'
+  message: 'تبقى ملفاتك محفوظة في حسابك. سيتوقف الرفع والنسخ الاحتياطي، وتُزال من هذا الهاتف الملفات المتاحة دون اتصال.'
 }
 
 export const deviceStrings = {
   title: 'الأجهزة',
-  advice: 'إن ضاع أحد هواتفك فسجّل خروجه من هنا. يفقد الوصول فورًا، ويحذف نسخه من ملفاتك عند أول اتصال.',
+  advice: 'إن ضاع أحد أجهزتك فسجّل خروجه من هنا، وغيّر كلمة مرور بريدك إن كان مفتوحًا فيه.',
   current: 'هذا الهاتف',
   lastUsed: (when) => `آخر استخدام: ${when}`,
-  signOutOf: (name) => `تسجيل الخروج من ${name}`,
+  signOutOf: (name) => `تسجيل الخروج من ${isolate(name)}`,
   confirmTitle: (name) => `تسجيل الخروج من ${isolate(name)}؟`,
-  confirmMessage: 'سيتوقف النسخ الاحتياطي في ذلك الجهاز، ولن يصل إلى حسابك إلا برمز جديد من بريدك.',
+  confirmMessage: 'يفقد الوصول إلى حسابك فورًا، ويُزال ما حفظه التطبيق فيه عند أول اتصال. ما رفعته منه يبقى في حسابك.',
   signedOut: 'تم تسجيل خروج الجهاز'
 }
 
-export const mailedCodeStrings = {
+export const confirmationStrings = {
   send: 'إرسال رمز التأكيد',
   willSend: (email) => `سنرسل الرمز إلى ${isolateLtr(email)}`,
   code: 'رمز التأكيد'
@@ -38,30 +38,25 @@ export const mailedCodeStrings = {
 
 export const deleteAccountStrings = {
   title: 'حذف الحساب',
-  consequences: [
-    {
-      icon: 'link-off',
-      title: 'يتوقف كل شيء فورًا',
-      detail: 'يُسجَّل خروج أجهزتك كلها، وتنتهي مشاركاتك وروابطك.'
-    },
-    {
-      icon: 'history',
-      title: `يمكنك التراجع خلال ${RESTORE_SPAN}`,
-      detail: 'سجّل الدخول لتستعيد ملفاتك. بعد هذه المدة تُحذف نهائيًا.'
-    },
-    {
-      icon: 'folder-account-outline',
-      title: 'ما رفعته عند غيرك يبقى',
-      detail: 'الملفات التي رفعتها إلى مجلدات الآخرين تبقى لأصحابها.'
-    }
-  ],
+  stops: {
+    title: 'يتوقف كل شيء فورًا',
+    detail: 'يُسجَّل خروج أجهزتك كلها، وتنتهي مشاركاتك وتتعطّل روابطك.'
+  },
+  canReturn: {
+    title: `يمكنك التراجع خلال ${RESTORE_SPAN}`,
+    detail: 'سجّل الدخول لتستعيد ملفاتك. بعد هذه المدة تُحذف نهائيًا.'
+  },
+  staysWithOthers: {
+    title: 'ما رفعته عند غيرك يبقى',
+    detail: 'الملفات التي رفعتها إلى مجلدات الآخرين تبقى لأصحابها.'
+  },
   confirm: 'حذف حسابي'
 }
 
 export const restoreAccountStrings = {
   title: 'استعادة الحساب',
   heading: 'ما زالت ملفاتك محفوظة',
-  until: (when) => `حذفت هذا الحساب، ويمكنك استعادة ملفاته حتى ${when}. لن تعود المشاركات والروابط.`,
+  until: (when) => `حُذف هذا الحساب، ويمكنك استعادة ملفاته حتى ${when}. لن تعود المشاركات والروابط.`,
   restore: 'استعادة ملفاتي',
   restored: 'تمت استعادة حسابك',
   startOver: 'البدء بحساب فارغ',

@@ -31,7 +31,7 @@ const TEXTS = {
   not_found: 'غير موجود',
   duplicate_content: 'في هذا المجلد ملف بالمحتوى نفسه',
   parts_missing: 'لم تصل بعض أجزاء الملف. أعد المحاولة.',
-  move_into_itself: 'لا يمكن نقل مجلد إلى داخله',
+  move_into_itself: 'لا يمكن نقل مجلد إلى داخل نفسه',
   storage_full: `مساحة التخزين ممتلئة (${formatSize(FREE_QUOTA_BYTES)})`,
   folder_locked: 'هذا المجلد محمي بكلمة مرور',
   folder_blocked: 'محاولات خاطئة كثيرة.',

@@ -11,7 +11,6 @@ const TRIES_LEFT = {
   one: 'بقيت محاولة واحدة.',
   two: 'بقيت محاولتان.',
   few: 'بقيت # محاولات.',
-  many: 'بقيت # محاولة.',
   other: 'بقيت # محاولة.'
 }
 
@@ -61,7 +60,7 @@ export const folderLockStrings = {
 }
 
 export function passwordErrorText (error) {
-  if (error.code !== 'wrong_password' || error.triesLeft === null) return errorText(error)
+  if (error.triesLeft === undefined) return errorText(error)
 
   return `${errorText(error)}. ${plural(error.triesLeft, TRIES_LEFT)}`
 }

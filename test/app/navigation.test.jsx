@@ -4,7 +4,7 @@ import { act } from '@testing-library/react-native'
 import { BackHandler, Dimensions, Platform } from 'react-native'
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
-import { addFile, lock, PASSWORD } from '#test/support/sharing.js'
+import { addFile } from '#test/support/sharing.js'
 
 const server = serverForThisFile()
 
@@ -38,13 +38,20 @@ describe('the back button', () => {
     expect(await app.control('خيارات «إجازة 2026.txt»')).toBeVisible()
   })
 
-  test('goes from another tab to Files, and from there out of the app', async () => {
-    const exitApp = jest.spyOn(BackHandler, 'exitApp')
+  test('goes from another tab to Files', async () => {
     const app = await openApp({ server })
     await app.press('الإعدادات')
 
     await app.pressSystemBack()
+
     expect(await app.control('الملفات')).toBeSelected()
+  })
+
+  test('goes from Files out of the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp')
+    const app = await openApp({ server })
+    await app.see('لا توجد ملفات بعد')
+
     await app.pressSystemBack()
 
     expect(exitApp).toHaveBeenCalledTimes(1)
@@ -117,68 +124,5 @@ describe('links', () => {
     app.controls.linking.arrive(`khizana://folders/${folder.id}`)
 
     expect(await app.see('لا تملك صلاحية الوصول')).toBeVisible()
-  })
-})
-
-describe('Search', () => {
-  test('opens on the recent files, from any folder', async () => {
-    const { app } = await appWithFileInFolder()
-
-    await app.press('البحث')
-
-    expect(await app.control('إجازة 2026.txt')).toBeVisible()
-  })
-
-  test('finds a name however it is spelt', async () => {
-    const { app } = await appWithFileInFolder()
-    await app.press('البحث')
-
-    await app.type('اسم الملف أو المجلد', 'اجازه ٢٠٢٦')
-
-    await app.see('النتائج')
-    expect(app.hasControl('إجازة 2026.txt')).toBe(true)
-  })
-
-  test('is as it was left after a visit to a result', async () => {
-    const { app } = await appWithFileInFolder()
-    await app.press('البحث')
-    await app.type('اسم الملف أو المجلد', 'عمل')
-    await app.press('عمل')
-
-    await app.pressSystemBack()
-
-    expect(app.screen.getByLabelText('اسم الملف أو المجلد')).toHaveDisplayValue('عمل')
-  })
-})
-
-describe('a locked folder', () => {
-  async function typePassword () {
-    const { app, owner, folder } = await appWithFileInFolder()
-    await lock(owner, folder)
-    await app.press('عمل')
-    await app.type('كلمة المرور', PASSWORD)
-
-    return app
-  }
-
-  test('keeps the password being typed while its listing is fetched again', async () => {
-    const app = await typePassword()
-
-    await app.account().queryClient.invalidateQueries()
-
-    await app.control('فتح المجلد')
-    expect(app.screen.getByLabelText('كلمة المرور')).toHaveDisplayValue(PASSWORD)
-  })
-
-  test('stops naming a file in an open menu when it locks again', async () => {
-    const app = await typePassword()
-    await app.press('فتح المجلد')
-    await app.longPress('إجازة 2026.txt')
-
-    app.controls.appState.set('background')
-    app.controls.appState.set('active')
-
-    await app.control('فتح المجلد')
-    expect(app.screen.queryByText(/إجازة/, { includeHiddenElements: true })).toBeNull()
   })
 })

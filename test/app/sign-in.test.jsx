@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto'
 import { AccessibilityInfo } from 'react-native'
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { clientOf } from '#test/support/locks.js'
 import { eventually } from '#test/support/phone.js'
 
 const server = serverForThisFile()
@@ -20,15 +21,38 @@ async function askForCode (email = `${randomUUID()}@example.com`) {
   return { app, email }
 }
 
-async function enterCode (app, code) {
-  await app.type('رمز الدخول', code)
-  await app.press('تسجيل الدخول')
-}
-
 test('a code typed in Arabic digits signs in', async () => {
   const { app, email } = await askForCode()
 
-  await enterCode(app, inArabicDigits(await server.codeFor(email)))
+  await app.type('رمز الدخول', inArabicDigits(await server.codeFor(email)))
+
+  expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
+})
+
+test('a code pasted with the words around it signs in', async () => {
+  const { app, email } = await askForCode()
+
+  await app.type('رمز الدخول', `في تطبيق خِزانة:\n\u200F${await server.codeFor(email)}\n`)
+
+  expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
+})
+
+test('a code being typed shows as one run of Western digits', async () => {
+  const { app } = await askForCode()
+
+  await app.type('رمز الدخول', '١٢٣٤ ۵۶')
+
+  expect(app.screen.getByLabelText('رمز الدخول')).toHaveDisplayValue('123456')
+})
+
+test('a code that could not be sent is sent again by the button', async () => {
+  const { app, email } = await askForCode()
+  app.controls.network.set('offline')
+  await app.type('رمز الدخول', await server.codeFor(email))
+  await app.see(/تعذّر الوصول إلى الخادم/)
+  app.controls.network.set('wifi')
+
+  await app.press('تسجيل الدخول')
 
   expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
 })
@@ -46,7 +70,7 @@ test('half an address is refused before anything is sent', async () => {
 test('a wrong code is named, and stays in its field to be mended', async () => {
   const { app } = await askForCode()
 
-  await enterCode(app, '00000000')
+  await app.type('رمز الدخول', '00000000')
 
   await app.see('الرمز غير صحيح أو انتهت صلاحيته')
   expect(app.screen.getByLabelText('رمز الدخول')).toHaveDisplayValue('00000000')
@@ -66,7 +90,7 @@ test('a code that was sent again signs in', async () => {
   await app.press('إرسال رمز جديد')
   await app.see(/أرسلنا رمزًا جديدًا/)
 
-  await enterCode(app, await server.codeFor(email))
+  await app.type('رمز الدخول', await server.codeFor(email))
 
   expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
 })
@@ -87,4 +111,12 @@ test('with no network it says that the server cannot be reached', async () => {
   await app.press('تسجيل الدخول')
 
   expect(await app.see('تعذّر الوصول إلى الخادم. تحقّق من اتصالك.')).toBeVisible()
+})
+
+test('a phone whose session the server ended is told so', async () => {
+  const app = await openApp({ server })
+
+  await clientOf(app).post('/auth/signout')
+
+  expect(await app.see(/سُجّل خروج هذا الهاتف/)).toBeVisible()
 })

@@ -7,10 +7,11 @@ import { expect } from 'expect'
 
 import { itemsQuery } from '#core/files/queries.js'
 import { publish } from '#test/support/links.js'
-import { clientOf, FOLDER_PASSWORD, leaveFor, makePrivateFolder } from '#test/support/locks.js'
+import { clientOf, leaveFor, makePrivateFolder } from '#test/support/locks.js'
 import { eventually, startPhone } from '#test/support/phone.js'
 import { photo } from '#test/support/pictures.js'
 import { startTestServer } from '#test/support/server.js'
+import { PASSWORD } from '#test/support/sharing.js'
 import { upload } from '#test/support/uploads.js'
 
 let server
@@ -28,7 +29,7 @@ async function phoneWithFolder (context, options) {
   return {
     phone,
     folder,
-    unlock: (password = FOLDER_PASSWORD) => folderLocks.unlock({ folderId: folder.id, password }),
+    unlock: (password = PASSWORD) => folderLocks.unlock({ folderId: folder.id, password }),
     list: () => queryClient.fetchInfiniteQuery(itemsQuery({ api, folderId: folder.id })),
     inMemory: () => JSON.stringify(queryClient.getQueriesData({}))
   }
@@ -143,7 +144,7 @@ test('setting a password says how many public links it disabled', async (context
   await publish(owner, await upload(owner, { folder, bytes: await photo() }))
 
   const { folderLocks } = phone.account()
-  const linksDisabled = await folderLocks.setPassword({ folderId: folder.id, password: FOLDER_PASSWORD })
+  const linksDisabled = await folderLocks.setPassword({ folderId: folder.id, password: PASSWORD })
 
   expect(linksDisabled).toBe(1)
 })

@@ -1,10 +1,8 @@
 // What a person does with the app lock and with locked folders, on a stand-in phone.
 
-import { bodyOf, createHttpClient } from './http-client.js'
+import { createHttpClient } from './http-client.js'
 import { eventually } from './phone.js'
-import { upload } from './uploads.js'
-
-export const FOLDER_PASSWORD = '1234'
+import { addFile, lock, PASSWORD } from './sharing.js'
 
 /** Waits for the system's prompt, and answers with 'face', 'passcode' or 'cancel'. */
 export async function answerPrompt (phone, proof) {
@@ -32,12 +30,12 @@ export function clientOf (phone) {
 }
 
 /** A folder «خاص» that holds «وصية.txt». A null password leaves it open. */
-export async function makePrivateFolder (phone, { password = FOLDER_PASSWORD } = {}) {
+export async function makePrivateFolder (phone, { password = PASSWORD } = {}) {
   const client = clientOf(phone)
   const folder = await client.createFolder('خاص')
 
-  await upload(client, { folder, name: 'وصية.txt', bytes: Buffer.from('سرّ') })
-  if (password) bodyOf(await client.put(`/folders/${folder.id}/password`, { password }))
+  await addFile(client, folder, { name: 'وصية.txt', bytes: Buffer.from('سرّ') })
+  if (password) await lock(client, folder, password)
 
   return folder
 }

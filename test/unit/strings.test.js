@@ -8,6 +8,7 @@ import { expect } from 'expect'
 
 import { formatDate, formatDateTime, formatMonth, formatTimeSpan } from '#strings/dates.js'
 import { errorText } from '#strings/errors.js'
+import { passwordErrorText } from '#strings/folder-locks.js'
 import {
   formatDuration, formatPercent, formatSize, formatSizeOf, isolate, isolateLtr
 } from '#strings/format.js'
@@ -90,4 +91,8 @@ test('every error code of the server has a text of its own', () => {
 
 test('a refusal that will pass says how long to wait', () => {
   expect(errorText({ code: 'folder_blocked', retryAfter: 300 })).toContain('أعد المحاولة بعد 5 دقائق')
+})
+
+test('a wrong password that cost no try gives no count of tries', () => {
+  expect(passwordErrorText({ code: 'wrong_password' })).toBe('كلمة المرور غير صحيحة')
 })

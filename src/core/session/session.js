@@ -59,6 +59,15 @@ export function createSession ({ device, store, api }) {
     await Promise.all([account.api.session.signOut().catch(report), end(account)])
   }
 
+  async function deleteAccount (proof) {
+    const deleted = account
+
+    await deleted.api.account.remove(proof)
+    // The server may have ended the session before its answer came, so the reason is given last.
+    await end(deleted)
+    store.dispatch(signedOut('deletion'))
+  }
+
   async function open ({ user, token, justSignedIn = false }) {
     const opened = createAccount({
       device,
@@ -66,8 +75,8 @@ export function createSession ({ device, store, api }) {
       user,
       token,
       justSignedIn,
-      onUser: (fresh) => inTurn(() => saveUser(opened, fresh)),
-      onSignedOut: () => end(opened).catch(report)
+      saveUser: (fresh) => inTurn(() => saveUser(opened, fresh)),
+      onSignedOut: () => end(opened, 'server').catch(report)
     })
 
     // The app lock is decided in `start`, which is why no screen may be drawn before it.
@@ -84,12 +93,12 @@ export function createSession ({ device, store, api }) {
   }
 
   // The token goes first and the user last, so a wipe that was cut short is finished at the next start.
-  function end (ending) {
+  function end (ending, endedBy) {
     return inTurn(async () => {
       if (ending !== account) return
 
       account = null
-      store.dispatch(signedOut())
+      store.dispatch(signedOut(endedBy))
       await device.secrets.clear()
       await ending.stop()
       await ending.wipe()
@@ -97,7 +106,7 @@ export function createSession ({ device, store, api }) {
     })
   }
 
-  // Besides a wipe that was cut short, iOS keeps the keychain when the app is uninstalled.
+  // A wipe that was cut short leaves data behind, and on iOS a token outlives an uninstall.
   async function eraseLeftovers () {
     const user = await storage.get('user')
 
@@ -113,6 +122,7 @@ export function createSession ({ device, store, api }) {
     stop: () => inTurn(() => account?.stop()),
     signIn,
     reopenAs,
-    signOut
+    signOut,
+    deleteAccount
   }
 }

@@ -10,7 +10,8 @@ export const sessionSlice = createSlice({
     userRefreshed: (state, { payload: user }) => {
       if (state.user?.uid === user.uid) state.user = user
     },
-    signedOut: () => ({ status: 'signedOut', user: null })
+    /** `endedBy` is 'server' or 'deletion', where Sign-in should say why it is showing. */
+    signedOut: (state, { payload: endedBy }) => ({ status: 'signedOut', user: null, endedBy })
   }
 })
 

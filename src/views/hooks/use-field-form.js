@@ -10,10 +10,11 @@ import { useAction } from './use-action.js'
 
 /**
  * `problemWith` and `run` are given the tidied text, and the first answers with a message or
- * nothing. The other options are `useAction`'s.
+ * nothing. A form that `submitsItself` does so as soon as its text has no problem. The other
+ * options are `useAction`'s.
  */
 export function useFieldForm ({
-  initialText = '', tidy = tidyText, problemWith, describeError = errorText, ...actionOptions
+  initialText = '', tidy = tidyText, problemWith, submitsItself, describeError = errorText, ...actionOptions
 }) {
   const [text, setText] = useState(initialText)
   const [problem, setProblem] = useState(null)
@@ -23,12 +24,17 @@ export function useFieldForm ({
     setText(typed)
     setProblem(null)
     if (action.error) action.reset()
+    if (submitsItself && typed !== text && !problemWith(tidy(typed))) send(typed)
   }
 
   function submit () {
     const found = problemWith(tidy(text))
     setProblem(found)
-    if (!found && !action.busy) action.start(tidy(text))
+    if (!found) send(text)
+  }
+
+  function send (typed) {
+    if (!action.busy) action.start(tidy(typed))
   }
 
   const fieldProps = {

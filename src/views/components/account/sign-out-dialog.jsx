@@ -16,7 +16,7 @@ export function SignOutDialog ({ onClose }) {
       message={signOutStrings.message}
       confirmLabel={signOutStrings.signOut}
       busy={signOut.busy}
-      onConfirm={() => signOut.start()}
+      onConfirm={signOut.start}
       onClose={onClose}
     />
   )

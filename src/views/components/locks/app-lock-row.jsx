@@ -19,7 +19,7 @@ export function AppLockRow () {
       detail={available ? appLockStrings.rowHint : appLockStrings.notEnrolled}
       value={enabled}
       disabled={!available || change.busy}
-      onChange={(turnOn) => change.start(turnOn)}
+      onChange={change.start}
     />
   )
 }

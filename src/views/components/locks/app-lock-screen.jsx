@@ -29,7 +29,7 @@ export function AppLockScreen () {
           : <Text tone='secondary' align='center'>{appLockStrings.hint}</Text>}
       </View>
       <Form>
-        <Button label={appLockStrings.unlock} onPress={() => appLock.unlock()} />
+        <Button label={appLockStrings.unlock} onPress={appLock.unlock} />
         {failed && (
           <>
             <SignOutButton />

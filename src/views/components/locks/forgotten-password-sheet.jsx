@@ -1,7 +1,7 @@
 // Lets an owner who forgot a folder's password delete it unread, with a mailed code.
 
 import { folderLockStrings } from '#strings/folder-locks.js'
-import { MailedCodeForm } from '#views/components/account/mailed-code-form.jsx'
+import { DeletionForm } from '#views/components/account/deletion-form.jsx'
 import { Form } from '#views/components/form.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -13,11 +13,11 @@ export function ForgottenPasswordSheet ({ folder, onDeleted, onClose }) {
   return (
     <Sheet title={folderLockStrings.deleteTitle(folder.name)} onClose={onClose}>
       <Form><Text tone='secondary'>{folderLockStrings.forgotMessage}</Text></Form>
-      <MailedCodeForm
-        confirmLabel={folderLockStrings.deleteFolder}
+      <DeletionForm
+        submitLabel={folderLockStrings.deleteFolder}
         run={(proof) => folderLocks.deleteUnread({ folderId: folder.id, ...proof })}
         done={folderLockStrings.deleted}
-        onDone={() => onDeleted()}
+        onDone={onDeleted}
       />
     </Sheet>
   )

@@ -1,24 +1,21 @@
 // Says what deleting the account does, and does it on a mailed code.
 
 import { deleteAccountStrings } from '#strings/account.js'
-import { MailedCodeForm } from '#views/components/account/mailed-code-form.jsx'
+import { DeletionForm } from '#views/components/account/deletion-form.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
-import { useAccount, useCore } from '#views/hooks/use-core.js'
+import { useCore } from '#views/hooks/use-core.js'
 import { Page } from '#views/layouts/page.jsx'
 
 export function DeleteAccountPage () {
-  const { api } = useAccount()
   const { session } = useCore()
-
-  async function deleteAccount (proof) {
-    await api.account.remove(proof)
-    await session.signOut()
-  }
+  const { title, stops, canReturn, staysWithOthers, confirm } = deleteAccountStrings
 
   return (
-    <Page back scroll title={deleteAccountStrings.title}>
-      {deleteAccountStrings.consequences.map((row) => <ListRow key={row.title} {...row} divider={false} />)}
-      <MailedCodeForm confirmLabel={deleteAccountStrings.confirm} run={deleteAccount} />
+    <Page back scroll title={title}>
+      <ListRow {...stops} icon='link-off' divider={false} />
+      <ListRow {...canReturn} icon='history' divider={false} />
+      <ListRow {...staysWithOthers} icon='folder-account-outline' divider={false} />
+      <DeletionForm submitLabel={confirm} run={session.deleteAccount} />
     </Page>
   )
 }

@@ -74,7 +74,7 @@ function SignOutOtherDialog ({ device, onClose }) {
       message={deviceStrings.confirmMessage}
       confirmLabel={signOutStrings.signOut}
       busy={signOut.busy}
-      onConfirm={() => signOut.start()}
+      onConfirm={signOut.start}
       onClose={onClose}
     />
   )

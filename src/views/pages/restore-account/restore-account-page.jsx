@@ -29,7 +29,7 @@ export function RestoreAccountPage () {
   return (
     <Page scroll title={strings.title}>
       <EmptyState icon='history' title={strings.heading} hint={strings.until(deadline)}>
-        <Button label={strings.restore} busy={restore.busy} onPress={() => restore.start()} />
+        <Button label={strings.restore} busy={restore.busy} onPress={restore.start} />
         <Button kind='danger' label={strings.startOver} onPress={() => setAsking(true)} />
         <SignOutButton />
       </EmptyState>
@@ -40,7 +40,7 @@ export function RestoreAccountPage () {
           message={strings.startOverMessage}
           confirmLabel={strings.startOverConfirm}
           busy={startOver.busy}
-          onConfirm={() => startOver.start()}
+          onConfirm={startOver.start}
           onClose={() => setAsking(false)}
         />
       )}

@@ -17,7 +17,6 @@ import { blockedStrings } from '#strings/sharing.js'
 import { tabNames } from '#strings/tabs.js'
 import { transferStrings } from '#strings/transfers.js'
 import { trashStrings } from '#strings/trash.js'
-import { PlanRow } from '#views/components/account/plan-row.jsx'
 import { SignOutDialog } from '#views/components/account/sign-out-dialog.jsx'
 import { ArchiveSheet } from '#views/components/content/archive-sheet.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
@@ -26,6 +25,7 @@ import { SectionTitle } from '#views/components/section-title.jsx'
 import { useBackupStatusText } from '#views/hooks/use-backup-status-text.js'
 import { Page } from '#views/layouts/page.jsx'
 
+import { PlanRow } from './plan-row.jsx'
 import { ProfileRows } from './profile-rows.jsx'
 
 export function SettingsPage () {

@@ -1,61 +1,66 @@
 // Sign-in: an email address, and then the code that was mailed to it.
 
 import { useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
 
-import { common } from '#strings/common.js'
 import { signInStrings } from '#strings/sign-in.js'
 import { space } from '#styles/tokens.js'
-import { Mark } from '#views/components/mark.jsx'
-import { Text } from '#views/components/text.jsx'
+import { CodeForm } from '#views/components/account/code-form.jsx'
+import { Button } from '#views/components/button.jsx'
+import { FormScroll } from '#views/components/form-scroll.jsx'
+import { Notice } from '#views/components/notice.jsx'
+import { useBackPress } from '#views/hooks/use-back-press.js'
+import { useCore } from '#views/hooks/use-core.js'
 
-import { CodeForm } from './code-form.jsx'
 import { EmailForm } from './email-form.jsx'
-
-const WELCOME_HEIGHT = 176
+import { Welcome } from './welcome.jsx'
 
 export function SignInPage () {
   const insets = useSafeAreaInsets()
-  const [request, setRequest] = useState({ email: '', requestId: null })
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Welcome />
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled' style={styles.form}>
-        {request.requestId
-          ? <CodeForm {...request} onChangeEmail={() => setRequest({ ...request, requestId: null })} />
-          : <EmailForm initialEmail={request.email} onSent={setRequest} />}
-      </ScrollView>
+      <FormScroll alwaysBounceVertical={false} style={styles.steps}>
+        <Steps />
+      </FormScroll>
     </View>
   )
 }
 
-// It takes the room that the form leaves, and steps aside when a keyboard leaves too little.
-function Welcome () {
-  const [fits, setFits] = useState(true)
+function Steps () {
+  const { session } = useCore()
+  const endedBy = useSelector((state) => state.session.endedBy)
+  const [{ email, requestId }, setRequest] = useState({ email: '' })
+  const changeEmail = () => setRequest({ email })
+
+  useBackPress(changeEmail, Boolean(requestId))
+
+  if (!requestId) {
+    return (
+      <>
+        {endedBy && <Notice text={signInStrings.endedBy[endedBy]} />}
+        <EmailForm initialEmail={email} onSent={setRequest} />
+      </>
+    )
+  }
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => setFits(nativeEvent.layout.height >= WELCOME_HEIGHT)}
-      style={[styles.welcome, !fits && styles.unseen]}
-    >
-      <Mark />
-      <Text role='heading' variant='display' align='center'>{common.appName}</Text>
-      <Text tone='secondary' align='center'>{signInStrings.promise}</Text>
-    </View>
+    <CodeForm
+      email={email}
+      requestId={requestId}
+      label={signInStrings.code}
+      submitLabel={signInStrings.signIn}
+      otherWay={<Button kind='text' label={signInStrings.changeEmail} onPress={changeEmail} />}
+      onResent={(request) => setRequest({ email, ...request })}
+      run={session.signIn}
+    />
   )
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  welcome: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md
-  },
-  unseen: { opacity: 0 },
-  form: { flexGrow: 0, marginBottom: space.sm }
+  steps: { flexGrow: 0, marginBottom: space.sm }
 })

@@ -1,8 +1,8 @@
-// The screens of the app lock and of folder passwords.
+// Setting, typing, changing and forgetting a folder's password.
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
-import { answerPrompt, clientOf, leaveFor, makePrivateFolder, turnLockOn } from '#test/support/locks.js'
-import { eventually } from '#test/support/phone.js'
+import { clientOf, leaveFor, makePrivateFolder } from '#test/support/locks.js'
+import { PASSWORD } from '#test/support/sharing.js'
 
 const server = serverForThisFile()
 
@@ -33,59 +33,6 @@ async function setPassword ({ password, repeated }) {
   return app
 }
 
-describe('the app lock', () => {
-  test('its switch is disabled, with a hint, on a phone with no biometrics', async () => {
-    const app = await openApp({ server })
-    app.controls.biometrics.setEnrolled(false)
-    leaveFor(app, 0)
-
-    await app.press('الإعدادات')
-
-    await app.see(/سجّل بصمة الوجه أو الإصبع/)
-    expect(await app.control('قفل التطبيق')).toBeDisabled()
-  })
-
-  test('a failed prompt offers to sign out', async () => {
-    const app = await openApp({ server, prepare: turnLockOn })
-    await app.restart()
-    await answerPrompt(app, 'cancel')
-
-    await app.press('تسجيل الخروج')
-    await app.see('تسجيل الخروج من هذا الهاتف؟')
-    await app.press('تسجيل الخروج')
-
-    expect(await app.control('تسجيل الدخول')).toBeVisible()
-  })
-
-  test('a link that launched the app opens after the unlock', async () => {
-    const app = await openApp({ server, prepare: turnLockOn })
-    const folder = await makePrivateFolder(app, { password: null })
-
-    await app.restart({ url: `khizana://folders/${folder.id}` })
-    await app.see('خِزانة مقفلة')
-    await answerPrompt(app, 'face')
-
-    expect(await app.see('وصية.txt')).toBeVisible()
-  })
-
-  test('a notification tapped while the app is locked opens after the unlock', async () => {
-    const app = await openApp({ server, prepare: turnLockOn })
-    const sender = await server.signUp()
-    const folder = await sender.createFolder('رحلة')
-    await sender.createFolder('اليوم الأول', folder)
-    await app.device.notifications.requestPermission()
-    await sender.post('/shares', { itemType: 'folder', itemId: folder.id, publicId: app.user.publicId, perms: {} })
-    await eventually(() => expect(app.controls.notifications.shown).toHaveLength(1))
-    await app.restart()
-    await app.see('خِزانة مقفلة')
-
-    app.controls.notifications.press(app.controls.notifications.shown[0].id)
-    await answerPrompt(app, 'face')
-
-    expect(await app.see('اليوم الأول')).toBeVisible()
-  })
-})
-
 describe('a folder password', () => {
   test('must be typed the same twice', async () => {
     const app = await setPassword({ password: '1234', repeated: '1243' })
@@ -107,7 +54,7 @@ describe('a folder password', () => {
 
   test('is asked for again after the app has been in the background', async () => {
     const app = await openApp({ server, prepare: makePrivateFolder })
-    await openFolderWith(app, '1234')
+    await openFolderWith(app, PASSWORD)
     await app.see('وصية.txt')
 
     leaveFor(app, 0)
@@ -116,23 +63,10 @@ describe('a folder password', () => {
     expect(app.texts()).not.toContain('وصية.txt')
   })
 
-  test('prompt keeps what was begun in it while the person fetches a code from their mail', async () => {
-    const app = await openApp({ server, prepare: makePrivateFolder })
-    await app.press('خاص')
-    await app.press('نسيت كلمة المرور')
-    await app.press('إرسال رمز التأكيد')
-    await app.see(/أرسلنا رمزًا/)
-
-    leaveFor(app, 0)
-    await app.account().queryClient.refetchQueries()
-
-    expect(await app.control('حذف المجلد')).toBeVisible()
-  })
-
   test('is changed from Settings', async () => {
     const app = await managePassword('تغيير كلمة المرور')
 
-    await app.type('كلمة المرور الحالية', '1234')
+    await app.type('كلمة المرور الحالية', PASSWORD)
     await app.type('كلمة المرور الجديدة', 'سر البيت')
     await app.type('تأكيد كلمة المرور', 'سر البيت')
     await app.press('تغيير كلمة المرور')
@@ -153,7 +87,7 @@ describe('a folder password', () => {
   test('is removed with the right one', async () => {
     const app = await managePassword('إزالة كلمة المرور')
 
-    await app.type('كلمة المرور الحالية', '1234')
+    await app.type('كلمة المرور الحالية', PASSWORD)
     await app.press('إزالة كلمة المرور')
 
     expect(await app.see('لا توجد مجلدات محمية')).toBeVisible()
@@ -169,5 +103,49 @@ describe('a folder password', () => {
 
     await app.see('لا توجد مجلدات محمية')
     expect(await clientOf(app).list()).toEqual([])
+  })
+})
+
+describe('a locked folder', () => {
+  async function typePassword () {
+    const app = await openApp({ server, prepare: makePrivateFolder })
+    await app.press('خاص')
+    await app.type('كلمة المرور', PASSWORD)
+
+    return app
+  }
+
+  test('keeps the password being typed while its listing is fetched again', async () => {
+    const app = await typePassword()
+
+    await app.account().queryClient.invalidateQueries()
+
+    await app.control('فتح المجلد')
+    expect(app.screen.getByLabelText('كلمة المرور')).toHaveDisplayValue(PASSWORD)
+  })
+
+  test('keeps its deletion open while the person fetches the code from their mail', async () => {
+    const app = await openApp({ server, prepare: makePrivateFolder })
+    await app.press('خاص')
+    await app.press('نسيت كلمة المرور')
+    await app.press('إرسال رمز التأكيد')
+    await app.see(/أرسلنا رمزًا/)
+
+    leaveFor(app, 0)
+    await app.account().queryClient.refetchQueries()
+
+    expect(await app.control('حذف المجلد')).toBeVisible()
+  })
+
+  test('stops naming a file in an open menu when it locks again', async () => {
+    const app = await typePassword()
+    await app.press('فتح المجلد')
+    await app.longPress('وصية.txt')
+
+    app.controls.appState.set('background')
+    app.controls.appState.set('active')
+
+    await app.control('فتح المجلد')
+    expect(app.screen.queryByText(/وصية/, { includeHiddenElements: true })).toBeNull()
   })
 })
