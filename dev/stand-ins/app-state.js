@@ -24,7 +24,7 @@ export function createAppStateStandIn ({ platform, changed }) {
       return { current: () => state, subscribe: (listener) => run.listen(changes, listener) }
     },
 
-    // On Android the system's pickers and sheets are other apps, which put ours in the background.
+    // On Android the system's pickers, sheets and permission prompts put the app in the background.
     async showSystemScreen () {
       if (platform === 'ios') return
 

@@ -42,6 +42,14 @@ export function sliceContent (content, { start, end }) {
   return { sizeBytes: last - first, read: (from, to) => content.read(first + from, first + to) }
 }
 
+export function joinContent (first, second) {
+  const bytes = new Uint8Array(first.sizeBytes + second.sizeBytes)
+  bytes.set(allBytes(first))
+  bytes.set(allBytes(second), first.sizeBytes)
+
+  return toContent(bytes)
+}
+
 export function allBytes (content) {
   return content.read(0, content.sizeBytes)
 }

@@ -46,16 +46,16 @@ function createParts ({ platform, clock, disk, fetch, changed }) {
     fileSystem: createFileSystemStandIn({ platform, disk, contentOfAsset: gallery.controls.contentOf }),
     storage: createStorageStandIn(),
     secrets: createSecretsStandIn({ platform }),
-    biometrics: createBiometricsStandIn({ changed }),
+    biometrics: createBiometricsStandIn({ platform, appState, changed }),
     screenPrivacy: createScreenPrivacyStandIn(),
-    picker: createPickerStandIn({ disk, appState }),
+    picker: createPickerStandIn({ platform, disk, appState }),
     shareSheet: createShareSheetStandIn({ disk, appState }),
     clipboard: createClipboardStandIn(),
     linking: createLinkingStandIn(),
     notifications: createNotificationsStandIn({ platform, appState, changed }),
     background: createBackgroundStandIn({ changed }),
     crashReports: createCrashReportsStandIn(),
-    camera: createCameraStandIn({ platform }),
+    camera: createCameraStandIn({ platform, appState }),
     billing: createBillingStandIn()
   }
 }
@@ -99,7 +99,7 @@ export function createStandInDevice ({
       clock: clockForRun({ clock, run, isAwake, changed }),
       fetch: network.openFetch(run),
       openSocket: (url) => openStandInSocket({ url, WebSocket, network, run }),
-      transfer: openTransferStandIn({ disk, network, run }),
+      transfer: openTransferStandIn({ platform, disk, network, run }),
       ...mapValues(parts, (part) => part.open(run)),
       ...components
     }

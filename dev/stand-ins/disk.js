@@ -1,6 +1,8 @@
 // The phone's storage, in memory. It outlives a run of the app, and every stand-in that touches a
 // file shares it.
 
+import { noSpaceError } from '#device/device-errors.js'
+
 const DEFAULT_FREE_BYTES = 64 * 1024 ** 3
 const DOCUMENTS = '/documents'
 const CACHE = '/cache'
@@ -49,9 +51,7 @@ export function createDisk ({ platform, clock }) {
     if (!folders.has(parentOf(key))) throw new Error(`ENOENT: no such folder, ${parentOf(path)}`)
 
     if (files.has(key)) removeFile(key)
-    if (content.sizeBytes > freeBytes) {
-      throw Object.assign(new Error('The phone has no space left'), { code: 'no_space' })
-    }
+    if (content.sizeBytes > freeBytes) throw noSpaceError()
 
     freeBytes -= content.sizeBytes
     files.set(key, { content, modifiedAt: clock.now() })

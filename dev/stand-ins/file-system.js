@@ -1,6 +1,9 @@
 // Stands in for src/device/file-system.js.
 
-import { allBytes, fromBase64, hashContent, sliceContent, toBase64, toContent } from './content.js'
+import { noSpaceError } from '#device/device-errors.js'
+import { uriOf as phoneUriOf } from '#device/file-uri.js'
+
+import { allBytes, fromBase64, hashContent, joinContent, sliceContent, toBase64, toContent } from './content.js'
 import { nameOf } from './disk.js'
 
 const inBrowser = typeof document !== 'undefined'
@@ -11,7 +14,7 @@ export function createFileSystemStandIn ({ platform, disk, contentOfAsset }) {
 
   function uriOf (path) {
     const content = inBrowser && (contentOfAsset(path) ?? disk.find(path)?.content)
-    if (!content) return path.startsWith('/') ? `file://${path}` : path
+    if (!content) return phoneUriOf(path)
 
     if (!browserUris.has(content)) {
       browserUris.set(content, URL.createObjectURL(new Blob([allBytes(content)])))
@@ -53,6 +56,15 @@ export function createFileSystemStandIn ({ platform, disk, contentOfAsset }) {
       disk.write(to, disk.read(from))
     },
 
+    // As on a phone, what fitted stays in the file when the rest does not.
+    append ({ from, to }) {
+      const added = disk.read(from)
+      const fitting = sliceContent(added, { start: 0, end: disk.freeBytes() })
+      disk.write(to, joinContent(disk.find(to)?.content ?? toContent(''), fitting))
+
+      if (fitting.sizeBytes < added.sizeBytes) throw noSpaceError()
+    },
+
     move ({ from, to }) {
       const content = disk.read(from)
       disk.remove(from)
@@ -61,16 +73,16 @@ export function createFileSystemStandIn ({ platform, disk, contentOfAsset }) {
 
     list (folder) {
       return disk.pathsIn(folder).map((path) => {
-        const file = describe(path)
-
-        return { name: nameOf(path), path, isDir: !file, sizeBytes: 0, modifiedAt: 0, ...file }
+        return { name: nameOf(path), path, sizeBytes: 0, modifiedAt: 0, ...describe(path) }
       })
     },
 
     readBase64 ({ path, start, length }) {
       counts.reads += 1
+      const content = disk.read(path)
+      if (platform === 'android' && length > 0 && start >= content.sizeBytes) throw new Error('Read past the end')
 
-      return toBase64(allBytes(sliceContent(disk.read(path), { start, end: start + length })))
+      return toBase64(allBytes(sliceContent(content, { start, end: start + length })))
     },
 
     writeBase64: ({ path, base64 }) => disk.write(path, toContent(fromBase64(base64))),

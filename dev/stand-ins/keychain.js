@@ -20,7 +20,7 @@ export function createSecretsStandIn ({ platform }) {
   }
 }
 
-export function createBiometricsStandIn ({ changed }) {
+export function createBiometricsStandIn ({ platform, appState, changed }) {
   let enrolled = true
   let hasPasscode = true
   let prompt = null
@@ -28,6 +28,17 @@ export function createBiometricsStandIn ({ changed }) {
   function showPrompt (newPrompt) {
     prompt = newPrompt
     changed.emit()
+  }
+
+  // Under the prompt, an app on iOS is 'inactive'.
+  async function ask (question) {
+    const { current, set } = appState.controls
+    if (platform === 'ios' && current() === 'active') set('inactive')
+
+    const recognised = await new Promise((resolve) => showPrompt({ ...question, resolve }))
+    if (current() === 'inactive') set('active')
+
+    return recognised
   }
 
   return {
@@ -41,7 +52,7 @@ export function createBiometricsStandIn ({ changed }) {
         confirm ({ title, allowPasscode = false }) {
           if (!enrolled && !(allowPasscode && hasPasscode)) return false
 
-          return new Promise((resolve) => showPrompt({ title, allowPasscode, resolve }))
+          return ask({ title, allowPasscode })
         }
       })
     },

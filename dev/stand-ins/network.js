@@ -1,6 +1,8 @@
 // The stand-in phone's connection. Every request and socket passes through here, so that a test can
 // change the network under them, watch them, or answer them itself.
 
+import { abortError, networkError } from '#device/device-errors.js'
+
 import { createChannel } from './channel.js'
 
 const STATES = {
@@ -10,8 +12,13 @@ const STATES = {
   offline: { connected: false, unmeteredWifi: false }
 }
 
-const networkError = () => new TypeError('Network request failed')
-const abortError = () => Object.assign(new Error('Aborted'), { name: 'AbortError' })
+// The phone's `fetch` gives no more of a response than this, and only once all of it has come.
+async function readAsText (response) {
+  const text = await response.text()
+  const headers = { get: (name) => response.headers.get(name) }
+
+  return { status: response.status, headers, text: async () => text }
+}
 
 export function createNetworkStandIn ({ fetch, changed }) {
   const switched = createChannel()
@@ -67,7 +74,7 @@ export function createNetworkStandIn ({ fetch, changed }) {
     onSwitch: switched.subscribe,
 
     openFetch: (run) => run.nativeCalls({
-      fetch: (url, init) => exchange({ ...init, run, url, read: (response) => response })
+      fetch: (url, init) => exchange({ ...init, run, url, read: readAsText })
     }).fetch,
 
     open: (run) => ({

@@ -25,6 +25,8 @@ export function createNotificationsStandIn ({ platform, appState, changed }) {
   }
 
   const calls = {
+    isAllowed: () => allowed,
+
     requestPermission () {
       allowed = promptAnswer
 
@@ -59,7 +61,7 @@ export function createNotificationsStandIn ({ platform, appState, changed }) {
   function open (run) {
     const launchPress = takeFromTray(run.launch.pressed)
     let untoldPress = launchPress
-    let echoedPress = platform === 'ios' ? launchPress : null
+    let echoedPress = launchPress
     run.onEnd(() => setProgress(null))
 
     function initialPress () {
@@ -69,7 +71,7 @@ export function createNotificationsStandIn ({ platform, appState, changed }) {
       return press
     }
 
-    // On iOS the tap that launched the app also arrives as an event.
+    // The tap that launched the app also arrives as an event.
     function onPress (listener) {
       if (echoedPress) Promise.resolve(echoedPress).then(presses.emit)
       echoedPress = null
@@ -88,6 +90,7 @@ export function createNotificationsStandIn ({ platform, appState, changed }) {
       shown,
       progress: () => progress,
       press: (id) => presses.emit(takeFromTray(id)),
+      setAllowed (isAllowed) { allowed = isAllowed },
       answerWith (isAllowed) { promptAnswer = isAllowed }
     }
   }

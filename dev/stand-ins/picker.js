@@ -2,8 +2,9 @@
 // files in and hand them out.
 
 import { allBytes, toContent } from './content.js'
+import { nameOf } from './disk.js'
 
-export function createPickerStandIn ({ disk, appState }) {
+export function createPickerStandIn ({ platform, disk, appState }) {
   const saved = []
   let nextPick = []
   let cancelsSave = false
@@ -35,7 +36,7 @@ export function createPickerStandIn ({ disk, appState }) {
         cancelsSave = false
         await appState.showSystemScreen()
 
-        if (accepted) saved.push({ name, mime, bytes })
+        if (accepted) saved.push({ name: platform === 'ios' ? nameOf(path) : name, mime, bytes })
 
         return accepted
       }
@@ -60,7 +61,12 @@ export function createShareSheetStandIn ({ disk, appState }) {
 
   return {
     open: (run) => run.nativeCalls({
-      file: ({ path, name, mime }) => share({ name, mime, bytes: allBytes(disk.read(path)) }),
+      file ({ path, mime }) {
+        if (!path.startsWith(`${disk.cacheDir()}/`)) throw new Error('Only the cache folder is open to other apps')
+
+        return share({ name: nameOf(path), mime, bytes: allBytes(disk.read(path)) })
+      },
+
       text: (text) => share({ text })
     }),
 

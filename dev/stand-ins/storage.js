@@ -1,6 +1,6 @@
 // Stands in for src/device/storage.js, with the limits of SQLite on Android.
 
-const MAX_READABLE_BYTES = 2 * 1024 * 1024
+const MAX_VALUE_BYTES = 2 * 1024 * 1024
 const MAX_BATCH_KEYS = 999
 
 function checkBatch (keys) {
@@ -13,18 +13,16 @@ export function createStorageStandIn () {
 
   function callsFor (rows) {
     function get (key) {
-      const row = rows.get(key)
-      if (row?.sizeBytes > MAX_READABLE_BYTES) throw new Error('Row too big to fit into CursorWindow')
-
-      return row ? JSON.parse(row.text) : null
+      return JSON.parse(rows.get(key) ?? 'null')
     }
 
     function set (key, value) {
       const text = JSON.stringify(value)
       const sizeBytes = new TextEncoder().encode(text).length
+      if (sizeBytes > MAX_VALUE_BYTES) throw new Error('Row too big to fit into CursorWindow')
 
       counts.writtenBytes += key.length + sizeBytes
-      rows.set(key, { text, sizeBytes })
+      rows.set(key, text)
     }
 
     return {
@@ -53,7 +51,7 @@ export function createStorageStandIn () {
   }
 
   function dump () {
-    const valuesOf = (rows) => Object.fromEntries([...rows].map(([key, row]) => [key, JSON.parse(row.text)]))
+    const valuesOf = (rows) => Object.fromEntries([...rows].map(([key, text]) => [key, JSON.parse(text)]))
     const used = [...stores].filter(([, rows]) => rows.size > 0)
 
     return Object.fromEntries(used.map(([name, rows]) => [name, valuesOf(rows)]))

@@ -29,7 +29,7 @@ export function createLinkingStandIn () {
   }
 }
 
-export function createCameraStandIn ({ platform }) {
+export function createCameraStandIn ({ platform, appState }) {
   let status = 'undetermined'
   let promptAnswer = 'granted'
 
@@ -38,7 +38,8 @@ export function createCameraStandIn ({ platform }) {
       // Android says 'denied' before it has ever been asked.
       permission: () => platform === 'android' && status === 'undetermined' ? 'denied' : status,
 
-      requestPermission () {
+      async requestPermission () {
+        if (status !== 'granted') await appState.showSystemScreen()
         if (status === 'undetermined') status = promptAnswer
 
         return status

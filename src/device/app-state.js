@@ -11,3 +11,10 @@ export const appState = {
     return () => subscription.remove()
   }
 }
+
+export function whenActive () {
+  return new Promise((resolve) => {
+    if (appState.current() === 'active') resolve()
+    else appState.subscribe((state) => state === 'active' && resolve())
+  })
+}

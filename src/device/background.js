@@ -4,6 +4,8 @@
 import { AppRegistry, NativeModules, Platform } from 'react-native'
 import BackgroundFetch from 'react-native-background-fetch'
 
+import { whenActive } from './app-state.js'
+
 const SHORTEST_INTERVAL_MINUTES = 15
 const OWN_TASK = 'KhizanaWake'
 
@@ -15,37 +17,41 @@ const SCHEDULE = {
   stopOnTerminate: false
 }
 
+const finish = (taskId) => BackgroundFetch.finish(taskId)
+
 export function createBackground ({ crashReports }) {
   function onWake (task) {
-    const finish = (taskId) => BackgroundFetch.finish(taskId)
-
     // An app that fails to report its finish is woken less often.
-    async function run (taskId) {
-      await task().catch(crashReports.record)
+    async function run ({ taskId, timeout }) {
+      if (!timeout) await task().catch(crashReports.record)
       finish(taskId)
     }
 
-    async function runHeadless ({ taskId, timeout }) {
-      if (timeout) finish(taskId)
-      else await run(taskId)
-    }
-
-    // An app that was left but not closed is woken by an event. Android keeps its timers stopped
-    // unless a headless task runs, so our own native module starts one.
-    function onEvent (taskId) {
-      if (Platform.OS === 'android') NativeModules.HeadlessTasks.start(OWN_TASK, taskId)
-      else run(taskId)
-    }
-
-    AppRegistry.registerHeadlessTask(OWN_TASK, () => runHeadless)
-    BackgroundFetch.registerHeadlessTask(runHeadless)
-    BackgroundFetch.configure(SCHEDULE, onEvent, finish).catch(reportUnlessTurnedOff)
-  }
-
-  // On iOS a person can turn background refresh off, and backup then runs only in the open app.
-  async function reportUnlessTurnedOff (error) {
-    if (await BackgroundFetch.status() === BackgroundFetch.STATUS_AVAILABLE) crashReports.record(error)
+    const schedule = Platform.OS === 'android' ? scheduleOnAndroid : scheduleOnIos
+    schedule(run).catch(crashReports.record)
   }
 
   return { onWake }
+}
+
+async function scheduleOnAndroid (run) {
+  BackgroundFetch.registerHeadlessTask(run)
+  AppRegistry.registerHeadlessTask(OWN_TASK, () => run)
+
+  // Scheduling ends the wake that is under way, and in a headless launch that is this one.
+  await whenActive()
+
+  // An app that was left but not closed is woken by an event. Its timers stay stopped unless a
+  // headless task runs, so our own native module starts one.
+  const startOwnTask = (taskId) => NativeModules.HeadlessTasks.start(OWN_TASK, taskId)
+  await BackgroundFetch.configure(SCHEDULE, startOwnTask, finish)
+}
+
+async function scheduleOnIos (run) {
+  try {
+    await BackgroundFetch.configure(SCHEDULE, (taskId) => run({ taskId }), finish)
+  } catch (error) {
+    // A person can turn background refresh off, and backup then runs only in the open app.
+    if (await BackgroundFetch.status() === BackgroundFetch.STATUS_AVAILABLE) throw error
+  }
 }

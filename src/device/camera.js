@@ -2,17 +2,18 @@
 
 const STATUSES = { granted: 'granted', 'not-determined': 'undetermined' }
 
-export const camera = {
-  // Android says 'denied' before it has ever been asked.
-  async permission () {
-    const { Camera } = await import('react-native-vision-camera')
+const loadCamera = async () => (await import('react-native-vision-camera')).Camera
 
-    return STATUSES[Camera.getCameraPermissionStatus()] ?? 'denied'
-  },
-
-  async requestPermission () {
-    const { Camera } = await import('react-native-vision-camera')
-
-    return Camera.requestCameraPermission()
-  }
+// Android says 'denied' before it has ever been asked.
+async function permission () {
+  return STATUSES[(await loadCamera()).getCameraPermissionStatus()] ?? 'denied'
 }
+
+async function requestPermission () {
+  // On Android even a needless request puts the app in the background, which closes locked folders.
+  if (await permission() === 'granted') return 'granted'
+
+  return (await loadCamera()).requestCameraPermission()
+}
+
+export const camera = { permission, requestPermission }

@@ -1,12 +1,14 @@
 // The few failures that the app tells apart, under the same code on both platforms.
 
-// Android names ENOSPC in its message. iOS has Cocoa's "out of space" and the POSIX error number.
-const NO_SPACE = /ENOSPC|NSCocoaErrorDomain:640\b|NSPOSIXErrorDomain:28\b/
+// Android names ENOSPC in its message. On iOS, Cocoa, POSIX and Photos each have a number for it.
+const NO_SPACE = /ENOSPC|(NSCocoaErrorDomain:640|NSPOSIXErrorDomain:28|PHPhotosErrorDomain:3305)\b/
 
 export function rethrowNamingFullDisk (error) {
-  if (!NO_SPACE.test(`${error.code} ${error.message}`)) throw error
+  throw NO_SPACE.test(`${error.code} ${error.message}`) ? noSpaceError(error) : error
+}
 
-  throw Object.assign(new Error('The phone has no space left', { cause: error }), { code: 'no_space' })
+export function noSpaceError (cause) {
+  return Object.assign(new Error('The phone has no space left', { cause }), { code: 'no_space' })
 }
 
 export function deniedError () {
@@ -15,4 +17,8 @@ export function deniedError () {
 
 export function abortError () {
   return Object.assign(new Error('Aborted'), { name: 'AbortError' })
+}
+
+export function networkError () {
+  return new TypeError('Network request failed')
 }

@@ -4,7 +4,7 @@
 import * as fs from '@dr.pogodin/react-native-fs'
 import BlobUtil from 'react-native-blob-util'
 
-import { rethrowNamingFullDisk } from './device-errors.js'
+import { noSpaceError, rethrowNamingFullDisk } from './device-errors.js'
 import { uriOf } from './file-uri.js'
 
 async function stat (path) {
@@ -35,7 +35,6 @@ async function list (folder) {
     name: entry.name,
     // iOS would answer with another spelling of the folder, under /private.
     path: `${folder}/${entry.name}`,
-    isDir: entry.isDirectory(),
     sizeBytes: entry.size,
     modifiedAt: entry.mtime?.getTime() ?? 0
   }))
@@ -47,6 +46,19 @@ async function replace (path, write) {
   await write().catch(rethrowNamingFullDisk)
 }
 
+async function sizeOf (path) {
+  return (await stat(path))?.sizeBytes ?? 0
+}
+
+/** Adds one file's bytes to the end of another, which it makes if need be. */
+async function append ({ from, to }) {
+  const joinedBytes = await sizeOf(to) + await sizeOf(from)
+  await BlobUtil.fs.appendFile(to, from, 'uri').catch(rethrowNamingFullDisk)
+
+  // On iOS the library ignores a failed write.
+  if (await sizeOf(to) < joinedBytes) throw noSpaceError()
+}
+
 export const fileSystem = {
   documentsDir: fs.DocumentDirectoryPath,
   cacheDir: fs.CachesDirectoryPath,
@@ -54,6 +66,7 @@ export const fileSystem = {
   stat,
   remove,
   list,
+  append,
   hash: (path) => BlobUtil.fs.hash(path, 'sha256'),
   // It resolves even when it wrote less than was asked.
   slice: ({ from, to, start, end }) => replace(to, () => BlobUtil.fs.slice(from, to, start, end)),

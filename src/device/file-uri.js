@@ -7,7 +7,6 @@ export function uriOf (path) {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`
 }
 
-// An address from iOS's Photos may end with a fragment.
 export function pathOf (fileUri) {
-  return decodeURIComponent(fileUri.replace(/^file:\/\//, '').replace(/#.*$/, ''))
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''))
 }

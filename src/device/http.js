@@ -2,6 +2,7 @@
 // through a timer, which on Android does not fire while the app is in the background.
 
 import { abortable } from './abortable.js'
+import { networkError } from './device-errors.js'
 
 export function send ({ method, url, headers, body, responseType, onProgress, signal }) {
   return abortable(signal, ({ resolve, reject }) => {
@@ -11,7 +12,7 @@ export function send ({ method, url, headers, body, responseType, onProgress, si
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value)
 
     request.upload.onprogress = ({ loaded }) => onProgress?.(loaded)
-    request.onerror = () => reject(new TypeError('Network request failed'))
+    request.onerror = () => reject(networkError())
     request.ontimeout = request.onerror
     request.onload = () => resolve({
       status: request.status,

@@ -1,7 +1,6 @@
 // The gallery on iOS, where an original may be in iCloud and has to be copied out to be read.
 
 import {
-  CameraRoll,
   cameraRollEventEmitter,
   iosReadGalleryPermission,
   iosRefreshGallerySelection,
@@ -11,10 +10,8 @@ import { NativeModules } from 'react-native'
 
 import { rethrowNamingFullDisk } from './device-errors.js'
 import { fileSystem } from './file-system.js'
-import { pathOf } from './file-uri.js'
 
 const STATUSES = { granted: 'granted', limited: 'limited', 'not-determined': 'undetermined' }
-const ASSET_IS_GONE = 'No asset found'
 const EXTENSION = /\.[^./]+$/
 
 async function permission () {
@@ -44,36 +41,17 @@ async function maySave () {
 }
 
 async function openOriginal ({ asset, copyTo }) {
-  const name = await (asset.isVideo ? copyVideo({ asset, copyTo }) : copyPhoto({ asset, copyTo }))
-
-  return name ? { path: copyTo, name, isCopy: true } : null
-}
-
-async function copyVideo ({ asset, copyTo }) {
   await fileSystem.remove(copyTo)
 
-  return NativeModules.GalleryVideos.exportVideo(asset.id.replace('ph://', ''), copyTo).catch(rethrowNamingFullDisk)
+  const copied = await NativeModules.GalleryOriginals.exportAsset(asset.id.replace('ph://', ''), copyTo)
+    .catch(rethrowNamingFullDisk)
+
+  return copied ? { path: copyTo, name: nameOf(copied), isCopy: true } : null
 }
 
-async function copyPhoto ({ asset, copyTo }) {
-  const file = await findFile(asset)
-  if (file) await fileSystem.copy({ from: file.path, to: copyTo })
-
-  return file?.name
-}
-
-async function findFile (asset) {
-  try {
-    const { filepath, filename } = (await CameraRoll.iosGetImageDataById(asset.id)).node.image
-    const path = pathOf(filepath)
-
-    // An edited photo keeps its first name, though its file may be in another format.
-    return { path, name: filename.replace(EXTENSION, (first) => path.match(EXTENSION)?.[0] ?? first) }
-  } catch (error) {
-    if (error.code === ASSET_IS_GONE) return null
-
-    throw error
-  }
+// An edited asset keeps its first name, though its file may be in another format.
+function nameOf ({ firstName, fileName }) {
+  return firstName.replace(EXTENSION, (first) => fileName.match(EXTENSION)?.[0] ?? first)
 }
 
 export const iosGallery = {

@@ -4,7 +4,7 @@ import { downloadFile, stopDownload } from '@dr.pogodin/react-native-fs'
 import { DAY_MS, MINUTE_MS } from '@khizana/common/time.js'
 
 import { abortable } from './abortable.js'
-import { rethrowNamingFullDisk } from './device-errors.js'
+import { networkError, rethrowNamingFullDisk } from './device-errors.js'
 import { uriOf } from './file-uri.js'
 import { send } from './http.js'
 
@@ -45,12 +45,14 @@ function base64Of (blob) {
   })
 }
 
+// On iOS nothing reaches `path` until all of it has come, and a range reports no progress.
 async function download ({ url, headers, path, onProgress, signal }) {
   const answer = await abortable(signal, ({ resolve, reject }) => {
     const { jobId, promise } = downloadFile({
       fromUrl: url,
       toFile: path,
-      headers,
+      // Left alone the system offers gzip, and a range must count the file's own bytes.
+      headers: { ...headers, 'Accept-Encoding': 'identity' },
       cacheable: false,
       connectionTimeout: MINUTE_MS,
       readTimeout: MINUTE_MS,
@@ -59,7 +61,7 @@ async function download ({ url, headers, path, onProgress, signal }) {
       progressInterval: PROGRESS_INTERVAL_MS,
       progress: ({ bytesWritten }) => onProgress?.(bytesWritten),
       // On iOS a cut that could be resumed never settles the promise.
-      resumable: () => reject(new TypeError('Network request failed'))
+      resumable: () => reject(networkError())
     })
     promise.then(resolve, reject)
 

@@ -1,16 +1,13 @@
-// The gallery's adapter, on the camera roll's real JavaScript over mocked native modules.
+// The gallery's adapter.
 
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
 import { DeviceEventEmitter, Platform } from 'react-native'
 
-import { becomeHermes } from './support/hermes-globals.js'
 import { nativeError } from './support/native-files.js'
 import { mockNativeModules } from './support/native-modules.js'
 
 const native = mockNativeModules()
-becomeHermes()
-
 const { fileSystem } = require('#device/file-system.js')
 const { gallery } = require('#device/gallery.js')
 const copyTo = `${fileSystem.documentsDir}/copy`
@@ -45,25 +42,17 @@ if (Platform.OS === 'android') {
 }
 
 if (Platform.OS === 'ios') {
-  const openVideo = () => gallery.openOriginal({ asset: { id: 'ph://9/L0/001', isVideo: true }, copyTo })
-
   test('an edited photo takes the extension of the file that is sent', async () => {
     const asset = await addAsset({ name: 'IMG_7.HEIC', fileName: 'FullSizeRender.jpg' })
 
     expect((await gallery.openOriginal({ asset, copyTo })).name).toBe('IMG_7.jpg')
   })
 
-  test('a video is exported by its identifier in Photos', async () => {
-    native.GalleryVideos.exportVideo.mockResolvedValue('IMG_9.MOV')
+  test.each(['NSCocoaErrorDomain:640', 'PHPhotosErrorDomain:3305'])('%s fails with no_space', async (code) => {
+    const asset = await addAsset({ name: 'IMG_9.MOV' })
+    native.GalleryOriginals.exportAsset.mockRejectedValueOnce(nativeError(code))
 
-    expect(await openVideo()).toEqual({ path: copyTo, name: 'IMG_9.MOV', isCopy: true })
-    expect(native.GalleryVideos.exportVideo).toHaveBeenLastCalledWith('9/L0/001', copyTo)
-  })
-
-  test('a video that the phone has no room to copy fails with no_space', async () => {
-    native.GalleryVideos.exportVideo.mockRejectedValue(nativeError('NSCocoaErrorDomain:640'))
-
-    await expect(openVideo()).rejects.toMatchObject({ code: 'no_space' })
+    await expect(gallery.openOriginal({ asset, copyTo })).rejects.toMatchObject({ code: 'no_space' })
   })
 
   test('choosing more photos ends when the selection changes, not when the picker opens', async () => {

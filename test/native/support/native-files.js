@@ -1,11 +1,10 @@
-// The native halves of react-native-fs, blob-util and the camera roll, on a real temporary folder.
-// Their names, arguments and failures follow those libraries' Kotlin, Java and Objective-C.
+// The native modules that touch files and the gallery, on a real temporary folder. Their names,
+// arguments and failures follow their Kotlin, Java and Objective-C.
 
 import { createHash } from 'node:crypto'
 import * as fs from 'node:fs'
 import { tmpdir } from 'node:os'
-import { join } from 'node:path'
-import { pathToFileURL } from 'node:url'
+import { basename, join } from 'node:path'
 
 import { Platform } from 'react-native'
 
@@ -64,6 +63,7 @@ export function createNativeFiles () {
     fetchBlob: jest.fn(),
     fetchBlobForm: jest.fn(),
     hash: async (path, algorithm) => createHash(algorithm).update(fs.readFileSync(realPath(path))).digest('hex'),
+    writeFile: jest.fn(async (to, _encoding, from) => fs.appendFileSync(to, fs.readFileSync(from))),
 
     async slice (from, to, start, end) {
       fs.writeFileSync(to, fs.readFileSync(realPath(from)).subarray(start, end))
@@ -88,18 +88,22 @@ export function createNativeFiles () {
           image: { uri, filename: include.includes('filename') ? name : null }
         }
       }))
-    })),
+    }))
+  }
 
-    async getPhotoByInternalID (uri) {
-      if (!assets.has(uri)) throw nativeError('No asset found')
-      const { name, path } = assets.get(uri)
+  const GalleryOriginals = {
+    exportAsset: jest.fn(async (identifier, to) => {
+      const asset = assets.get(`ph://${identifier}`)
+      if (!asset) return undefined
 
-      return { node: { image: { filename: name, filepath: `${pathToFileURL(path)}#fragment` } } }
-    }
+      await ReactNativeFs.copyFile(asset.path, to)
+
+      return { firstName: asset.name, fileName: basename(asset.path) }
+    })
   }
 
   return {
-    modules: { ReactNativeFs, ReactNativeBlobUtil, RNCCameraRoll },
+    modules: { ReactNativeFs, ReactNativeBlobUtil, RNCCameraRoll, GalleryOriginals },
     addPhoto,
     realPath,
     removePhoto: (uri) => assets.delete(uri),

@@ -1,13 +1,17 @@
 // Mocks the native modules and nothing above them, so that our adapters run on each library's real
-// JavaScript. Call it before anything in src/device/ is loaded.
+// JavaScript, with a phone's globals. Call it before anything in src/device/ is loaded.
 
 import { AppRegistry, NativeModules, Platform } from 'react-native'
 
+import { becomeHermes } from './hermes-globals.js'
 import { createNativeFiles } from './native-files.js'
 import { createNativeNetworking } from './native-networking.js'
 
 const resolving = (value) => jest.fn(async () => value)
 const eventSource = () => jest.fn(() => ({ remove () {} }))
+
+/** Resolves with the first argument of a mock's next call. */
+export const nextCallOf = (call) => new Promise((resolve) => call.mockImplementationOnce(resolve))
 
 function createDatabases () {
   const databases = {}
@@ -15,7 +19,7 @@ function createDatabases () {
 
   return {
     getValues: async (name, keys) => keys.map((key) => ({ key, value: rowsOf(name).get(key) ?? null })),
-    setValues: async (name, rows) => rows.forEach(({ key, value }) => rowsOf(name).set(key, value)),
+    setValues: jest.fn(async (name, rows) => rows.forEach(({ key, value }) => rowsOf(name).set(key, value))),
     removeValues: async (name, keys) => keys.forEach((key) => rowsOf(name).delete(key)),
     getKeys: async (name) => [...rowsOf(name).keys()],
     clearStorage: async (name) => rowsOf(name).clear()
@@ -79,16 +83,20 @@ function createModules ({ files, hasFirebase }) {
       cancelAllNotifications: resolving(),
       stopForegroundService: resolving(),
       getInitialNotification: resolving(null),
+      getNotificationSettings: resolving({ authorizationStatus: 1 }),
       requestPermission: resolving({ authorizationStatus: 1 })
     },
     RNBackgroundFetch: { configure: resolving(2), finish: jest.fn() },
     RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
     RNShare: { getConstants: () => ({}), open: resolving({ success: false }) },
     RNCClipboard: { setString: jest.fn() },
+    VideoManager: { setPlayerPauseStateCmd: jest.fn(), setFullScreenCmd: jest.fn() },
+    CameraView: { getCameraPermissionStatus: jest.fn(), requestCameraPermission: resolving('granted') },
+    CameraDevices: { getConstants: () => ({ availableCameraDevices: [] }) },
     RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
     ...createFirebase({ hasFirebase }),
     HeadlessTasks: { start: jest.fn((name, taskId) => AppRegistry.startHeadlessTask(1, name, { taskId })) },
-    GalleryVideos: { exportVideo: jest.fn() },
+    WakeLock: { acquire: jest.fn(), release: jest.fn() },
     ScreenPrivacy: { setHidden: jest.fn() }
   }
 }
@@ -96,6 +104,7 @@ function createModules ({ files, hasFirebase }) {
 /** Gives the modules by name, with the gallery's `addPhoto` and `removePhoto`. */
 export function mockNativeModules ({ hasFirebase = false } = {}) {
   const files = createNativeFiles()
+  afterEach(() => { jest.clearAllMocks() })
   afterAll(files.erase)
 
   for (const [name, calls] of Object.entries(createModules({ files, hasFirebase }))) {
@@ -105,6 +114,8 @@ export function mockNativeModules ({ hasFirebase = false } = {}) {
   if (Platform.OS === 'android') {
     Object.assign(Platform.constants, { Version: 35, Manufacturer: 'Google', Model: 'Pixel 8' })
   }
+
+  becomeHermes()
 
   return { ...NativeModules, addPhoto: files.addPhoto, removePhoto: files.removePhoto }
 }

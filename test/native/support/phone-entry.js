@@ -5,7 +5,6 @@ import { AppRegistry, AppState, Linking } from 'react-native'
 import { startServerProcess } from '#test/support/server-process.js'
 
 import settings from '../../../app.json'
-import { becomeHermes } from './hermes-globals.js'
 import { mockNativeModules } from './native-modules.js'
 
 /** Call it once, at the top of a test file. `server` is filled in before the first test. */
@@ -14,7 +13,6 @@ export function phoneForThisFile ({ appState }) {
   const server = {}
   let core = null
 
-  becomeHermes()
   AppState.currentState = appState
   Linking.getInitialURL.mockResolvedValue(null)
 
