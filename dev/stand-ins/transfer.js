@@ -2,6 +2,8 @@
 
 import { allBytes, toBase64, toContent } from './content.js'
 
+const PARTIAL_CONTENT = 206
+
 const outcomeOf = (response) => ({ status: response.status, errorCode: response.headers.get('Error-Code') })
 
 function joinChunks ({ chunks, sizeBytes }) {
@@ -16,8 +18,9 @@ function joinChunks ({ chunks, sizeBytes }) {
   return bytes
 }
 
-export function openTransferStandIn ({ disk, network, run }) {
+export function openTransferStandIn ({ platform, disk, network, run }) {
   async function saveBody ({ response, request, path }) {
+    const reportsProgress = platform === 'android' || response.status !== PARTIAL_CONTENT
     const reader = response.body.getReader()
     const chunks = []
     let sizeBytes = 0
@@ -25,11 +28,11 @@ export function openTransferStandIn ({ disk, network, run }) {
     for (let step = await reader.read(); !step.done; step = await reader.read()) {
       if (request.signal.aborted) return
 
-      // The first bytes land at once, so that a cut download leaves a partial file.
-      if (chunks.length === 0) disk.write(path, toContent(step.value))
+      // On Android a cut download leaves a partial file. iOS writes nothing until the end.
+      if (platform === 'android' && chunks.length === 0) disk.write(path, toContent(step.value))
       chunks.push(step.value)
       sizeBytes += step.value.length
-      request.onProgress(sizeBytes)
+      if (reportsProgress) request.onProgress(sizeBytes)
     }
 
     if (!request.signal.aborted) disk.write(path, toContent(joinChunks({ chunks, sizeBytes })))

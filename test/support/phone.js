@@ -1,16 +1,12 @@
 // The app's real core on a stand-in phone, with no screens. It loads under Node and under Jest.
 
 import { randomUUID } from 'node:crypto'
-import { setTimeout as pause } from 'node:timers/promises'
 
 import WebSocket from 'ws'
 
 import { createCore } from '#core/core.js'
 import { runInBackground } from '#core/run-in-background.js'
 import { createStandInDevice } from '#dev/stand-ins/device.js'
-
-const PATIENCE_MS = 20000
-const POLL_MS = 5
 
 /** `server` is a test server or a server process. The other options go to the stand-in device. */
 export async function startPhone ({ server, platform = 'android', ...options }) {
@@ -60,16 +56,4 @@ export async function startPhone ({ server, platform = 'android', ...options }) 
   return phone
 }
 
-// Repeats `check` until it stops throwing, for what another process does in its own time.
-export async function eventually (check) {
-  const deadline = Date.now() + PATIENCE_MS
-
-  while (true) {
-    try {
-      return await check()
-    } catch (error) {
-      if (Date.now() > deadline) throw error
-      await pause(POLL_MS)
-    }
-  }
-}
+export { eventually } from './eventually.js'

@@ -10,8 +10,8 @@ import { ApiError } from './api-error.js'
 const REQUEST_TIMEOUT_MS = 60 * SECOND_MS
 
 export function createClient ({ device, token, readGrants = () => [], onSignedOut }) {
-  function source ({ path, query, grants = [], withGrants = true }) {
-    const headers = {}
+  function source ({ path, query, headers: ownHeaders, grants = [], withGrants = true }) {
+    const headers = { ...ownHeaders }
     if (token) headers.Authorization = `Bearer ${token}`
 
     const allGrants = new Set([...readGrants(), ...grants])
@@ -52,8 +52,8 @@ export function createClient ({ device, token, readGrants = () => [], onSignedOu
 
   // With `withGrants` false the server itself keeps locked bytes off the disk, whatever a stale
   // listing says.
-  async function download ({ path, query, file, onProgress, signal, withGrants }) {
-    const { uri, headers } = source({ path, query, withGrants })
+  async function download ({ file, onProgress, signal, ...call }) {
+    const { uri, headers } = source(call)
 
     const receiving = device.transfer.download({ url: uri, headers, path: file, onProgress, signal })
 
@@ -61,10 +61,10 @@ export function createClient ({ device, token, readGrants = () => [], onSignedOu
   }
 
   // Gives the bytes in base64, for what must not touch the phone's disk.
-  async function read ({ path, headers: ownHeaders, signal }) {
-    const { uri, headers } = source({ path })
+  async function read ({ signal, ...call }) {
+    const { uri, headers } = source(call)
 
-    const reading = device.transfer.read({ url: uri, headers: { ...headers, ...ownHeaders }, signal })
+    const reading = device.transfer.read({ url: uri, headers, signal })
 
     return requireSuccess(await answerOf(reading)).base64
   }

@@ -4,18 +4,24 @@
 // Without this the phone's HTTP client may keep the answer in a cache of its own.
 const NO_STORE = { 'Cache-Control': 'no-store' }
 
+const rangeHeader = ({ start, length }) => ({ Range: `bytes=${start}-${start + length - 1}` })
+
 export function contentCalls (client) {
   const pathOf = ({ fileId, part }) => `/files/${fileId}/${part}`
 
   return {
     // Unless `withGrants` is set, the server refuses whatever is under a lock, even an open one.
-    download: ({ fileId, part, withGrants = false, ...transfer }) =>
-      client.download({ path: pathOf({ fileId, part }), withGrants, ...transfer }),
+    download: ({ fileId, part, range, withGrants = false, ...transfer }) => client.download({
+      path: pathOf({ fileId, part }),
+      headers: range && rangeHeader(range),
+      withGrants,
+      ...transfer
+    }),
     read: ({ fileId, part, signal }) =>
       client.read({ path: pathOf({ fileId, part }), headers: NO_STORE, signal }),
     readRange: ({ fileId, start, length, signal }) => client.read({
       path: pathOf({ fileId, part: 'content' }),
-      headers: { ...NO_STORE, Range: `bytes=${start}-${start + length - 1}` },
+      headers: { ...NO_STORE, ...rangeHeader({ start, length }) },
       signal
     }),
     stream: (fileId) => client.source({ path: pathOf({ fileId, part: 'content' }) }),

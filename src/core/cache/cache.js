@@ -47,7 +47,7 @@ export function createCache ({ api, device, live, uid }) {
   }
 
   async function dropWithdrawn () {
-    const names = [...folder.arrivingNames(), ...(await folder.list()).map((entry) => entry.name)]
+    const names = await folder.names()
     const withdrawn = new Set(await api.sharing.withdrawn([...new Set(names.map(fileIdOf))]))
 
     await drop(names.filter((name) => withdrawn.has(fileIdOf(name))))
@@ -61,6 +61,7 @@ export function createCache ({ api, device, live, uid }) {
 
   function start () {
     folder.removeLeftovers().catch(report)
+    folder.removeUnfinished().catch(report)
     unsubscribe = live.subscribe(async ({ kind }) => {
       if (kind === 'ready' || kind === 'sharesChanged') await dropWithdrawn()
     })

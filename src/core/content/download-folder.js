@@ -5,14 +5,19 @@ import { ApiError } from '#core/api/api-error.js'
 
 import { partName } from './part-name.js'
 import { receive } from './receive.js'
+import { createUnfinishedDownloads } from './unfinished-downloads.js'
 
 // A phone that is full to the last byte cannot take a photo or save the backup's state.
 const SPARE_BYTES = 100 * 1024 * 1024
 
+// A file up to this size comes in one request, and starts again if that is cut.
+export const MAX_WHOLE_DOWNLOAD_BYTES = 10 * 1024 * 1024
+
 export function createDownloadFolder ({ api, device, dir }) {
   const { clock, fileSystem } = device
-  // Beside the folder, where no download can have its name.
+  // Beside the folder, where no download can have their names.
   const partialDir = `${dir}-partial`
+  const unfinished = createUnfinishedDownloads({ device, dir: `${dir}-unfinished` })
   const running = new Set()
   let partialCount = 0
   let leftoversRemoved = null
@@ -26,8 +31,17 @@ export function createDownloadFolder ({ api, device, dir }) {
 
   function downloadPart ({ file, part, name = partName({ file, part }), withGrants, ...options }) {
     const send = (transfer) => api.content.download({ fileId: file.id, part, withGrants, ...transfer })
+    if (part !== 'content') return download({ name, send, expected: {}, ...options })
+    if (file.sizeBytes > MAX_WHOLE_DOWNLOAD_BYTES) return downloadLarge({ name, send, file, ...options })
 
-    return download({ name, send, expected: part === 'content' ? file : {}, ...options })
+    return download({ name, send, expected: file, ...options })
+  }
+
+  async function downloadLarge ({ name, send, file: { sizeBytes, contentHash }, signal, onProgress }) {
+    const expected = { contentHash, sizeBytes: sizeBytes - await unfinished.receivedBytes(name) }
+    const finish = (target) => unfinished.finish({ name, send, sizeBytes, onProgress, ...target })
+
+    return add({ name, expected, signal }, finish)
   }
 
   function download ({ send, onProgress, ...options }) {
@@ -88,6 +102,16 @@ export function createDownloadFolder ({ api, device, dir }) {
       if (names.includes(job.name)) job.controller.abort()
     }
     for (const name of names) await fileSystem.remove(pathOf(name))
+    await unfinished.removeWhere((name) => names.includes(name))
+  }
+
+  /** Of the files that are whole, arriving or waiting to go on. */
+  async function names () {
+    const arriving = [...running].map((job) => job.name)
+    const waiting = await unfinished.names()
+    const whole = await fileSystem.list(dir)
+
+    return [...arriving, ...waiting, ...whole.map((entry) => entry.name)]
   }
 
   function close () {
@@ -98,13 +122,14 @@ export function createDownloadFolder ({ api, device, dir }) {
   return {
     find,
     list: () => fileSystem.list(dir),
-    arrivingNames: () => [...running].map((job) => job.name),
+    names,
     add,
     download,
     downloadPart,
     removeLeftovers,
+    removeUnfinished: unfinished.wipe,
     remove,
     close,
-    wipe: () => Promise.all([fileSystem.remove(dir), fileSystem.remove(partialDir)])
+    wipe: () => Promise.all([fileSystem.remove(dir), fileSystem.remove(partialDir), unfinished.wipe()])
   }
 }

@@ -47,11 +47,13 @@ export function createCopies ({ api, device, uid }, kept) {
   // A kill can leave bytes with no record, and a phone restored from a backup has records with no bytes.
   async function matchRecords () {
     await folder.removeLeftovers()
-    const names = new Set((await folder.list()).map((entry) => entry.name))
-    const missing = kept.all().filter(({ copy }) => copy && !names.has(copy.localPath))
+    const wholeNames = new Set((await folder.list()).map((entry) => entry.name))
+    const missing = kept.all().filter(({ copy }) => copy && !wholeNames.has(copy.localPath))
 
     await kept.save(missing.map(({ item }) => ({ item, copy: null, waitsForWifi: true })))
-    await folder.remove([...names].filter((name) => !kept.get(fileIdOf(name))))
+
+    const names = await folder.names()
+    await folder.remove(names.filter((name) => !kept.get(fileIdOf(name))))
   }
 
   return { find, save, drop, matchRecords, close: folder.close, wipe: folder.wipe }

@@ -48,7 +48,12 @@ export function createOutbox ({ api, device, offline, uid }) {
     folders.push(folder)
 
     await emptied
-    return createCopy({ device, folder, file: { path: await fill({ folder, name }), name, mime } })
+    try {
+      return createCopy({ device, folder, file: { path: await fill({ folder, name }), name, mime } })
+    } catch (error) {
+      await folder.wipe()
+      throw error
+    }
   }
 
   const wipe = () => fileSystem.remove(dir)
