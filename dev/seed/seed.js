@@ -16,7 +16,6 @@ export const TEST_LOGINS = {
   guest: { email: 'guest@example.com', displayName: 'عمر' }
 }
 
-const FOLDER_PASSWORD = '1234'
 const GALLERY_SIZE = 22
 const DAYS_BETWEEN_PHOTOS = 3
 
@@ -51,7 +50,7 @@ async function seedFamilyFolder ({ owner, guest }) {
 
   const papers = await owner.createFolder('أوراق رسمية', family)
   await addNote(owner, { folder: papers, note: NOTES.renewals })
-  await lock(owner, papers, FOLDER_PASSWORD)
+  await lock(owner, papers)
 
   const trip = await owner.createFolder('رحلة صلالة', family)
   await share(owner, trip, guest, { upload: true, rename: true })

@@ -1,6 +1,6 @@
 // A clock that a test moves by hand. Unless it is frozen, it also flows with real time.
 
-export function createMovableClock ({ frozen = false, startAt = Date.now() } = {}) {
+export function createMovableClock ({ frozen = false } = {}) {
   const createdAt = Date.now()
   const timers = new Set()
   let advancedMs = 0
@@ -35,7 +35,7 @@ export function createMovableClock ({ frozen = false, startAt = Date.now() } = {
   }
 
   return {
-    now: () => startAt + elapsed() - setBackMs,
+    now: () => createdAt + elapsed() - setBackMs,
     nextDueIn,
 
     after (ms, task) {

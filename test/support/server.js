@@ -3,6 +3,7 @@
 import { eq } from 'drizzle-orm'
 
 import { createMailbox } from '#dev/mailbox.js'
+import { createMovableClock } from '#dev/stand-ins/clock.js'
 import { users } from '#server/db/schema/accounts.js'
 import { readSettings } from '#server/settings.js'
 import { startServer } from '#server/start-server.js'
@@ -60,18 +61,6 @@ export async function startTestServer ({ worker = false, env: overrides = {}, ..
 
     async setQuota ({ user }, quotaBytes) {
       await services.db.update(users).set({ quotaBytes }).where(eq(users.uid, user.uid))
-    }
-  }
-}
-
-// It runs with the real clock, so that things made one after another have different times.
-function createMovableClock () {
-  let aheadMs = 0
-
-  return {
-    now: () => Date.now() + aheadMs,
-    advance (ms) {
-      aheadMs += ms
     }
   }
 }
