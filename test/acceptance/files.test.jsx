@@ -11,7 +11,6 @@ test('check 1: a new account signs in to an empty Files that shows its quota', a
   await app.press('تسجيل الدخول')
   await app.see(/أرسلنا رمزًا/)
   await app.type('رمز الدخول', await server.codeFor('layla@example.com'))
-  await app.press('تسجيل الدخول')
 
   expect(await app.see('0 B / 50 GB')).toBeVisible()
   expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
