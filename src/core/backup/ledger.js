@@ -1,7 +1,7 @@
 // The record of every asset that needs no more work, so that a run reads only what is new.
 // Entries are saved in pages, in the order they arrived: one more photo rewrites one small page.
 
-import { openSavedRecords } from '#core/uploads/saved-records.js'
+import { openUploadRecords } from '#core/uploads/upload-records.js'
 
 /**
  * @typedef {object} Entry
@@ -21,7 +21,7 @@ export function hasSameDates (first, second) {
 }
 
 export function createLedger (account, { assetTable }) {
-  const saved = openSavedRecords(account, 'backup-ledger')
+  const saved = openUploadRecords(account, 'backup-ledger')
   const pages = []
   let placesTaken = 0
   let loading = null

@@ -1,6 +1,6 @@
 // What this account has chosen for the backup on this phone, and when it last ran.
 
-import { openSavedRecords } from '#core/uploads/saved-records.js'
+import { openUploadRecords } from '#core/uploads/upload-records.js'
 
 // `albums` is a list of titles, or null for the whole gallery.
 export const DEFAULT_SETTINGS = {
@@ -12,7 +12,7 @@ export const DEFAULT_SETTINGS = {
 }
 
 export function createSettings (account, { onChange }) {
-  const saved = openSavedRecords(account, 'backup-settings')
+  const saved = openUploadRecords(account, 'backup-settings')
   let settings = DEFAULT_SETTINGS
 
   async function load () {

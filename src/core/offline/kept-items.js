@@ -5,17 +5,14 @@
 // that holds it, if one does. `listedAt` says when a folder was last listed. `copy` is null until a
 // file is whole on the phone, and then { fileId, localPath, sizeBytes, savedAt }.
 
-import { inBatches } from '#core/batches.js'
-import { createTurns } from '#core/turns.js'
+import { createSavedRecords } from '#core/saved-records.js'
 
-const KEYS_PER_CALL = 400
 const NEW_RECORD = { chosen: false, holderId: null, waitsForWifi: false, listedAt: null, copy: null }
 
 export function createKeptItems (storage) {
   const records = new Map()
   const idsByHolder = new Map()
-  const inTurn = createTurns()
-  let closed = false
+  const saved = createSavedRecords(storage)
 
   const get = (id) => records.get(id)
   const all = () => [...records.values()]
@@ -47,9 +44,7 @@ export function createKeptItems (storage) {
   }
 
   async function load () {
-    for (const keys of inBatches(await storage.keys(), KEYS_PER_CALL)) {
-      Object.values(await storage.getMany(keys)).forEach(hold)
-    }
+    Object.values(await saved.readAll()).forEach(hold)
   }
 
   /** Adds or changes records. Each change has an `item`, and whichever other fields are new. */
@@ -57,15 +52,13 @@ export function createKeptItems (storage) {
     const changed = changes.map((change) => ({ ...NEW_RECORD, ...get(change.item.id), ...change }))
     changed.forEach(hold)
 
-    return write(changed, (batch) => {
-      return storage.setMany(Object.fromEntries(batch.map((record) => [record.item.id, record])))
-    })
+    return saved.save(changed.map((record) => [record.item.id, record]))
   }
 
   function forget (ids) {
     ids.forEach(release)
 
-    return write(ids, (batch) => storage.removeMany(batch))
+    return saved.remove(ids)
   }
 
   // Records that are neither chosen nor beneath a chosen folder any more.
@@ -75,20 +68,5 @@ export function createKeptItems (storage) {
     return all().filter((record) => !wanted.has(record))
   }
 
-  function write (values, writeBatch) {
-    return inTurn(async () => {
-      for (const batch of inBatches(values, KEYS_PER_CALL)) {
-        if (!closed) await writeBatch(batch)
-      }
-    })
-  }
-
-  function close () {
-    closed = true
-
-    // Waits for a write that is under way.
-    return write([])
-  }
-
-  return { get, all, chosen, heldBy, isOutdated, treeOf, strays, load, save, forget, close }
+  return { get, all, chosen, heldBy, isOutdated, treeOf, strays, load, save, forget, close: saved.close }
 }

@@ -1,6 +1,6 @@
 // The unfinished uploads of one source, saved one to a key so that they outlive the app.
 
-import { openSavedRecords } from './saved-records.js'
+import { openUploadRecords } from './upload-records.js'
 
 /**
  * @typedef {object} Upload
@@ -26,7 +26,7 @@ export function hasContent (upload) {
 }
 
 export function createUploadList (account, { name, onChange }) {
-  const saved = openSavedRecords(account, name)
+  const saved = openUploadRecords(account, name)
   // Kept apart, so that thousands of failures do not slow the search for the next file to send.
   const open = new Map()
   const parked = new Map()
@@ -79,7 +79,7 @@ export function createUploadList (account, { name, onChange }) {
     open.delete(upload.key)
     parked.delete(upload.key)
     onChange()
-    await saved.remove(upload.key)
+    await saved.remove([upload.key])
   }
 
   return {
