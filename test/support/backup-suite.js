@@ -4,7 +4,7 @@ import { after, afterEach } from 'node:test'
 
 import { expect } from 'expect'
 
-import { startBackupPhone } from './backup-phone.js'
+import { partNumber, startBackupPhone } from './backup-phone.js'
 import { startTestServer } from './server.js'
 
 export async function backupSuite () {
@@ -34,7 +34,16 @@ export async function backupSuite () {
     return { phone, ids, files: await phone.backedUpFiles() }
   }
 
-  return { server, newPhone, backedUpPhone }
+  async function phoneInMidVideo (options) {
+    const phone = await newPhone(options)
+    phone.addVideo()
+    const held = phone.holdNextRequest(partNumber(2))
+    phone.backup().turnOn()
+
+    return { phone, letGo: await held }
+  }
+
+  return { server, newPhone, backedUpPhone, phoneInMidVideo }
 }
 
 export async function expectGalleryStored (phone) {
