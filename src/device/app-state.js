@@ -11,10 +11,3 @@ export const appState = {
     return () => subscription.remove()
   }
 }
-
-export function whenActive () {
-  return new Promise((resolve) => {
-    if (appState.current() === 'active') resolve()
-    else appState.subscribe((state) => state === 'active' && resolve())
-  })
-}

@@ -4,7 +4,9 @@
 import { AppRegistry, NativeModules, Platform } from 'react-native'
 import BackgroundFetch from 'react-native-background-fetch'
 
-import { whenActive } from './app-state.js'
+import { whenActive } from '#core/when-active.js'
+
+import { appState } from './app-state.js'
 
 const SHORTEST_INTERVAL_MINUTES = 15
 const OWN_TASK = 'KhizanaWake'
@@ -39,7 +41,7 @@ async function scheduleOnAndroid (run) {
   AppRegistry.registerHeadlessTask(OWN_TASK, () => run)
 
   // Scheduling ends the wake that is under way, and in a headless launch that is this one.
-  await whenActive()
+  await whenActive(appState)
 
   // An app that was left but not closed is woken by an event. Its timers stay stopped unless a
   // headless task runs, so our own native module starts one.

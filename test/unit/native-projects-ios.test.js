@@ -33,6 +33,12 @@ test('every file of ours that the Xcode project names exists', () => {
   expect(missing(paths)).toEqual([])
 })
 
+test('every script of ours that a build phase runs exists', () => {
+  const named = read('ios/Khizana.xcodeproj/project.pbxproj').match(/\$SRCROOT\/[\w-]+\.sh/g)
+
+  expect(missing(named.map((path) => path.replace('$SRCROOT', 'ios')))).toEqual([])
+})
+
 test('the Xcode project compiles every source file in its folder', () => {
   const [{ files }] = Object.values(xcodeObjects()).filter(({ isa }) => isa === 'PBXSourcesBuildPhase')
   const sources = filesIn('ios/Khizana', /\.(m|swift)$/).map((path) => `${basename(path)} in Sources`)
