@@ -1,7 +1,6 @@
 // The address that an account is known by.
 
-import { westernDigits } from './digits.js'
-import { tidyText } from './text.js'
+import { tidyLatinText } from './text.js'
 
 const MAX_EMAIL_LENGTH = 254
 
@@ -10,7 +9,7 @@ const MAX_EMAIL_LENGTH = 254
 const EMAIL = /^[a-z0-9!#$%&'*+/=?^_`{|}~.-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/
 
 export function tidyEmail (typed) {
-  return westernDigits(tidyText(typed)).toLowerCase()
+  return tidyLatinText(typed).toLowerCase()
 }
 
 export function isEmail (email) {

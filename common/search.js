@@ -1,5 +1,5 @@
 // Folds a name or a query into the form in which they are compared, so that the many ways of
-// spelling one Arabic word all match.
+// spelling one Arabic word all match. Every item stores its key, so a change here needs a migration.
 
 import { westernDigits } from './digits.js'
 import { tidyText } from './text.js'

@@ -1,11 +1,10 @@
 // The mailed code that proves who holds an email address.
 
-import { westernDigits } from './digits.js'
 import { SIGN_IN_CODE_LENGTH } from './limits.js'
-import { tidyText } from './text.js'
+import { joinGroups, tidyLatinText } from './text.js'
 
 export function tidyCode (typed) {
-  return westernDigits(tidyText(typed)).replace(/[\s-]/g, '')
+  return joinGroups(tidyLatinText(typed))
 }
 
 export function isCode (code) {

@@ -1,3 +1,5 @@
+// The names that are refused, mended and numbered.
+
 import { test } from 'node:test'
 
 import { cleanName, nameKey, nameProblem, numberedName } from '@khizana/common/names.js'
@@ -13,6 +15,10 @@ for (const character of '/\\:*?"<>|') {
 
 test('a name of spaces and direction marks alone is empty', () => {
   expect(nameProblem({ name: ' \u200F\u00A0 ', type: 'folder' })).toEqual({ reason: 'empty' })
+})
+
+test('a name of joiners alone is empty, since nothing of it would show', () => {
+  expect(nameProblem({ name: '\u200D \u200C', type: 'folder' })).toEqual({ reason: 'empty' })
 })
 
 test('two dots are refused even behind a direction mark', () => {

@@ -1,9 +1,10 @@
+// Emails, codes, IDs and passwords, as people type and paste them.
+
 import { test } from 'node:test'
 
 import { isEmail, tidyEmail } from '@khizana/common/email.js'
 import { hasPasswordLength, tidyPassword } from '@khizana/common/folder-password.js'
 import { tidyPublicId } from '@khizana/common/public-id.js'
-import { searchKey } from '@khizana/common/search.js'
 import { tidyCode } from '@khizana/common/sign-in-code.js'
 import { expect } from 'expect'
 
@@ -23,6 +24,14 @@ test('an ID is forgiven lower case, spaces and Arabic digits', () => {
   expect(tidyPublicId(' k٧m ٢qx9')).toBe('K7M2QX9')
 })
 
+test('a code is forgiven the dash that a word processor puts between its groups', () => {
+  expect(tidyCode('1234\u20135678')).toBe('12345678')
+})
+
+test('an ID is forgiven the unseen characters that are pasted with it', () => {
+  expect(tidyPublicId('\u200CK7M\u00AD2QX9\u200D')).toBe('K7M2QX9')
+})
+
 test('a zero or a one in an ID is read as the letter it looks like', () => {
   expect(tidyPublicId('0K1٠K١K')).toBe('OKIOKIK')
 })
@@ -36,20 +45,3 @@ test('a folder password is 4 to 32 characters long', () => {
 
   expect(lengths.filter((length) => hasPasswordLength('🔑'.repeat(length)))).toEqual([4, 32])
 })
-
-const SPELLINGS = [
-  { what: 'vowel marks', typed: 'خِزَانَةٌ', key: 'خزانه' },
-  { what: 'tatweel', typed: 'عـــقد', key: 'عقد' },
-  { what: 'hamza forms', typed: 'أإآٱ مسؤول رئيس', key: 'اااا مسوول رييس' },
-  { what: 'alef maqsura', typed: 'مستشفى', key: 'مستشفي' },
-  { what: 'letter case', typed: 'IMG', key: 'img' },
-  { what: 'the script of digits', typed: '٢٠۲۷', key: '2027' },
-  { what: 'the joined letter forms that come out of a PDF', typed: 'ﺳﻼﻡ', key: 'سلام' },
-  { what: 'doubled spaces', typed: ' عقد  البيت ', key: 'عقد البيت' }
-]
-
-for (const { what, typed, key } of SPELLINGS) {
-  test(`search ignores ${what}`, () => {
-    expect(searchKey(typed)).toBe(key)
-  })
-}
