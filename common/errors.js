@@ -21,6 +21,7 @@ export const ERRORS = {
   parts_missing: { status: 409, message: 'An earlier part has not been sent' },
   move_into_itself: { status: 409, message: 'A folder cannot move into itself' },
   storage_full: { status: 413, message: 'Storage full (50 GB)' },
+  range_not_satisfiable: { status: 416, message: 'The range lies past the end' },
   folder_locked: { status: 423, message: 'This folder needs its password' },
   folder_blocked: { status: 429, message: 'Too many wrong passwords; try again later' },
   rate_limited: { status: 429, message: 'Too many requests; try again later' },

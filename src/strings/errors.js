@@ -7,7 +7,6 @@ import { formatTimeSpan } from './dates.js'
 import { formatNumber, formatSize } from './format.js'
 
 const UNEXPECTED = 'حدث خطأ غير متوقع. أعد المحاولة.'
-const TOO_DEEP = `لا يمكن أن تتداخل المجلدات في أكثر من ${MAX_FOLDER_DEPTH} مستوى`
 
 const TEXTS = {
   network: 'تعذّر الوصول إلى الخادم. تحقّق من اتصالك.',
@@ -32,6 +31,7 @@ const TEXTS = {
   duplicate_content: 'في هذا المجلد ملف بالمحتوى نفسه',
   parts_missing: 'لم تصل بعض أجزاء الملف. أعد المحاولة.',
   move_into_itself: 'لا يمكن نقل مجلد إلى داخل نفسه',
+  range_not_satisfiable: 'تعذّرت قراءة هذا الجزء من الملف',
   storage_full: `مساحة التخزين ممتلئة (${formatSize(FREE_QUOTA_BYTES)})`,
   folder_locked: 'هذا المجلد محمي بكلمة مرور',
   folder_blocked: 'محاولات خاطئة كثيرة.',
@@ -40,12 +40,16 @@ const TEXTS = {
   unavailable: 'الخدمة غير متاحة الآن.'
 }
 
+// Some refusals carry a reason, which says more than their code.
+const TEXTS_BY_REASON = {
+  tooDeep: `لا يمكن أن تتداخل المجلدات في أكثر من ${MAX_FOLDER_DEPTH} مستوى`,
+  badAddress: 'تعذّر الإرسال إلى هذا البريد. تحقّق من كتابته.'
+}
+
 const WORTH_WAITING = ['folder_blocked', 'rate_limited', 'unavailable']
 
 export function errorText (error) {
-  if (error.reason === 'tooDeep') return TOO_DEEP
-
-  const text = TEXTS[error.code] ?? UNEXPECTED
+  const text = TEXTS_BY_REASON[error.reason] ?? TEXTS[error.code] ?? UNEXPECTED
   if (!WORTH_WAITING.includes(error.code)) return text
 
   const wait = error.retryAfter ? formatTimeSpan(error.retryAfter * SECOND_MS) : 'قليل'

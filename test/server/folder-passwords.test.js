@@ -1,6 +1,6 @@
 // Setting, trying, changing and forgetting a folder's password, and the grants that it earns.
 
-import { after, before, describe, test } from 'node:test'
+import { after, describe, test } from 'node:test'
 
 import { MINUTE_MS } from '@khizana/common/time.js'
 import { eq } from 'drizzle-orm'
@@ -13,9 +13,8 @@ import { bodyOf, createHttpClient, freshCode } from '#test/support/http-client.j
 import { startTestServer } from '#test/support/server.js'
 import { listed, lock, PASSWORD, share, tryUnlock, unlock } from '#test/support/sharing.js'
 
-let server
-before(async () => { server = await startTestServer() })
-after(() => server.stop())
+const server = await startTestServer()
+after(server.stop)
 
 const WRONG = '0000'
 

@@ -1,20 +1,15 @@
-// Who hears what over the WebSocket, and what happens to a socket when things go wrong.
+// Who hears what over the WebSocket.
 
-import { once } from 'node:events'
-import { after, before, describe, test } from 'node:test'
+import { after, describe, test } from 'node:test'
 
-import { eq, sql } from 'drizzle-orm'
 import { expect } from 'expect'
 
-import { devices } from '#server/db/schema/accounts.js'
-import { CLOSE_CODES } from '#server/events/sockets.js'
-import { connect, listenAs } from '#test/support/event-socket.js'
+import { listenAs } from '#test/support/event-socket.js'
 import { startTestServer } from '#test/support/server.js'
 import { addFile, lock, pathOf, share, sharedFolder, unlock } from '#test/support/sharing.js'
 
-let server
-before(async () => { server = await startTestServer() })
-after(() => server.stop())
+const server = await startTestServer()
+after(server.stop)
 
 const SHARES_CHANGED = { kind: 'sharesChanged' }
 const changed = (folder) => ({ kind: 'folderChanged', folderId: folder.id })
@@ -135,75 +130,5 @@ describe('a recipient of a file', () => {
     await lock(owner, folder)
 
     expect(await listener.heard()).toEqual([SHARES_CHANGED])
-  })
-})
-
-describe('a socket', () => {
-  test('with an unknown token is closed as signed out', async () => {
-    const connection = await connect(server)
-
-    connection.send({ token: 'unknown' })
-
-    expect(await connection.closeCode).toBe(CLOSE_CODES.signedOut)
-  })
-
-  test('whose first message is not JSON is closed', async () => {
-    const connection = await connect(server)
-
-    connection.socket.send('مرحبا')
-
-    expect(await connection.closeCode).toBe(CLOSE_CODES.badMessage)
-  })
-
-  test("answers the app's ping", async () => {
-    const listener = await listenAs(server, await server.signUp())
-
-    listener.send({ kind: 'ping' })
-
-    expect(await listener.until('pong')).toEqual([{ kind: 'pong' }])
-  })
-
-  test('is closed when its device signs out', async () => {
-    const person = await server.signUp()
-    const listener = await listenAs(server, person)
-
-    await person.post('/auth/signout')
-
-    expect(await listener.closeCode).toBe(CLOSE_CODES.signedOut)
-  })
-
-  test('is closed at the next heartbeat if the word of its sign-out was lost', async () => {
-    const person = await server.signUp()
-    const listener = await listenAs(server, person)
-    await server.services.db.delete(devices).where(eq(devices.uid, person.user.uid))
-
-    await server.services.events.sockets.heartbeat()
-
-    expect(await listener.closeCode).toBe(CLOSE_CODES.signedOut)
-  })
-
-  test('is dropped after it misses a heartbeat', async () => {
-    const { socket } = await listenAs(server, await server.signUp(), { autoPong: false })
-    const closed = once(socket, 'close')
-
-    await server.services.events.sockets.heartbeat()
-    await server.services.events.sockets.heartbeat()
-    await closed
-
-    expect(socket.readyState).toBe(socket.CLOSED)
-  })
-
-  test('is told to refetch after the database was cut off, and then hears changes again', async () => {
-    const { owner, recipient, folder } = await sharedFolder(server)
-    const listener = await listenAs(server, recipient)
-
-    await server.services.db.execute(sql`
-      select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and application_name = 'khizana_events'
-    `)
-    await listener.until('ready')
-    await addFile(owner, folder)
-
-    expect(await listener.heard()).toEqual([changed(folder)])
   })
 })

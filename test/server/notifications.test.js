@@ -1,6 +1,6 @@
 // The list of notifications, and what is handed to the push sender.
 
-import { after, before, mock, test } from 'node:test'
+import { after, mock, test } from 'node:test'
 
 import { expect } from 'expect'
 
@@ -10,9 +10,8 @@ import { listed, lock, share, sharedFolder, tryShare } from '#test/support/shari
 
 const pushSender = { send: mock.fn(async () => {}) }
 
-let server
-before(async () => { server = await startTestServer({ pushSender }) })
-after(() => server.stop())
+const server = await startTestServer({ pushSender })
+after(server.stop)
 
 const readList = async (person) => bodyOf(await person.get('/notifications'))
 
@@ -86,7 +85,7 @@ test('a notification stops naming its item once the share is revoked', async () 
 
   await owner.delete(`/shares/${given.id}`)
 
-  expect(await listed(recipient, '/notifications')).toMatchObject([{ itemName: null }])
+  expect(await listed(recipient, '/notifications')).toMatchObject([{ itemName: null, shareEnded: true }])
 })
 
 test('a notification stops naming its item once a lock covers it', async () => {
@@ -95,5 +94,8 @@ test('a notification stops naming its item once a lock covers it', async () => {
 
   await lock(owner, folder)
 
-  expect(await listed(recipient, '/notifications')).toMatchObject([{ itemName: null }, { itemName: 'عمل' }])
+  expect(await listed(recipient, '/notifications')).toMatchObject([
+    { itemName: null, shareEnded: false },
+    { itemName: 'عمل', shareEnded: false }
+  ])
 })

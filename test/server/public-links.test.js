@@ -1,10 +1,12 @@
 // Making public links, visiting them, and every way that one ends.
 
 import { after, test } from 'node:test'
+
+import { ALL_PERMISSIONS } from '@khizana/common/permissions.js'
 import { DAY_MS, MINUTE_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
-import { bodyOf, freshCode } from '#test/support/http-client.js'
+import { bodyOf, deleteAccount } from '#test/support/http-client.js'
 import { browse, publish } from '#test/support/links.js'
 import { photo } from '#test/support/pictures.js'
 import { startTestServer } from '#test/support/server.js'
@@ -13,7 +15,7 @@ import { upload } from '#test/support/uploads.js'
 
 const server = await startTestServer({ worker: true })
 const { stranger, clock } = server
-after(() => server.stop())
+after(server.stop)
 
 const PHOTO = await photo()
 
@@ -80,7 +82,7 @@ test('a recipient with every permission can neither make nor disable a link', as
   const { owner, folder, file } = await photoInFolder()
   const link = await publish(owner, file)
   const recipient = await server.signUp()
-  await share(owner, folder, recipient, { upload: true, delete: true, rename: true, reshare: true })
+  await share(owner, folder, recipient, ALL_PERMISSIONS)
 
   expect((await recipient.post('/links', { fileId: file.id })).code).toBe('no_access')
   expect((await recipient.delete(`/links/${link.id}`)).code).toBe('no_access')
@@ -129,6 +131,21 @@ test('the file\'s name stays text on the page', async () => {
   expect(String(page.bytes)).toContain('<bdi>&amp;lt;b&amp;gt; &#39;x&#39;.jpg</bdi>')
 })
 
+test('a download keeps the whole of a name that has a dot and no extension', async () => {
+  const { owner, file } = await photoInFolder('د. سالم')
+
+  const { headers } = await stranger.get(`${(await publish(owner, file)).path}/download`)
+
+  expect(decodeURIComponent(headers.get('Content-Disposition'))).toContain('د. سالم.jpg')
+})
+
+test("a link's file says how many people it is shared with", async () => {
+  const { owner, file } = await photoInFolder()
+  await share(owner, file, await server.signUp())
+
+  expect((await publish(owner, file)).file.sharedWith).toBe(1)
+})
+
 test('no address of a link may be cached', async () => {
   const { owner, file } = await photoInFolder()
 
@@ -164,6 +181,7 @@ for (const [how, end] of Object.entries({
   'was disabled': ({ owner, link }) => owner.delete(`/links/${link.id}`),
   'has expired': () => clock.advance(DAY_MS),
   'lost its folder': ({ owner, folder }) => owner.delete(`/folders/${folder.id}`),
+  'lost its account': ({ owner }) => deleteAccount(server, owner),
   'went under a password': ({ owner, folder }) => lock(owner, folder),
 
   'had its file deleted and restored': async ({ owner, file }) => {
@@ -174,10 +192,6 @@ for (const [how, end] of Object.entries({
   'expired before its file was published again': async ({ owner, file }) => {
     clock.advance(DAY_MS)
     await publish(owner, file)
-  },
-
-  'lost its account': async ({ owner }) => {
-    await owner.delete('/me', await freshCode(server, owner))
   }
 })) {
   test(`a link that ${how} answers just as an unknown one does`, async () => {

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto'
 import { after, before, describe, test } from 'node:test'
 
+import { ALL_PERMISSIONS } from '@khizana/common/permissions.js'
 import { eq } from 'drizzle-orm'
 import { expect } from 'expect'
 
@@ -10,7 +11,7 @@ import { items } from '#server/db/schema/items.js'
 import { readRoutes, requestTo } from '#test/support/api-routes.js'
 import { newPhotoBytes } from '#test/support/gallery-upload.js'
 import { bodyOf } from '#test/support/http-client.js'
-import { probeRoutes } from '#test/support/probe-routes.js'
+import { mentions, probeRoutes } from '#test/support/probe-routes.js'
 import { startTestServer } from '#test/support/server.js'
 import { addFile, beginUpload, listed, lock, pathOf, share, unlock } from '#test/support/sharing.js'
 
@@ -29,8 +30,6 @@ const MEANT_TO_BE_PUBLIC = [
 
 // It is in the name and in the bytes of everything that must not get out.
 const SECRET = 'classified'
-
-const EVERYTHING = { upload: true, delete: true, rename: true, reshare: true }
 
 let server, routes, privateRoutes
 before(async () => {
@@ -52,7 +51,7 @@ async function furnishedAccount () {
   const photo = await addFile(owner, vault, { name: `${SECRET}.gif`, bytes: newPhotoBytes() })
   const trashed = await addFile(owner, vault, { name: `${SECRET} draft.txt` })
   bodyOf(await owner.delete(pathOf(trashed)))
-  await share(owner, outer, recipient, EVERYTHING)
+  await share(owner, outer, recipient, ALL_PERMISSIONS)
 
   const inside = { folder: folder.id, file: file.id, photo: photo.id, trashed: trashed.id }
   const around = {
@@ -77,8 +76,8 @@ function labelsOf (probes, isWrong) {
   return probes.filter(isWrong).map(({ label }) => label)
 }
 
-function leaks ({ response }) {
-  return response.bytes.includes(SECRET) || [...response.headers].join().includes(SECRET)
+function leaks (probe) {
+  return mentions(probe, SECRET)
 }
 
 function rowsOf (owner) {

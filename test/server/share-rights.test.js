@@ -1,21 +1,20 @@
-// What a recipient can and cannot do, and how reshares follow the share they came from.
+// What a recipient can and cannot do.
 
-import { after, before, describe, test } from 'node:test'
+import { after, describe, test } from 'node:test'
 
-import { VIEW_ONLY } from '@khizana/common/permissions.js'
+import { ALL_PERMISSIONS, VIEW_ONLY } from '@khizana/common/permissions.js'
 import { expect } from 'expect'
 
+import { readRoutes } from '#test/support/api-routes.js'
 import { bodyOf } from '#test/support/http-client.js'
+import { mentions, probeRoutes } from '#test/support/probe-routes.js'
 import { startTestServer } from '#test/support/server.js'
 import {
-  addFile, beginUpload, listed, pathOf, rightsOver, share, sharedFolder, tryAddFile, tryShare
+  addFile, beginUpload, listed, pathOf, share, sharedFolder, tryAddFile, tryShare
 } from '#test/support/sharing.js'
 
-let server
-before(async () => { server = await startTestServer() })
-after(() => server.stop())
-
-const EVERYTHING = { upload: true, delete: true, rename: true, reshare: true }
+const server = await startTestServer()
+after(server.stop)
 
 describe('a recipient', () => {
   const ACTIONS = {
@@ -33,7 +32,7 @@ describe('a recipient', () => {
     })
 
     test(`cannot ${permission} with every other permission`, async () => {
-      const response = await act(await sharedFolder(server, { ...EVERYTHING, [permission]: false }))
+      const response = await act(await sharedFolder(server, { ...ALL_PERMISSIONS, [permission]: false }))
 
       expect(response.code).toBe('no_access')
     })
@@ -47,14 +46,14 @@ describe('a recipient', () => {
   })
 
   test('cannot delete or rename the shared folder itself', async () => {
-    const { recipient, folder } = await sharedFolder(server, EVERYTHING)
+    const { recipient, folder } = await sharedFolder(server, ALL_PERMISSIONS)
 
     expect((await recipient.delete(pathOf(folder))).code).toBe('no_access')
     expect((await recipient.patch(pathOf(folder), { name: 'لي' })).code).toBe('no_access')
   })
 
   test('cannot move, set a password or make a link, whatever was granted', async () => {
-    const { recipient, folder, file } = await sharedFolder(server, EVERYTHING)
+    const { recipient, folder, file } = await sharedFolder(server, ALL_PERMISSIONS)
     const inner = await recipient.createFolder('فواتير', folder)
 
     const responses = await Promise.all([
@@ -86,6 +85,69 @@ describe('a recipient', () => {
   })
 })
 
+describe('a file that was shared alone, renamed by its recipient to the name of its neighbour', () => {
+  async function renamedFile () {
+    const [owner, recipient] = await Promise.all([server.signUp(), server.signUp()])
+    const folder = await owner.createFolder('عمل')
+    await addFile(owner, folder, { name: 'resignation.txt' })
+    const file = await addFile(owner, folder)
+    await share(owner, file, recipient, ALL_PERMISSIONS)
+    await share(recipient, file, await server.signUp())
+
+    const renamed = bodyOf(await recipient.patch(pathOf(file), { name: 'resignation.txt' }))
+    return { owner, recipient, folder, file, renamed }
+  }
+
+  const nameFor = async (person, file) => bodyOf(await person.get(pathOf(file))).name
+
+  test('is numbered for its owner', async () => {
+    const { owner, file } = await renamedFile()
+
+    expect(await nameFor(owner, file)).toBe('resignation (2).txt')
+  })
+
+  test('has the name that was typed for its recipient', async () => {
+    const { renamed } = await renamedFile()
+
+    expect(renamed.name).toBe('resignation.txt')
+  })
+
+  test('shows its recipient the number on no route', async () => {
+    const { recipient, file } = await renamedFile()
+    const routes = (await readRoutes(recipient))
+      .filter(({ method, name }) => method === 'GET' || name === 'DELETE /files/{id}')
+    const anyInput = { bytes: Buffer.alloc(1), q: 'txt', publicId: 'ZZZZZZZ' }
+
+    const probes = await probeRoutes({ routes, person: recipient, targets: { file: file.id }, ...anyInput })
+
+    expect(probes.filter((probe) => mentions(probe, '(2)')).map(({ label }) => label)).toEqual([])
+  })
+
+  test('is numbered for its recipient too once the folder is shared', async () => {
+    const { owner, recipient, folder, file } = await renamedFile()
+
+    await share(owner, folder, recipient)
+
+    expect(await nameFor(recipient, file)).toBe('resignation (2).txt')
+  })
+
+  test('keeps the number from its recipient through a move', async () => {
+    const { owner, recipient, file } = await renamedFile()
+
+    bodyOf(await owner.patch(pathOf(file), { folderId: null }))
+
+    expect(await nameFor(recipient, file)).toBe('resignation.txt')
+  })
+
+  test("takes its owner's next name for both", async () => {
+    const { owner, recipient, file } = await renamedFile()
+
+    await owner.patch(pathOf(file), { name: 'اتفاق.txt' })
+
+    expect(await nameFor(recipient, file)).toBe('اتفاق.txt')
+  })
+})
+
 describe('an upload that a revoke overtakes', () => {
   test('is refused at its next part', async () => {
     const { owner, recipient, folder, given } = await sharedFolder(server, { upload: true })
@@ -114,108 +176,5 @@ describe('an upload that a revoke overtakes', () => {
     await owner.delete(`/shares/${given.id}`)
 
     expect((await tryAddFile(owner, folder, { bytes: Buffer.alloc(1000, 'b') })).status).toBe(200)
-  })
-})
-
-describe('a reshare', () => {
-  async function resharedFile (perms) {
-    const shared = await sharedFolder(server, EVERYTHING)
-    const outsider = await server.signUp()
-
-    return { ...shared, outsider, reshare: await share(shared.recipient, shared.file, outsider, perms) }
-  }
-
-  test('cannot grant a permission its sharer lacks', async () => {
-    const { recipient, folder } = await sharedFolder(server, { reshare: true })
-
-    const response = await tryShare(recipient, folder, await server.signUp(), { delete: true })
-
-    expect(response.code).toBe('no_access')
-  })
-
-  test('cannot pass on a permission from a share that forbids resharing', async () => {
-    const { owner, recipient, file } = await sharedFolder(server, { reshare: true })
-    await share(owner, file, recipient, { delete: true })
-
-    const response = await tryShare(recipient, file, await server.signUp(), { delete: true })
-
-    expect(response.code).toBe('no_access')
-  })
-
-  test('cannot go back to the owner', async () => {
-    const { owner, recipient, folder } = await sharedFolder(server, { reshare: true })
-
-    expect((await tryShare(recipient, folder, owner)).code).toBe('share_with_owner')
-  })
-
-  test('loses what its source loses, and does not get it back', async () => {
-    const { owner, outsider, file, given } = await resharedFile({ delete: true, rename: true })
-
-    await owner.patch(`/shares/${given.id}`, { perms: { rename: true } })
-    await owner.patch(`/shares/${given.id}`, { perms: EVERYTHING })
-
-    expect(await rightsOver(outsider, file)).toMatchObject({ delete: false, rename: true })
-  })
-
-  test('ends when its item moves out of the share it came from', async () => {
-    const { owner, outsider, file } = await resharedFile()
-
-    await owner.patch(pathOf(file), { folderId: null })
-
-    expect((await outsider.get(pathOf(file))).code).toBe('no_access')
-  })
-
-  test('outlives a move inside the share it came from', async () => {
-    const { owner, outsider, folder, file } = await resharedFile()
-    const inner = await owner.createFolder('فواتير', folder)
-
-    await owner.patch(pathOf(file), { folderId: inner.id })
-
-    expect((await outsider.get(pathOf(file))).status).toBe(200)
-  })
-
-  test('in a ring keeps nobody in', async () => {
-    const { owner, recipient, outsider, file, given } = await resharedFile({ reshare: true })
-    await share(outsider, file, recipient, { reshare: true })
-    await share(recipient, file, outsider, { reshare: true })
-
-    await owner.delete(`/shares/${given.id}`)
-
-    expect(await listed(owner, `/shares?itemId=${file.id}`)).toEqual([])
-  })
-
-  test("never edits the owner's own share to the same person", async () => {
-    const { owner, recipient, outsider, file } = await resharedFile()
-    await share(owner, file, outsider, { delete: true })
-
-    await share(recipient, file, outsider, VIEW_ONLY)
-
-    expect(await rightsOver(outsider, file)).toMatchObject({ delete: true })
-  })
-
-  test('is shown to the owner with the name of who added it', async () => {
-    const { owner, recipient, file, reshare } = await resharedFile()
-
-    const participants = await listed(owner, `/shares?itemId=${file.id}`)
-
-    expect(participants.at(-1))
-      .toMatchObject({ id: reshare.id, grantedByName: recipient.user.displayName, canEdit: true })
-  })
-
-  test('is hidden from other participants, who cannot revoke it', async () => {
-    const { owner, folder, file, reshare } = await resharedFile()
-    const colleague = await server.signUp()
-    await share(owner, folder, colleague, EVERYTHING)
-
-    expect(await listed(colleague, `/shares?itemId=${file.id}`)).toEqual([])
-    expect((await colleague.delete(`/shares/${reshare.id}`)).code).toBe('no_access')
-  })
-
-  test('is offered only the permissions that its sharer can pass on', async () => {
-    const { recipient, folder } = await sharedFolder(server, { reshare: true, rename: true })
-
-    const { grantable } = bodyOf(await recipient.get(`/shares?itemId=${folder.id}`))
-
-    expect(grantable).toEqual({ ...VIEW_ONLY, reshare: true, rename: true })
   })
 })

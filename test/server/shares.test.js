@@ -1,60 +1,16 @@
-// Giving, listing, editing and ending shares, and finding the person to share with.
+// Giving, listing, editing and ending shares.
 
-import { after, before, describe, test } from 'node:test'
+import { after, describe, test } from 'node:test'
 
 import { VIEW_ONLY } from '@khizana/common/permissions.js'
-import { eq } from 'drizzle-orm'
 import { expect } from 'expect'
 
-import { users } from '#server/db/schema/accounts.js'
-import { bodyOf, freshCode } from '#test/support/http-client.js'
+import { bodyOf, deleteAccount } from '#test/support/http-client.js'
 import { startTestServer } from '#test/support/server.js'
 import { listed, pathOf, rightsOver, share, sharedFolder, tryShare } from '#test/support/sharing.js'
 
-let server
-before(async () => { server = await startTestServer() })
-after(() => server.stop())
-
-const PER_MINUTE = 60
-
-async function deleteAccount (person) {
-  bodyOf(await person.delete('/me', await freshCode(server, person)))
-}
-
-describe('finding a person', () => {
-  test('an ID typed in lower case, with spaces, Arabic digits, 0 and 1 finds its person', async () => {
-    const [seeker, sought] = await Promise.all([server.signUp(), server.signUp({ displayName: 'ليلى' })])
-    await server.services.db.update(users).set({ publicId: 'OI7KM29' }).where(eq(users.uid, sought.user.uid))
-
-    const response = await seeker.get(`/users/by-id/${encodeURIComponent(' 01٧ km ٢٩')}`)
-
-    expect(response.body).toEqual({ publicId: 'OI7KM29', displayName: 'ليلى' })
-  })
-
-  test('an unknown ID says so', async () => {
-    const seeker = await server.signUp()
-
-    const response = await seeker.get('/users/by-id/ZZZZZZZ')
-
-    expect(response.body.error).toEqual({ code: 'no_such_user', message: 'No user with this ID' })
-  })
-
-  test('look-ups stop at 60 a minute', async () => {
-    const seeker = await server.signUp()
-    await Promise.all(Array.from({ length: PER_MINUTE }, () => seeker.get('/users/by-id/ZZZZZZZ')))
-
-    expect((await seeker.get('/users/by-id/ZZZZZZZ')).code).toBe('rate_limited')
-  })
-
-  test('sharing cannot be used to try IDs any faster', async () => {
-    const seeker = await server.signUp()
-    const folder = await seeker.createFolder('عمل')
-    const guess = () => tryShare(seeker, folder, { user: { publicId: 'ZZZZZZZ' } })
-    await Promise.all(Array.from({ length: PER_MINUTE }, guess))
-
-    expect((await guess()).code).toBe('rate_limited')
-  })
-})
+const server = await startTestServer()
+after(server.stop)
 
 describe('giving a share', () => {
   test("it appears in the recipient's list with the item and its owner", async () => {
@@ -142,6 +98,15 @@ describe('editing and ending a share', () => {
     expect((await recipient.get(`/files/${file.id}/content`)).code).toBe('no_access')
   })
 
+  test('leaving ends that share and no other', async () => {
+    const { owner, recipient, file, given } = await sharedFolder(server)
+    await share(owner, file, recipient)
+
+    await recipient.post(`/shares/${given.id}/leave`, {})
+
+    expect(await listed(recipient, '/shares/incoming')).toMatchObject([{ itemId: file.id }])
+  })
+
   test('deleting a folder ends the shares in it, and restoring it revives none', async () => {
     const { owner, recipient, folder, file } = await sharedFolder(server)
     await share(owner, file, recipient)
@@ -152,19 +117,11 @@ describe('editing and ending a share', () => {
     expect(await listed(recipient, '/shares/incoming')).toEqual([])
   })
 
-  test("deleting the owner's account ends their shares", async () => {
-    const { owner, recipient, file } = await sharedFolder(server)
-
-    await deleteAccount(owner)
-
-    expect((await recipient.get(pathOf(file))).code).toBe('no_access')
-  })
-
   test("deleting a recipient's account ends what they reshared", async () => {
     const { owner, recipient, folder } = await sharedFolder(server, { reshare: true })
     await share(recipient, folder, await server.signUp())
 
-    await deleteAccount(recipient)
+    await deleteAccount(server, recipient)
 
     expect(await listed(owner, `/shares?itemId=${folder.id}`)).toEqual([])
   })
@@ -174,49 +131,10 @@ describe('editing and ending a share', () => {
     const [second, third] = await Promise.all([server.signUp(), server.signUp()])
     await share(recipient, folder, second, { reshare: true })
 
-    const deleting = deleteAccount(recipient)
+    const deleting = deleteAccount(server, recipient)
     const answers = await Promise.all(Array.from({ length: 12 }, () => tryShare(second, folder, third)))
     await deleting
 
     expect(answers.filter(({ status }) => status !== 200 && status !== 403)).toEqual([])
-  })
-})
-
-describe('leaving and blocking', () => {
-  test('leaving ends that share and no other', async () => {
-    const { owner, recipient, file, given } = await sharedFolder(server)
-    await share(owner, file, recipient)
-
-    await recipient.post(`/shares/${given.id}/leave`, {})
-
-    expect(await listed(recipient, '/shares/incoming')).toMatchObject([{ itemId: file.id }])
-  })
-
-  test('blocking clears away every share and notification from that sender', async () => {
-    const { owner, recipient, file, given } = await sharedFolder(server)
-    await share(owner, file, recipient)
-
-    await recipient.post(`/shares/${given.id}/leave`, { block: true })
-
-    expect(await listed(recipient, '/shares/incoming')).toEqual([])
-    expect(await listed(recipient, '/notifications')).toEqual([])
-  })
-
-  test('a blocked sender is told that there is no such user', async () => {
-    const { owner, recipient, folder, given } = await sharedFolder(server)
-
-    await recipient.post(`/shares/${given.id}/leave`, { block: true })
-
-    expect((await tryShare(owner, folder, recipient)).code).toBe('no_such_user')
-  })
-
-  test('a sender taken off the list of blocks can share again', async () => {
-    const { owner, recipient, folder, given } = await sharedFolder(server)
-    await recipient.post(`/shares/${given.id}/leave`, { block: true })
-    const [block] = await listed(recipient, '/blocks')
-
-    await recipient.delete(`/blocks/${block.publicId}`)
-
-    expect((await tryShare(owner, folder, recipient)).status).toBe(200)
   })
 })

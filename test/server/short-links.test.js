@@ -3,13 +3,14 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { after, test } from 'node:test'
+
 import { MINUTE_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
 import { startTestServer } from '#test/support/server.js'
 
 const server = await startTestServer()
-after(() => server.stop())
+after(server.stop)
 
 async function shorten (url) {
   const person = await server.signUp()

@@ -10,7 +10,7 @@ import { items } from '#server/db/schema/items.js'
 import { purgeExpiredTrash } from '#server/trash/purge.js'
 import { bodyOf } from '#test/support/http-client.js'
 import { startTestServer } from '#test/support/server.js'
-import { addFile, listed, pathOf, sharedFolder, tryAddFile } from '#test/support/sharing.js'
+import { addFile, listed, pathOf, share, sharedFolder, tryAddFile } from '#test/support/sharing.js'
 import { addBytes, remove, restore, trashIds } from '#test/support/trash.js'
 import { usedBytesOf } from '#test/support/uploads.js'
 
@@ -26,6 +26,31 @@ async function personWithTree () {
 
   return { person, outer, inner, file: await addBytes(person, inner, 30) }
 }
+
+async function exposureOf (person, item) {
+  return (await person.post('/items/exposure', { ids: [item.id] })).body
+}
+
+test('before deleting, an owner can learn of a share and a link deep inside', async (context) => {
+  const [owner, recipient] = await Promise.all([server.signUp(), server.signUp()])
+  const outer = await owner.createFolder('أسرة')
+  const inner = await owner.createFolder('صور', outer)
+  const picture = await addFile(owner, inner, { bytes: Buffer.from('ffd8ffe00010', 'hex') })
+  await share(owner, inner, recipient)
+  await owner.post('/links', { fileId: picture.id })
+
+  await context.test('of the folder that holds them', async () => {
+    expect(await exposureOf(owner, outer)).toEqual({ hasShares: true, hasLinks: true })
+  })
+
+  await context.test('but not of a share above the item, which outlives it', async () => {
+    expect(await exposureOf(owner, picture)).toEqual({ hasShares: false, hasLinks: true })
+  })
+
+  await context.test('and a recipient learns of neither', async () => {
+    expect(await exposureOf(recipient, inner)).toEqual({ hasShares: false, hasLinks: false })
+  })
+})
 
 test('deleting a folder frees the quota of all beneath it', async () => {
   const { person, outer } = await personWithTree()
@@ -133,15 +158,6 @@ test('a restore with no room is refused, and the entry stays', async () => {
 
   expect((await restore(person, file)).code).toBe('storage_full')
   expect(await trashIds(person)).toEqual([file.id])
-})
-
-test('restoring revives no share', async () => {
-  const { owner, recipient, folder } = await sharedFolder(server)
-  await remove(owner, folder)
-
-  bodyOf(await restore(owner, folder))
-
-  expect((await recipient.get(pathOf(folder))).code).toBe('no_access')
 })
 
 test('a file inside a deleted folder cannot be taken out of Trash by itself', async () => {

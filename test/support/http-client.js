@@ -69,6 +69,10 @@ export async function freshCode ({ url, codeFor }, { email }) {
   return { requestId, code: await codeFor(email) }
 }
 
+export async function deleteAccount (server, person) {
+  return bodyOf(await person.delete('/me', await freshCode(server, person)))
+}
+
 /** For a step that only arranges a test: a refusal there stops the test and says why. */
 export function bodyOf (response) {
   if (response.status >= 300) throw new Error(`The server answered ${response.status}: ${response.bytes}`)

@@ -2,6 +2,8 @@
 
 import { randomUUID } from 'node:crypto'
 
+import { ALL_PERMISSIONS } from '@khizana/common/permissions.js'
+
 import { requestTo } from './api-routes.js'
 import { addFile } from './sharing.js'
 import { hashOf } from './uploads.js'
@@ -15,8 +17,9 @@ const SAMPLES = {
   name: 'اسم جديد',
   number: 1,
   password: '0000',
-  perms: { upload: true, delete: true, rename: true, reshare: true },
+  perms: ALL_PERMISSIONS,
   requestId: randomUUID(),
+  slug: 'AAAAAAAA',
   token: 'push-token',
   url: 'https://example.com/'
 }
@@ -58,6 +61,10 @@ export async function probeRoutes ({ routes, person, targets, bytes, q, publicId
   }
 
   return probes
+}
+
+export function mentions ({ response }, text) {
+  return response.bytes.includes(text) || [...response.headers].join().includes(text)
 }
 
 function aboutContent (bytes) {

@@ -8,8 +8,11 @@ import { SMTPServer } from 'smtp-server'
 
 import { createMailbox } from '#dev/mailbox.js'
 
-/** With `tls` it takes a login too, under a certificate that nobody trusts. */
-export async function startSmtpSink ({ tls = false } = {}) {
+/**
+ * With `tls` it offers STARTTLS, under a certificate that nobody trusts, and takes any login.
+ * `refusal` is the `{ responseCode, message }` that every recipient gets.
+ */
+export async function startSmtpSink ({ tls = false, refusal } = {}) {
   const mailbox = createMailbox()
   const logins = []
 
@@ -27,7 +30,9 @@ export async function startSmtpSink ({ tls = false } = {}) {
   const smtp = new SMTPServer({
     disabledCommands: tls ? [] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    authOptional: true,
     onAuth: admit,
+    onRcptTo: (address, session, done) => done(refusal),
     onData: (stream, session, done) => deliver(stream, session).then(done, done)
   })
 

@@ -6,7 +6,7 @@ import { requireAccess } from './gate.js'
 
 /** Runs `change({ tx, access, owner })` in a transaction. `request` is what the gate takes. */
 export async function changeItem (services, request, change) {
-  // The first asking finds the owner, and keeps strangers from ever holding the lock.
+  // This first check finds the owner, and keeps a stranger from ever holding the owner's lock.
   const { ownerUid } = await requireAccess(services, request)
 
   return inTransaction(services, async (tx) => {

@@ -1,7 +1,7 @@
 // Tells an owner whether deleting some items would end a share or a public link, which restoring
 // does not bring back.
 
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 
 import { isAnyOf } from '#server/db/is-any-of.js'
 import { items } from '#server/db/schema/items.js'
@@ -9,7 +9,7 @@ import { publicLinks } from '#server/db/schema/links.js'
 import { shares } from '#server/db/schema/shares.js'
 import { inForceAt } from '#server/links/in-force.js'
 import { outsideClosedLocks } from '#server/locks/closed-locks.js'
-import { lineageOf } from './lineage.js'
+import { isAnyAtOrAbove } from './lineage.js'
 
 /** Ids that are unknown, someone else's or beneath a closed lock are passed over. */
 export async function findExposure (services, { caller, ids }) {
@@ -22,14 +22,15 @@ export async function findExposure (services, { caller, ids }) {
   ))
 
   // An owner has few shares and links, and a folder may hold a whole gallery, so this walks up.
-  const ownedIds = sql.param(owned.map(({ id }) => id))
-  const liesInOwned = (itemId) => sql`${lineageOf(itemId)} && ${ownedIds}::uuid[]`
-
-  const shareCount = await db.$count(shares, and(eq(shares.ownerUid, caller.uid), liesInOwned(shares.itemId)))
+  const ownedIds = owned.map(({ id }) => id)
+  const shareCount = await db.$count(shares, and(
+    eq(shares.ownerUid, caller.uid),
+    isAnyAtOrAbove(ownedIds, shares.itemId)
+  ))
   const linkCount = await db.$count(publicLinks, and(
     eq(publicLinks.ownerUid, caller.uid),
     inForceAt(new Date(clock.now())),
-    liesInOwned(publicLinks.fileId)
+    isAnyAtOrAbove(ownedIds, publicLinks.fileId)
   ))
 
   return { hasShares: shareCount > 0, hasLinks: linkCount > 0 }

@@ -3,10 +3,10 @@
 
 import { and, eq, sql } from 'drizzle-orm'
 
-import { isAnyOf } from '#server/db/is-any-of.js'
 import { prepared } from '#server/db/prepared.js'
 import { items } from '#server/db/schema/items.js'
 import { shares } from '#server/db/schema/shares.js'
+import { withoutFolder } from '#server/files/item-json.js'
 import { ApiError } from '#server/http/api-error.js'
 import { Id } from '#server/http/schemas.js'
 import { locksBeneath, requireOpenLocks } from '#server/locks/closed-locks.js'
@@ -40,12 +40,11 @@ const selectLineage = prepared('select_lineage', (db) => db
  * top of the caller's own tree.
  *
  * @returns {Promise<{
- *   item: object|null, ownerUid: string, isOwner: boolean, can: object,
- *   shares: object[], path: { id, name }[], visibleParentId: string|null,
- *   lockedBy: string|null, lockedInside: boolean
- * }>} `shares` are the caller's own over the item. `path` and `visibleParentId` name nothing above
- * a share. `lockedBy` is the outermost lock above the item, and `lockedInside` says whether
- * something put inside it would be under a lock.
+ *   item: object|null, seenItem: object|null, ownerUid: string, isOwner: boolean, can: object,
+ *   heldShares: object[], path: { id, name }[], lockedBy: string|null
+ * }>} `item` is the stored row. An answer is made from `seenItem` and `path`, which tell nothing of
+ * what lies above the caller's share. `heldShares` are the caller's own, on the item and above it.
+ * `lockedBy` is the outermost lock above the item.
  */
 export async function requireAccess (services, request) {
   const { caller, itemId, type, need, ignoreLocks = false, inTrash = false } = request
@@ -96,21 +95,6 @@ export async function requireLockInReach (services, { caller, folderId }) {
   return folder
 }
 
-/** Gives `(child) => can` for the rows listed from the folder that `access` is about. */
-export async function rightsInside (db, { caller, access, children }) {
-  if (access.isOwner) return (child) => ownerRights(child.type)
-
-  const childIds = children.map((child) => child.id)
-  const sharesOnChildren = await db.select().from(shares)
-    .where(and(eq(shares.granteeUid, caller.uid), isAnyOf(shares.itemId, childIds)))
-
-  return (child) => {
-    const sharesOnChild = sharesOnChildren.filter((share) => share.itemId === child.id)
-
-    return recipientRights({ item: child, shares: [...access.shares, ...sharesOnChild] })
-  }
-}
-
 // `lineage` runs from the top of the owner's tree down to the item.
 async function walkUp (db, { caller, itemId }) {
   const rows = await selectLineage(db, { uid: caller.uid, itemId })
@@ -138,17 +122,17 @@ function describeAccess ({ lineage, heldShares, isOwner }) {
   const item = lineage.at(-1)
   const isShared = ({ id }) => heldShares.some((share) => share.itemId === id)
   const visible = isOwner ? lineage : lineage.slice(lineage.findIndex(isShared))
+  const seesFolder = isOwner || visible.length > 1
 
   return {
     item,
+    seenItem: seesFolder ? item : withoutFolder(item),
     ownerUid: item.ownerUid,
     isOwner,
     can: isOwner ? ownerRights(item.type) : recipientRights({ item, shares: heldShares }),
-    shares: heldShares,
+    heldShares,
     path: visible.filter(({ type }) => type === 'folder').map(({ id, name }) => ({ id, name })),
-    visibleParentId: visible.at(-2)?.id ?? null,
-    lockedBy: lineage.slice(0, -1).find(isLocked)?.id ?? null,
-    lockedInside: lineage.some(isLocked)
+    lockedBy: lineage.slice(0, -1).find(isLocked)?.id ?? null
   }
 }
 
@@ -157,14 +141,13 @@ function accessToTop ({ caller, type, need, inTrash }) {
 
   return {
     item: null,
+    seenItem: null,
     ownerUid: caller.uid,
     isOwner: true,
     can: TOP_RIGHTS,
-    shares: [],
+    heldShares: [],
     path: [],
-    visibleParentId: null,
-    lockedBy: null,
-    lockedInside: false
+    lockedBy: null
   }
 }
 

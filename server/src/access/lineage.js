@@ -18,3 +18,13 @@ export function lineageOf (id) {
 export function isAtOrAbove (upperId, lowerId) {
   return sql`${upperId} = any(${lineageOf(lowerId)})`
 }
+
+/** A condition: one of the list `upperIds` is the item `lowerId`, or a folder above it. */
+export function isAnyAtOrAbove (upperIds, lowerId) {
+  return sql`${sql.param(upperIds)}::uuid[] && ${lineageOf(lowerId)}`
+}
+
+/** SQL for how deep an item lies. One at the top has a depth of 1. */
+export function depthOf (id) {
+  return sql`cardinality(${lineageOf(id)})`
+}

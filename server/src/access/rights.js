@@ -28,7 +28,11 @@ export function recipientRights ({ item, shares }) {
 export function childRights (access, type) {
   if (access.isOwner) return ownerRights(type)
 
-  return recipientRights({ item: { id: null, type }, shares: access.shares })
+  return recipientRights({ item: { id: null, type }, shares: access.heldShares })
+}
+
+export function permsOf (share) {
+  return addUp([share])
 }
 
 /** Every permission that at least one of the shares holds. */

@@ -1,7 +1,8 @@
 // Tells a phone, in one query, which of its cached and offline copies it may no longer keep.
 
-import { and, eq, exists, inArray, isNull, or } from 'drizzle-orm'
+import { and, eq, exists, isNull, or } from 'drizzle-orm'
 
+import { isAnyOf } from '#server/db/is-any-of.js'
 import { items } from '#server/db/schema/items.js'
 import { shares } from '#server/db/schema/shares.js'
 import { isAtOrAbove } from './lineage.js'
@@ -12,7 +13,7 @@ export async function findWithdrawn ({ db }, { caller, ids }) {
     .where(and(eq(shares.granteeUid, caller.uid), isAtOrAbove(shares.itemId, items.id)))
 
   const keepable = await db.select({ id: items.id }).from(items).where(and(
-    inArray(items.id, ids),
+    isAnyOf(items.id, ids),
     isNull(items.trashId),
     isNull(items.passwordHash),
     eq(items.underLock, false),

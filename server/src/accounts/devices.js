@@ -6,7 +6,7 @@ import { and, eq, sql } from 'drizzle-orm'
 import { prepared } from '#server/db/prepared.js'
 import { devices, users } from '#server/db/schema/accounts.js'
 import { ApiError } from '#server/http/api-error.js'
-import { keyset } from '#server/http/paging.js'
+import { selectPage } from '#server/http/paging.js'
 import { hashSecret } from './secrets.js'
 
 // Writing the time at every request would turn each read into a commit.
@@ -44,23 +44,19 @@ export async function requireSignedIn (db, { deviceId, hold = false }) {
   if (!device) throw new ApiError('signed_out')
 }
 
-export async function listDevices ({ db }, { caller, cursor, limit }) {
-  const page = keyset({ columns: [devices.createdAt, devices.id], order: 'desc', cursor, limit })
+export function listDevices ({ db }, { caller, ...page }) {
+  return selectPage(db.select().from(devices), {
+    ...page,
+    where: eq(devices.uid, caller.uid),
+    columns: [devices.createdAt, devices.id],
+    order: 'desc',
+    valuesOf: (device) => [device.createdAt, device.id],
+    toJson: (device) => deviceJson(device, caller)
+  })
+}
 
-  const rows = await db
-    .select({
-      id: devices.id,
-      name: devices.name,
-      createdAt: devices.createdAt,
-      lastUsedAt: devices.lastUsedAt,
-      current: eq(devices.id, caller.deviceId)
-    })
-    .from(devices)
-    .where(and(eq(devices.uid, caller.uid), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit)
-
-  return page.result(rows, (device) => [device.createdAt, device.id])
+function deviceJson ({ id, name, createdAt, lastUsedAt }, caller) {
+  return { id, name, createdAt, lastUsedAt, current: id === caller.deviceId }
 }
 
 // The token, the push token and the unlock grants all go with the row.

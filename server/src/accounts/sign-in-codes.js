@@ -8,7 +8,7 @@ import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
 
 import { signInCodes, users } from '#server/db/schema/accounts.js'
 import { ApiError } from '#server/http/api-error.js'
-import { countAttempt } from '#server/http/rate-limit.js'
+import { countAttempt, takeBackAttempt } from '#server/http/rate-limit.js'
 import { codeMail } from './mails.js'
 import { randomText } from './secrets.js'
 
@@ -23,9 +23,12 @@ export async function mailCode (services, { email, address }) {
   const { db, clock, mailer, settings } = services
 
   // The email's own limit comes last, so that one stranger's refused requests cannot use it up.
+  const limitsOfEmail = [
+    { rule: PER_EMAIL_AND_ADDRESS, key: `${email} ${address}` },
+    { rule: PER_EMAIL, key: email }
+  ]
   await countAttempt(services, { rule: PER_ADDRESS, key: address })
-  await countAttempt(services, { rule: PER_EMAIL_AND_ADDRESS, key: `${email} ${address}` })
-  await countAttempt(services, { rule: PER_EMAIL, key: email })
+  for (const limit of limitsOfEmail) await countAttempt(services, limit)
 
   const requestId = randomUUID()
   const code = randomText({ alphabet: '0123456789', length: SIGN_IN_CODE_LENGTH })
@@ -39,10 +42,21 @@ export async function mailCode (services, { email, address }) {
   try {
     await mailer.send(codeMail({ to: email, code }))
   } catch (cause) {
-    throw new ApiError('unavailable', { message: 'The code could not be mailed; try again later', cause })
+    // Or five taps during an outage would shut the person out for an hour after it.
+    for (const limit of limitsOfEmail) await takeBackAttempt(services, limit)
+
+    throw notMailed(cause)
   }
 
   return { requestId }
+}
+
+function notMailed (cause) {
+  if (cause.badAddress) {
+    return new ApiError('invalid_request', { message: 'email: no mail can reach it', reason: 'badAddress' })
+  }
+
+  return new ApiError('unavailable', { message: 'The code could not be mailed; try again later', cause })
 }
 
 /** Uses a code up, and gives the address that it was mailed to. */

@@ -9,11 +9,18 @@ const TRANSACTION_CONNECTIONS = 12
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
 const KEEP_ALIVE_AFTER_MS = 30 * SECOND_MS
 
+// What the server relies on, whatever the database's own defaults are.
 const SESSION_SETTINGS = [
+  // A confirmed upload must survive a power cut.
+  'set synchronous_commit = on',
+  // After waiting for an owner's lock, the gate must see what the lock's last holder changed.
+  "set default_transaction_isolation = 'read committed'",
+  // Drizzle hands a time's text to `new Date`, which would read 08/01 as the first of August.
+  'set datestyle = iso',
   // The planner overrates a walk of the tree, and would spend longer compiling it than running it.
-  'jit=off',
+  'set jit = off',
   // A machine that vanishes in a transaction would otherwise hold its owner's lock for hours.
-  'idle_in_transaction_session_timeout=60s'
+  "set idle_in_transaction_session_timeout = '60s'"
 ]
 
 /**
@@ -36,7 +43,8 @@ function openPool ({ url, log, size }) {
     pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' ')
+    // Not `options`, which an `options` in the address would replace.
+    onConnect: (client) => client.query(SESSION_SETTINGS.join('; '))
   })
 
   // A cut connection emits 'error', which would end the process if nothing listened. The pool

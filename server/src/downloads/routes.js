@@ -8,6 +8,7 @@ import { ApiError } from '#server/http/api-error.js'
 import { route } from '#server/http/route.js'
 import { Id, IdParams } from '#server/http/schemas.js'
 import { findContent } from '#server/storage/content.js'
+import { createArchiveRoom } from './archive-limits.js'
 import { planArchive } from './plan-archive.js'
 import { sendArchive } from './send-archive.js'
 import { sendContent } from './send-content.js'
@@ -26,6 +27,7 @@ const INERT = { 'Content-Security-Policy': "default-src 'none'; sandbox" }
 
 export function downloadRoutes (services) {
   const routes = new OpenAPIHono()
+  const takeRoom = createArchiveRoom()
   const target = (context) => ({ caller: context.get('caller'), itemId: context.req.valid('param').id })
 
   routes.openapi(route({
@@ -36,18 +38,17 @@ export function downloadRoutes (services) {
     responses: {
       200: { description: 'The whole file' },
       206: { description: 'The range asked for' },
-      304: { description: 'Unchanged' },
-      416: { description: 'The range lies past the end' }
+      304: { description: 'Unchanged' }
     }
   }), async (context) => {
-    const { item } = await requireAccess(services, { ...target(context), type: 'file', need: 'view' })
+    const { item, seenItem } = await requireAccess(services, { ...target(context), type: 'file', need: 'view' })
 
     // A repair can replace the blob between the two queries.
     const content = await findContent(services, { blobId: item.blobId })
     if (!content) throw new ApiError('unavailable')
 
     return sendContent(context, services, {
-      content, fileName: item.name, disposition: 'attachment', headers: INERT
+      content, fileName: seenItem.name, disposition: 'attachment', headers: INERT
     })
   })
 
@@ -57,12 +58,7 @@ export function downloadRoutes (services) {
     summary: "What a folder's zip would hold, and what it would leave out",
     params: FolderParams,
     gives: ArchivePlanJson
-  }), async (context) => {
-    const { files, lockedFolders, damagedFiles } = await planArchive(services, target(context))
-    const sizeBytes = files.reduce((total, file) => total + file.sizeBytes, 0)
-
-    return context.json({ fileCount: files.length, sizeBytes, lockedFolders, damagedFiles })
-  })
+  }), async (context) => context.json(await planArchive(services, target(context))))
 
   routes.openapi(route({
     method: 'get',
@@ -70,7 +66,7 @@ export function downloadRoutes (services) {
     summary: 'A folder, or the whole account, as a zip',
     params: FolderParams,
     responses: { 200: { description: 'The zip' } }
-  }), (context) => sendArchive(context, services, target(context)))
+  }), (context) => sendArchive(context, services, { ...target(context), takeRoom }))
 
   return routes
 }

@@ -1,7 +1,7 @@
 // Streams a folder as a zip, one file at a time. Photos and video do not shrink, so nothing is
 // compressed, which also makes the zip's length known before its first byte.
 
-import { Readable } from 'node:stream'
+import { Readable, finished } from 'node:stream'
 
 import { ZipFile } from 'yazl'
 
@@ -9,20 +9,25 @@ import { requireAccess } from '#server/access/gate.js'
 import { requireSignedIn } from '#server/accounts/devices.js'
 import { ApiError } from '#server/http/api-error.js'
 import { findContent, readContent } from '#server/storage/content.js'
-import { planArchive } from './plan-archive.js'
+import { listArchive } from './plan-archive.js'
 import { fileHeaders } from './send-content.js'
 import { streamBody } from './stream-body.js'
 
 const ZIP64_DIRECTORY_BYTES = 0xffff
 const MAX_DIRECTORY_RECORD_BYTES = 100
 
-export async function sendArchive (context, services, target) {
-  const plan = await planArchive(services, target)
+export async function sendArchive (context, services, { takeRoom, ...target }) {
+  function admit (list) {
+    const freeRoom = takeRoom(list)
+    finished(context.env.outgoing, freeRoom)
+  }
 
-  async function * readFile ({ blobId }) {
+  const { entries, name, isOwner } = await listArchive(services, { ...target, admit })
+
+  async function * readFile (blobId) {
     // A large zip takes hours, and a sign-out or a revoke must end it.
     await requireSignedIn(services.db, target.caller)
-    if (!plan.isOwner) await requireAccess(services, { ...target, need: 'view', ignoreLocks: true })
+    if (!isOwner) await requireAccess(services, { ...target, need: 'view', ignoreLocks: true })
 
     const content = await findContent(services, { blobId })
     if (!content) throw new ApiError('unavailable')
@@ -30,9 +35,9 @@ export async function sendArchive (context, services, target) {
     yield * readContent(services, content)
   }
 
-  const { output, length } = await startZip({ plan, readFile })
+  const { output, length } = await startZip({ entries, readFile })
   const headers = {
-    ...fileHeaders({ mime: 'application/zip', length, fileName: `${plan.name}.zip`, disposition: 'attachment' }),
+    ...fileHeaders({ mime: 'application/zip', length, fileName: `${name}.zip`, disposition: 'attachment' }),
     'Cache-Control': 'no-store'
   }
 
@@ -44,7 +49,7 @@ export async function sendArchive (context, services, target) {
   return context.body(await streamBody(context, services, output), 200, headers)
 }
 
-async function startZip ({ plan, readFile }) {
+async function startZip ({ entries, readFile }) {
   const zip = new ZipFile()
   const output = zip.outputStream
   let reading
@@ -54,29 +59,31 @@ async function startZip ({ plan, readFile }) {
   zip.on('error', fail)
   output.on('close', () => reading?.destroy())
 
-  // Folders go first: yazl writes those that follow a file by recursion, one stack frame each.
-  for (const path of plan.folders) zip.addEmptyDirectory(path)
+  function addFile ({ path, blobId, sizeBytes, createdAt }) {
+    const options = { size: sizeBytes, mtime: new Date(createdAt), compress: false }
 
-  for (const file of plan.files) {
-    const options = { size: file.sizeBytes, mtime: file.createdAt, compress: false }
-
-    zip.addReadStreamLazy(file.path, options, (handOver) => {
+    zip.addReadStreamLazy(path, options, (handOver) => {
       if (output.destroyed) return
 
-      reading = Readable.from(readFile(file), { objectMode: false }).on('error', fail)
+      reading = Readable.from(readFile(blobId), { objectMode: false }).on('error', fail)
       handOver(null, reading)
     })
   }
 
-  const length = await new Promise((resolve) => zip.end({ forceZip64Format: isLongList(plan) }, resolve))
+  // Folders come first: yazl writes those that follow a file by recursion, one stack frame each.
+  for (const entry of entries) {
+    if (entry.blobId) addFile(entry)
+    else zip.addEmptyDirectory(entry.path)
+  }
+
+  const length = await new Promise((resolve) => zip.end({ forceZip64Format: isLongList(entries) }, resolve))
   return { output, length }
 }
 
 // From this size of directory on, yazl counts a zip64 ending into the length without writing one.
 // Asking for that ending keeps the length exact.
-function isLongList ({ folders, files }) {
-  const paths = [...folders, ...files.map((file) => file.path)]
-  const bytes = paths.reduce((total, path) => total + MAX_DIRECTORY_RECORD_BYTES + Buffer.byteLength(path), 0)
+function isLongList (entries) {
+  const pathBytes = entries.reduce((total, { path }) => total + Buffer.byteLength(path), 0)
 
-  return bytes >= ZIP64_DIRECTORY_BYTES
+  return pathBytes + entries.length * MAX_DIRECTORY_RECORD_BYTES >= ZIP64_DIRECTORY_BYTES
 }

@@ -3,9 +3,10 @@
 import { create as contentDisposition } from 'content-disposition'
 import parseRange from 'range-parser'
 
-import { streamBody } from './stream-body.js'
+import { ApiError } from '#server/http/api-error.js'
 import { readAll } from '#server/storage/byte-reader.js'
 import { readContent } from '#server/storage/content.js'
+import { streamBody } from './stream-body.js'
 
 // An answer this small costs less as one buffer than as a stream.
 const BUFFERED_BYTES = 256 * 1024
@@ -21,7 +22,8 @@ export async function sendContent (context, services, { content, fileName, dispo
 
   const range = askedRange({ context, content })
   if (range === UNSATISFIABLE) {
-    return context.body(null, 416, { ...always, 'Content-Range': `bytes */${sizeBytes}` })
+    context.header('Content-Range', `bytes */${sizeBytes}`)
+    throw new ApiError('range_not_satisfiable')
   }
 
   const { start, end } = range ?? { start: 0, end: sizeBytes - 1 }

@@ -12,19 +12,15 @@ const STALLED_MS = MINUTE_MS
 export async function streamBody (context, { log }, source) {
   const { outgoing } = context.env
   const chunks = source[Symbol.asyncIterator]()
-  const first = await chunks.next()
+  const readAhead = [await chunks.next()]
 
   // A client that stops reading would otherwise keep a file open for ever.
   outgoing.setTimeout(STALLED_MS)
 
   return new ReadableStream({
-    start (controller) {
-      controller.enqueue(first.value)
-    },
-
     async pull (controller) {
       try {
-        const next = await chunks.next()
+        const next = readAhead.pop() ?? await chunks.next()
         if (outgoing.destroyed) return
 
         if (next.done) controller.close()
@@ -36,5 +32,5 @@ export async function streamBody (context, { log }, source) {
     },
 
     cancel: () => chunks.return()
-  })
+  }, { highWaterMark: 0 })
 }

@@ -1,9 +1,10 @@
 // Decides who hears of a change, from the shares and locks as they stand when it is sent.
 
-import { and, countDistinct, eq, inArray, isNotNull, sql } from 'drizzle-orm'
+import { and, countDistinct, eq, isNotNull, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
 import { isAtOrAbove } from '#server/access/lineage.js'
+import { isAnyOf } from '#server/db/is-any-of.js'
 import { prepared } from '#server/db/prepared.js'
 import { devices } from '#server/db/schema/accounts.js'
 import { items } from '#server/db/schema/items.js'
@@ -30,17 +31,17 @@ const selectFolders = prepared('folder_audiences', (db) => {
 })
 
 /**
- * A change is `{ folderId }`, `{ renamedId }`, or a delivery that is already addressed.
+ * A change is `{ folderId }`, `{ itemId }`, or a delivery that is already addressed.
  * @returns {Promise<{ to: string[], event: object }[]>} deliveries, addressed to uids or device ids
  */
 export async function resolveAudiences (services, changes) {
   const folderIds = changes.map((change) => change.folderId).filter(Boolean)
-  const renamedIds = changes.map((change) => change.renamedId).filter(Boolean)
+  const itemIds = changes.map((change) => change.itemId).filter(Boolean)
 
   return [
     ...changes.filter((change) => change.to),
     ...await folderDeliveries(services, folderIds),
-    ...await renameDeliveries(services, renamedIds)
+    ...await itemDeliveries(services, itemIds)
   ]
 }
 
@@ -61,20 +62,19 @@ async function folderDeliveries (services, folderIds) {
 async function devicesPastLocks ({ db, clock }, { uids, lockIds }) {
   const unlockers = await db.select({ id: devices.id }).from(unlockGrants)
     .innerJoin(devices, eq(devices.id, unlockGrants.deviceId))
-    .where(and(inArray(unlockGrants.folderId, lockIds), inArray(devices.uid, uids), isInUse(clock)))
+    .where(and(isAnyOf(unlockGrants.folderId, lockIds), isAnyOf(devices.uid, uids), isInUse(clock)))
     .groupBy(devices.id)
     .having(eq(countDistinct(unlockGrants.folderId), lockIds.length))
 
   return unlockers.map(({ id }) => id)
 }
 
-// Someone with a share on the item itself may not see its folder, but lists it in "Shared with me".
-async function renameDeliveries ({ db }, renamedIds) {
-  if (renamedIds.length === 0) return []
+async function itemDeliveries ({ db }, itemIds) {
+  if (itemIds.length === 0) return []
 
   const grantees = await db.select({ uid: shares.granteeUid }).from(shares)
     .innerJoin(items, eq(items.id, shares.itemId))
-    .where(and(inArray(shares.itemId, renamedIds), eq(items.underLock, false)))
+    .where(and(isAnyOf(shares.itemId, itemIds), eq(items.underLock, false)))
 
   return [{ to: grantees.map(({ uid }) => uid), event: { kind: 'sharesChanged' } }]
 }

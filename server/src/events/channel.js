@@ -64,7 +64,7 @@ export function createListener ({ databaseUrl, log, onDelivery, onReconnect }) {
     client = next
   }
 
-  // One failure can be reported several times, and only the first report finds it in use.
+  // A broken connection can report several errors. Only the first one starts a reconnection.
   function replace (failed, error) {
     if (failed !== client) return
 
@@ -74,7 +74,7 @@ export function createListener ({ databaseUrl, log, onDelivery, onReconnect }) {
   }
 
   async function reconnect () {
-    for (;;) {
+    while (true) {
       await pause(RECONNECT_MS)
       if (stopped) return
 

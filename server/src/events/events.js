@@ -25,16 +25,23 @@ export function createEvents ({ settings, db, clock, log }) {
   return {
     sockets,
 
-    /** `folderId` is null for the top. `itemId` names the item, when the change is its new name. */
-    folderChanged ({ ownerUid, folderId, itemId }) {
+    /** `folderId` is null for the top. */
+    folderChanged ({ ownerUid, folderId }) {
       if (folderId === null) outbox.add({ to: [ownerUid], event: { kind: 'folderChanged', folderId } })
       else outbox.add({ folderId })
+    },
 
-      if (itemId) outbox.add({ renamedId: itemId })
+    /** For those with a share on the item itself, who list it without seeing its folder. */
+    itemChanged (itemId) {
+      outbox.add({ itemId })
     },
 
     sharesChanged (uids) {
       outbox.add({ to: uids, event: { kind: 'sharesChanged' } })
+    },
+
+    linksChanged (ownerUid) {
+      outbox.add({ to: [ownerUid], event: { kind: 'linksChanged' } })
     },
 
     devicesSignedOut (deviceIds) {

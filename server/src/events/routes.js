@@ -35,7 +35,7 @@ export function eventRoutes (services) {
   routes.openapi(route({
     method: 'get',
     path: '/events',
-    summary: 'live events. Send { token } as the first message',
+    summary: 'Live events. Send { token } as the first message',
     responses: { 101: { description: 'A WebSocket' } }
   }), () => {
     throw new ApiError('invalid_request', { message: 'This address takes only a WebSocket' })

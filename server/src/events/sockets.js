@@ -58,7 +58,7 @@ export function createSockets ({ db, log }) {
     }
   }
 
-  // The word of a sign-out is lost if its process dies between the commit and the announcement.
+  // A sign-out goes unannounced if its process dies just after the commit.
   async function closeSignedOut () {
     const deviceIds = [...connections].map(({ deviceId }) => deviceId)
     if (deviceIds.length === 0) return

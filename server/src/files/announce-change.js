@@ -2,12 +2,14 @@
 // commit.
 
 /** `item` is the row as it was before. `affectedUids` are those whose shares the change touched. */
-export function announceChange ({ events }, item, { affectedUids = [], linksDisabled = 0 } = {}) {
+export function announceChange ({ events }, { item, newParentId, affectedUids, linksDisabled }) {
   const { ownerUid } = item
 
-  events.folderChanged({ ownerUid, folderId: item.parentId, itemId: item.id })
+  events.folderChanged({ ownerUid, folderId: item.parentId })
+  if (newParentId !== undefined) events.folderChanged({ ownerUid, folderId: newParentId })
   if (item.type === 'folder') events.folderChanged({ ownerUid, folderId: item.id })
 
-  if (affectedUids.length > 0) events.sharesChanged(affectedUids)
-  if (linksDisabled > 0) events.toUser(ownerUid, { kind: 'linksChanged' })
+  events.itemChanged(item.id)
+  events.sharesChanged(affectedUids)
+  if (linksDisabled > 0) events.linksChanged(ownerUid)
 }

@@ -3,7 +3,7 @@
 import { MAX_FOLDER_DEPTH } from '@khizana/common/limits.js'
 import { sql } from 'drizzle-orm'
 
-import { lineageOf } from '#server/access/lineage.js'
+import { depthOf } from '#server/access/lineage.js'
 import { ApiError } from '#server/http/api-error.js'
 
 /** Checks that `item` with all beneath it, or else one new folder, fits inside `parentId`. */
@@ -11,7 +11,7 @@ export async function requireDepth (tx, { parentId, item }) {
   if (parentId === null || item?.type === 'file') return
 
   const { rows: [{ depth }] } = await tx.execute(
-    sql`select cardinality(${lineageOf(parentId)}) + ${item ? levelsOf(item) : 1} as depth`
+    sql`select ${depthOf(parentId)} + ${item ? levelsOf(item) : 1} as depth`
   )
   if (depth <= MAX_FOLDER_DEPTH) return
 

@@ -7,22 +7,22 @@ import { and, eq, isNull, ne } from 'drizzle-orm'
 import { isAnyOf } from '#server/db/is-any-of.js'
 import { items } from '#server/db/schema/items.js'
 
-const NUMBERS_A_LOOK = 10
+const NUMBERS_PER_QUERY = 10
 
 /** Call it with the owner locked. An item that exists gives its `id`, so it can keep its name. */
 export async function freeName (tx, item) {
   let taken = 0
   let stride = 1
 
-  // A gallery can hold thousands of files of one name. The stride grows until a look passes the
-  // last of them, and then shrinks back to it, so even 100,000 cost only a dozen small queries.
+  // A gallery can hold thousands of files of one name. So this tries 1 to 10, then every tenth
+  // number, then every hundredth, until one is free, and then narrows down in the same way.
   while (true) {
-    const numbers = Array.from({ length: NUMBERS_A_LOOK }, (_, index) => taken + (index + 1) * stride)
+    const numbers = Array.from({ length: NUMBERS_PER_QUERY }, (_, index) => taken + (index + 1) * stride)
     const free = await firstFree(tx, { item, numbers })
     if (free && stride === 1) return nameWith({ item, number: free })
 
     taken = free ? free - stride : numbers.at(-1)
-    stride = free ? stride / NUMBERS_A_LOOK : stride * NUMBERS_A_LOOK
+    stride = free ? stride / NUMBERS_PER_QUERY : stride * NUMBERS_PER_QUERY
   }
 }
 

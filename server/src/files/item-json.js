@@ -1,7 +1,6 @@
 // A file or a folder as clients see it. Fields are picked one by one, so a new column stays private.
 
-/** `parentId` replaces the row's own where that folder lies above the caller's share. */
-export function itemJson (row, { can, sharedWith = row.sharedWith ?? 0, parentId = row.parentId }) {
+export function itemJson (row, { can, sharedWith = row.sharedWith ?? 0 }) {
   const json = {
     id: row.id,
     type: row.type,
@@ -18,10 +17,10 @@ export function itemJson (row, { can, sharedWith = row.sharedWith ?? 0, parentId
   }
 
   if (row.type === 'folder') {
-    json.parentId = parentId
+    json.parentId = row.parentId
     json.locked = row.passwordHash !== null
   } else {
-    json.folderId = parentId
+    json.folderId = row.parentId
     json.mime = row.mime
     json.sizeBytes = row.sizeBytes
     json.contentHash = row.contentHash
@@ -32,4 +31,9 @@ export function itemJson (row, { can, sharedWith = row.sharedWith ?? 0, parentId
   }
 
   return json
+}
+
+/** The row for a recipient who cannot see its folder. Even a " (2)" would tell what else is there. */
+export function withoutFolder (row) {
+  return { ...row, parentId: null, name: row.typedName ?? row.name }
 }

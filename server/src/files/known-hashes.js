@@ -6,7 +6,7 @@ import { and, eq, isNull, notExists, sql } from 'drizzle-orm'
 import { prepared } from '#server/db/prepared.js'
 import { blobs } from '#server/db/schema/blobs.js'
 import { deletedHashes, items } from '#server/db/schema/items.js'
-import { keyset } from '#server/http/paging.js'
+import { selectPage } from '#server/http/paging.js'
 
 // Damaged content does not count, so a phone that still has it sends it again and repairs it.
 const selectStored = prepared('stored_hashes', (db) => selectAsked(db, and(
@@ -17,31 +17,32 @@ const selectStored = prepared('stored_hashes', (db) => selectAsked(db, and(
 const selectDeleted = prepared('deleted_hashes', (db) => selectAsked(db, hasRow(deletedHashes)))
 
 export async function knownHashes ({ db }, { caller, hashes }) {
-  async function among (asked, select) {
-    if (asked.length === 0) return new Set()
+  const stored = await findHashes(db, { select: selectStored, caller, hashes })
 
-    const [{ found }] = await select(db, { ownerUid: caller.uid, hashes: asked.join(',') })
-    return new Set(found?.split(','))
-  }
-
-  const stored = await among(hashes, selectStored)
-  const deleted = await among(hashes.filter((hash) => !stored.has(hash)), selectDeleted)
+  const others = hashes.filter((hash) => !stored.has(hash))
+  const deleted = await findHashes(db, { select: selectDeleted, caller, hashes: others })
 
   return { stored: [...stored], deleted: [...deleted] }
 }
 
-export async function listDeletedHashes ({ db }, { caller, cursor, limit }) {
-  const page = keyset({ columns: [deletedHashes.contentHash], order: 'asc', cursor, limit })
-
-  const rows = await db.select({ contentHash: deletedHashes.contentHash }).from(deletedHashes)
-    .where(and(eq(deletedHashes.ownerUid, caller.uid), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit)
-
-  return page.result(rows, (row) => [row.contentHash])
+export function listDeletedHashes ({ db }, { caller, ...page }) {
+  return selectPage(db.select({ contentHash: deletedHashes.contentHash }).from(deletedHashes), {
+    ...page,
+    where: eq(deletedHashes.ownerUid, caller.uid),
+    columns: [deletedHashes.contentHash],
+    order: 'asc',
+    valuesOf: (row) => [row.contentHash]
+  })
 }
 
 // The hashes travel as one text each way, since a thousand rows cost more to send than to find.
+async function findHashes (db, { select, caller, hashes }) {
+  if (hashes.length === 0) return new Set()
+
+  const [{ found }] = await select(db, { ownerUid: caller.uid, hashes: hashes.join(',') })
+  return new Set(found?.split(','))
+}
+
 function selectAsked (db, condition) {
   return db.select({ found: sql`string_agg(asked.hash, ',')` })
     .from(sql`unnest(string_to_array(${sql.placeholder('hashes')}, ',')) asked (hash)`)

@@ -2,12 +2,13 @@
 
 import { and, eq, isNull, sql } from 'drizzle-orm'
 
-import { requireAccess, rightsInside } from '#server/access/gate.js'
+import { requireAccess } from '#server/access/gate.js'
+import { rightsInside } from '#server/access/rights-inside.js'
 import { preparedList } from '#server/db/prepared.js'
 import { items } from '#server/db/schema/items.js'
 import { inOrder, pageOf, readCursor, rowsAfter } from '#server/http/paging.js'
 import { itemJson } from './item-json.js'
-import { LISTED_COLUMNS } from './listed-columns.js'
+import { listedColumns } from './listed-columns.js'
 
 // A name is unique in its folder, so it settles a tie as well as an id does.
 const SORTS = {
@@ -20,13 +21,14 @@ export async function listItems (services, { caller, folderId, sort, order, curs
   const { db } = services
   const access = await requireAccess(services, { caller, itemId: folderId, type: 'folder', need: 'open' })
 
+  const placeId = folderId ?? caller.uid
   const { fields, columns, queries } = SORTS[sort]
   const [lastType, ...lastValues] = cursor ? readCursor({ cursor, columns: [items.type, ...columns] }) : []
   const lastRow = Object.fromEntries(fields.map((field, index) => [field, lastValues[index]]))
 
   function rowsOfType (type) {
     const select = type === lastType ? queries[order].afterRow : queries[order].fromStart
-    return select(db, { ...lastRow, placeId: folderId ?? caller.uid, type, count: limit + 1 })
+    return select(db, { ...lastRow, placeId, callerUid: caller.uid, type, count: limit + 1 })
   }
 
   const [files, folders] = await Promise.all([
@@ -41,6 +43,7 @@ export async function listItems (services, { caller, folderId, sort, order, curs
   return { ...page, items: page.items.map((row) => itemJson(row, { can: rightsOver(row) })) }
 }
 
+// Each sort has four prepared queries: rising or falling, and from the start or after a row.
 function sortedBy (fields) {
   const columns = fields.map((field) => items[field])
   const values = fields.map(sql.placeholder)
@@ -59,7 +62,7 @@ function sortedBy (fields) {
 }
 
 function listingQuery (name, { orderBy, condition }) {
-  return preparedList(name, (db) => db.select(LISTED_COLUMNS).from(items)
+  return preparedList(name, (db) => db.select(listedColumns(sql.placeholder('callerUid'))).from(items)
     .where(and(
       eq(items.placeId, sql.placeholder('placeId')),
       eq(items.type, sql.placeholder('type')),

@@ -6,10 +6,11 @@ import { items } from '#server/db/schema/items.js'
 import { freeName } from './free-name.js'
 import { nameColumns } from './item-name.js'
 
-export async function placeItem (tx, { item, parentId = item.parentId, name = item.name, now }) {
-  const free = await freeName(tx, { ...item, parentId, name })
+/** Without a `parentId` the item keeps its place, and without a `typedName` its name. */
+export async function placeItem (tx, { item, parentId = item.parentId, typedName, now }) {
+  const name = await freeName(tx, { ...item, parentId, name: typedName ?? item.name })
 
   await tx.update(items)
-    .set({ parentId, ...nameColumns(free), updatedAt: new Date(now) })
+    .set({ parentId, typedName, ...nameColumns(name), updatedAt: new Date(now) })
     .where(eq(items.id, item.id))
 }

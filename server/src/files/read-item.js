@@ -17,12 +17,12 @@ export async function readItem (services, { caller, itemId, type }) {
   const [counted] = await services.db.select({ sharedWith: participantCount }).from(items)
     .where(eq(items.id, item.id))
 
-  return accessedItemJson(access, counted)
+  return seenItemJson(access, counted)
 }
 
-/** The item that the gate's answer is about. Nothing above the caller's share is named. */
-export function accessedItemJson ({ item, can, path, visibleParentId }, { sharedWith } = {}) {
-  const json = itemJson(item, { can, parentId: visibleParentId, sharedWith })
+/** The item that the gate's answer is about. A folder comes with its path. */
+export function seenItemJson ({ seenItem, can, path }, { sharedWith } = {}) {
+  const json = itemJson(seenItem, { can, sharedWith })
 
-  return item.type === 'folder' ? { ...json, path } : json
+  return seenItem.type === 'folder' ? { ...json, path } : json
 }

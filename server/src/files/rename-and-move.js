@@ -12,45 +12,36 @@ import { placeItem } from './place-item.js'
 import { readItem } from './read-item.js'
 
 /** An undefined `parentId` leaves the item where it is, and null moves it to the top. */
-export async function renameAndMove (services, { caller, itemId, type, name: typedName, parentId }) {
-  const subject = { caller, itemId, type }
-  const name = typedName === undefined ? undefined : checkedName({ name: typedName, type })
+export async function renameAndMove (services, { caller, itemId, type, name, parentId }) {
+  const request = { caller, itemId, type }
+  const typedName = name === undefined ? undefined : checkedName({ name, type })
 
-  let linksDisabled = 0
-  if (parentId === undefined) await renameItem(services, subject, { name })
-  else linksDisabled = await moveItem(services, subject, { parentId, name })
+  const change = parentId === undefined
+    ? await renameItem(services, request, { typedName })
+    : await moveItem(services, request, { parentId, typedName })
+  announceChange(services, change)
 
-  return { ...await readItem(services, subject), linksDisabled }
+  return { ...await readItem(services, request), linksDisabled: change.linksDisabled }
 }
 
-async function renameItem (services, subject, { name }) {
-  const item = await changeItem(services, { ...subject, need: 'rename' }, async ({ tx, access }) => {
-    await placeItem(tx, { item: access.item, name, now: services.clock.now() })
-    return access.item
-  })
+function renameItem (services, request, { typedName }) {
+  return changeItem(services, { ...request, need: 'rename' }, async ({ tx, access: { item } }) => {
+    await placeItem(tx, { item, typedName, now: services.clock.now() })
 
-  announceChange(services, item)
+    return { item, affectedUids: [], linksDisabled: 0 }
+  })
 }
 
-// Gives how many public links were disabled because the move took their files under a lock.
-async function moveItem (services, subject, { parentId, name }) {
-  const { clock, events } = services
+function moveItem (services, request, { parentId, typedName }) {
+  return changeItem(services, { ...request, need: 'move' }, async ({ tx, access: { item } }) => {
+    await requireDestination({ ...services, db: tx }, { caller: request.caller, item, parentId })
+    await placeItem(tx, { item, parentId, typedName, now: services.clock.now() })
 
-  const moved = await changeItem(services, { ...subject, need: 'move' }, async ({ tx, access: { item } }) => {
-    await requireDestination({ ...services, db: tx }, { caller: subject.caller, item, parentId })
-    await placeItem(tx, { item, parentId, name, now: clock.now() })
+    const linksDisabled = await settleLocks(tx, item)
+    const affectedUids = await recheckSharesAfterMove(tx, { item })
 
-    return {
-      item,
-      linksDisabled: await settleLocks(tx, { itemId: item.id }),
-      affectedUids: await recheckSharesAfterMove(tx, { item })
-    }
+    return { item, newParentId: parentId, affectedUids, linksDisabled }
   })
-
-  announceChange(services, moved.item, moved)
-  events.folderChanged({ ownerUid: moved.item.ownerUid, folderId: parentId })
-
-  return moved.linksDisabled
 }
 
 async function requireDestination (services, { caller, item, parentId }) {

@@ -10,7 +10,8 @@ import { PageQuery } from '#server/http/paging.js'
 import { route } from '#server/http/route.js'
 import { listOf } from '#server/http/schemas.js'
 import { listMonths, listPhotos } from './photos.js'
-import { listRecents, search } from './search.js'
+import { listRecents } from './recents.js'
+import { search } from './search.js'
 
 const MAX_QUERY_LENGTH = MAX_NAME_LENGTH.file
 

@@ -8,6 +8,7 @@ import { SECOND_MS } from '@khizana/common/time.js'
 
 import { createSocketServer } from '#server/events/routes.js'
 import { SettingError } from '#server/settings.js'
+import { refuseUnrouted } from './refuse-unrouted.js'
 
 const STOP_GRACE_MS = 8 * SECOND_MS
 const IDLE_CHECK_MS = 20
@@ -29,6 +30,7 @@ export async function listen ({ app, settings: { host, port } }) {
     websocket: { server: sockets },
     serverOptions: SERVER_OPTIONS
   })
+  refuseUnrouted(server)
 
   try {
     await once(server.listen(port, host), 'listening')

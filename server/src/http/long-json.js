@@ -1,8 +1,10 @@
-// Answers with a long piece of JSON. Given a string, Node measures it twice before it encodes it,
-// and with Arabic in it those passes take a quarter of a long page's time.
+// Answers with a long piece of JSON. A string with Arabic in it is held as UTF-16, and `transcode`
+// turns that into UTF-8 faster than a socket or a TextEncoder does.
 
-const encoder = new TextEncoder()
+import { transcode } from 'node:buffer'
 
 export function longJson (context, value) {
-  return context.body(encoder.encode(JSON.stringify(value)), 200, { 'Content-Type': 'application/json' })
+  const utf16 = Buffer.from(JSON.stringify(value), 'utf16le')
+
+  return context.body(transcode(utf16, 'utf16le', 'utf8'), 200, { 'Content-Type': 'application/json' })
 }

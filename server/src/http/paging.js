@@ -3,7 +3,7 @@
 
 import { z } from '@hono/zod-openapi'
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@khizana/common/limits.js'
-import { asc, desc, sql } from 'drizzle-orm'
+import { and, asc, desc, sql } from 'drizzle-orm'
 
 import { ApiError } from './api-error.js'
 
@@ -23,17 +23,22 @@ export const PageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE)
 })
 
-/** The clauses of one page. Together, `columns` must tell any two rows apart. */
-export function keyset ({ columns, order, cursor, limit }) {
-  return {
-    where: cursor ? rowsAfter({ columns, order, values: readCursor({ cursor, columns }) }) : undefined,
-    orderBy: inOrder({ columns, order }),
-    // The extra row shows whether another page follows.
-    limit: limit + 1,
-    result: (rows, valuesOf) => pageOf({ rows, limit, valuesOf })
-  }
+/**
+ * Runs a select for one page. Together, `columns` must tell any two rows apart, and `valuesOf(row)`
+ * gives a row's values in them.
+ */
+export async function selectPage (select, { where, columns, order, cursor, limit, valuesOf, toJson }) {
+  const values = cursor && readCursor({ cursor, columns })
+  const rows = await select
+    .where(and(where, cursor ? rowsAfter({ columns, order, values }) : undefined))
+    .orderBy(...inOrder({ columns, order }))
+    .limit(limit + 1)
+
+  const page = pageOf({ rows, limit, valuesOf })
+  return toJson ? { ...page, items: page.items.map(toJson) } : page
 }
 
+/** Select one row more than `limit`, which shows whether another page follows. */
 export function pageOf ({ rows, limit, valuesOf }) {
   if (rows.length <= limit) return { items: rows, nextCursor: null }
 

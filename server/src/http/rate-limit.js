@@ -12,7 +12,7 @@ export async function countAttempt ({ db, clock }, { rule, key }) {
   const lapsed = lte(rateLimits.resetsAt, new Date(now))
 
   const [{ attempts, resetsAt }] = await db.insert(rateLimits)
-    .values({ key: `${rule.name}:${key}`, attempts: 1, resetsAt: new Date(now + rule.windowMs) })
+    .values({ key: rowKey({ rule, key }), attempts: 1, resetsAt: new Date(now + rule.windowMs) })
     .onConflictDoUpdate({
       target: rateLimits.key,
       set: {
@@ -25,11 +25,16 @@ export async function countAttempt ({ db, clock }, { rule, key }) {
   if (attempts > rule.max) throw tooMany({ rule, resetsAt, now })
 }
 
+export async function takeBackAttempt ({ db }, { rule, key }) {
+  await db.update(rateLimits).set({ attempts: sql`${rateLimits.attempts} - 1` })
+    .where(eq(rateLimits.key, rowKey({ rule, key })))
+}
+
 // For a limit on failures: it refuses once they are used up, and counts nothing itself.
 export async function requireUnderLimit ({ db, clock }, { rule, key }) {
   const now = clock.now()
   const [spent] = await db.select().from(rateLimits).where(and(
-    eq(rateLimits.key, `${rule.name}:${key}`),
+    eq(rateLimits.key, rowKey({ rule, key })),
     gte(rateLimits.attempts, rule.max),
     gt(rateLimits.resetsAt, new Date(now))
   ))
@@ -39,6 +44,10 @@ export async function requireUnderLimit ({ db, clock }, { rule, key }) {
 
 export async function sweepRateLimits ({ db, clock }) {
   await db.delete(rateLimits).where(lte(rateLimits.resetsAt, new Date(clock.now())))
+}
+
+function rowKey ({ rule, key }) {
+  return `${rule.name}:${key}`
 }
 
 function tooMany ({ rule, resetsAt, now }) {

@@ -35,7 +35,7 @@ export async function createLink (services, { caller, fileId, expiresAt }) {
   })
 
   jobs.wake({ urgent: true })
-  events.toUser(caller.uid, { kind: 'linksChanged' })
+  events.linksChanged(caller.uid)
 
   return findOwnLink(services, { caller, id })
 }

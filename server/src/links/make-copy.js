@@ -1,8 +1,5 @@
 // The jobs that make the cleaned copy behind a public link. The original is only read.
 
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { and, eq, inArray } from 'drizzle-orm'
 
 import { blobs } from '#server/db/schema/blobs.js'
@@ -11,6 +8,7 @@ import { publicLinks } from '#server/db/schema/links.js'
 import { cleanVideo } from '#server/media/clean-video.js'
 import { lendContent } from '#server/media/lend-content.js'
 import { findOriginal } from '#server/media/original.js'
+import { withScratchFile } from '#server/media/scratch-file.js'
 import { UnreadableMedia } from '#server/media/unreadable-media.js'
 import { findContent } from '#server/storage/content.js'
 import { saveDerived } from '#server/storage/derived.js'
@@ -32,15 +30,10 @@ export async function makePublicVideo (services, { blobId, signal }) {
   if (!services.hasFfmpeg) throw new UnreadableMedia('A video cannot be cleaned without ffmpeg')
 
   const original = await findOriginal(services, blobId)
-  const folder = await mkdtemp(join(tmpdir(), 'khizana-video-'))
-  const path = join(folder, 'copy.mp4')
-
-  try {
+  await withScratchFile(async (path) => {
     await lendContent(services, original, (url) => cleanVideo({ url, path, signal }))
     await saveDerived(services, { blobId, kind: PUBLIC_COPY, mime: 'video/mp4', path })
-  } finally {
-    await rm(folder, { recursive: true, force: true })
-  }
+  })
 
   await tellOwner(services, blobId)
 }
@@ -57,5 +50,5 @@ export async function failLinks (services, { blobId }) {
 async function tellOwner ({ db, events }, blobId) {
   const [blob] = await db.select({ ownerUid: blobs.ownerUid }).from(blobs).where(eq(blobs.id, blobId))
 
-  if (blob) events.toUser(blob.ownerUid, { kind: 'linksChanged' })
+  if (blob) events.linksChanged(blob.ownerUid)
 }

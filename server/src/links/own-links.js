@@ -8,25 +8,24 @@ import { items } from '#server/db/schema/items.js'
 import { publicLinks } from '#server/db/schema/links.js'
 import { itemJson } from '#server/files/item-json.js'
 import { ApiError } from '#server/http/api-error.js'
-import { keyset } from '#server/http/paging.js'
+import { selectPage } from '#server/http/paging.js'
+import { participantCount } from '#server/shares/participant-count.js'
 import { inForceAt } from './in-force.js'
 import { PUBLIC_COPY } from './public-copy.js'
 
-export async function listLinks ({ db, clock, settings }, { caller, fileId, cursor, limit }) {
-  const page = keyset({ columns: [publicLinks.createdAt, publicLinks.id], order: 'desc', cursor, limit })
-
-  const rows = await selectLinks(db)
-    .where(and(
+export function listLinks ({ db, clock, settings }, { caller, fileId, ...page }) {
+  return selectPage(selectLinks(db), {
+    ...page,
+    where: and(
       eq(publicLinks.ownerUid, caller.uid),
       inForceAt(new Date(clock.now())),
-      fileId && eq(publicLinks.fileId, fileId),
-      page.where
-    ))
-    .orderBy(...page.orderBy)
-    .limit(page.limit)
-
-  const found = page.result(rows, ({ link }) => [link.createdAt, link.id])
-  return { ...found, items: found.items.map((row) => linkJson(row, settings)) }
+      fileId && eq(publicLinks.fileId, fileId)
+    ),
+    columns: [publicLinks.createdAt, publicLinks.id],
+    order: 'desc',
+    valuesOf: ({ link }) => [link.createdAt, link.id],
+    toJson: (row) => linkJson(row, settings)
+  })
 }
 
 export async function findOwnLink ({ db, settings }, { caller, id }) {
@@ -38,7 +37,7 @@ export async function findOwnLink ({ db, settings }, { caller, id }) {
 
 export async function disableLink (services, { caller, id }) {
   await services.db.update(publicLinks).set({ active: false }).where(isOwnLink({ caller, id }))
-  services.events.toUser(caller.uid, { kind: 'linksChanged' })
+  services.events.linksChanged(caller.uid)
 
   return findOwnLink(services, { caller, id })
 }
@@ -55,18 +54,18 @@ function selectLinks (db) {
   const copy = db.select().from(objects)
     .where(and(eq(objects.blobId, items.blobId), eq(objects.kind, PUBLIC_COPY)))
 
-  return db.select({ link: publicLinks, file: items, hasCopy: exists(copy) })
+  return db.select({ link: publicLinks, file: items, sharedWith: participantCount, hasCopy: exists(copy) })
     .from(publicLinks)
     .innerJoin(items, eq(items.id, publicLinks.fileId))
 }
 
-function linkJson ({ link: { failed, ...link }, file, hasCopy }, settings) {
+function linkJson ({ link: { failed, ...link }, file, sharedWith, hasCopy }, settings) {
   return {
     ...link,
     url: linkUrl(settings, link.slug),
     status: copyStatus({ failed, hasCopy }),
     // A disabled link's file may since have gone under a lock.
-    file: link.active ? itemJson(file, { can: ownerRights('file') }) : null
+    file: link.active ? itemJson(file, { can: ownerRights('file'), sharedWith }) : null
   }
 }
 

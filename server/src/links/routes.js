@@ -19,9 +19,10 @@ export function linkRoutes (services) {
     summary: 'Make a public link to a photo or video, or get its active one',
     body: NewLink,
     gives: LinkJson
-  }), async (context) => context.json(
-    await createLink(services, { caller: context.get('caller'), ...context.req.valid('json') })
-  ))
+  }), async (context) => {
+    const caller = context.get('caller')
+    return context.json(await createLink(services, { caller, ...context.req.valid('json') }))
+  })
 
   routes.openapi(route({
     method: 'get',
@@ -29,9 +30,10 @@ export function linkRoutes (services) {
     summary: 'List your links that are neither disabled nor expired, newest first',
     query: PageQuery.extend({ fileId: Id.optional() }),
     gives: listOf(LinkJson)
-  }), async (context) => context.json(
-    await listLinks(services, { caller: context.get('caller'), ...context.req.valid('query') })
-  ))
+  }), async (context) => {
+    const caller = context.get('caller')
+    return context.json(await listLinks(services, { caller, ...context.req.valid('query') }))
+  })
 
   routes.openapi(route({
     method: 'delete',
@@ -39,9 +41,10 @@ export function linkRoutes (services) {
     summary: 'Disable a link for good',
     params: IdParams,
     gives: LinkJson
-  }), async (context) => context.json(
-    await disableLink(services, { caller: context.get('caller'), ...context.req.valid('param') })
-  ))
+  }), async (context) => {
+    const caller = context.get('caller')
+    return context.json(await disableLink(services, { caller, ...context.req.valid('param') }))
+  })
 
   routes.route('/', visitorRoutes(services))
 

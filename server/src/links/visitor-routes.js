@@ -1,7 +1,7 @@
 // The addresses of a public link, open to anyone who has it.
 
-import { parse } from 'node:path/posix'
 import { OpenAPIHono } from '@hono/zod-openapi'
+import { splitExtension } from '@khizana/common/names.js'
 
 import { sendContent } from '#server/downloads/send-content.js'
 import { ApiError } from '#server/http/api-error.js'
@@ -61,5 +61,5 @@ export function visitorRoutes (services) {
 function copyName ({ name, copy }) {
   const [, subtype] = copy.mime.split('/')
 
-  return `${parse(name).name}.${subtype === 'jpeg' ? 'jpg' : subtype}`
+  return `${splitExtension(name).stem}.${subtype === 'jpeg' ? 'jpg' : subtype}`
 }

@@ -1,9 +1,9 @@
 // Finds the folder locks that stand between a request and an item.
 
-import { and, eq, isNotNull, isNull, notExists, notInArray, or, sql } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull, notExists, notInArray, or } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
-import { isAtOrAbove, lineageOf } from '#server/access/lineage.js'
+import { depthOf, isAnyAtOrAbove, isAtOrAbove } from '#server/access/lineage.js'
 import { items } from '#server/db/schema/items.js'
 import { ApiError } from '#server/http/api-error.js'
 import { unlockedFolderIds } from './grants.js'
@@ -27,7 +27,7 @@ export async function locksBeneath (db, folder) {
       isNull(items.trashId),
       isAtOrAbove(folder.id, items.parentId)
     ))
-    .orderBy(sql`cardinality(${lineageOf(items.id)})`)
+    .orderBy(depthOf(items.id))
 
   return locks.map(({ id }) => id)
 }
@@ -43,7 +43,7 @@ export async function outsideClosedLocks (services, caller) {
     isNotNull(lock.passwordHash),
     notInArray(lock.id, unlocked)
   ))
-  const isUnderOpenLock = sql`${lineageOf(items.parentId)} && ${sql.param(unlocked)}::uuid[]`
+  const isUnderOpenLock = isAnyAtOrAbove(unlocked, items.parentId)
 
   return or(eq(items.underLock, false), and(isUnderOpenLock, notExists(closedLocks)))
 }

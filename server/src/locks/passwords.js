@@ -26,26 +26,24 @@ export async function replacePassword (services, { caller, folderId, password, c
   if (folder.passwordHash) await checkPassword(services, { caller, folder, typed: currentPassword })
   const passwordHash = password === null ? null : await hashPassword(password)
 
-  const changed = await changeItem(services, request, async ({ tx, access }) => {
-    requireSamePassword({ checked: folder, current: access.item })
+  const change = await changeItem(services, request, async ({ tx, access: { item } }) => {
+    requireSamePassword({ checked: folder, current: item })
 
     await tx.update(items).set({ passwordHash }).where(eq(items.id, folderId))
     await endGrants(tx, folderId)
 
-    return {
-      linksDisabled: await settleLocks(tx, { itemId: folderId }),
-      affectedUids: await participantsAround(tx, access.item)
-    }
+    const linksDisabled = await settleLocks(tx, item)
+    return { item, linksDisabled, affectedUids: await participantsAround(tx, item) }
   })
 
-  announceChange(services, folder, changed)
+  announceChange(services, change)
 
-  return changed.linksDisabled
+  return change.linksDisabled
 }
 
 export async function unlockFolder (services, { caller, folderId, password }) {
   const folder = await requireLockInReach(services, { caller, folderId })
-  requirePassword(folder)
+  requireLocked(folder)
 
   await checkPassword(services, { caller, folder, typed: password })
 
@@ -59,7 +57,7 @@ export async function unlockFolder (services, { caller, folderId, password }) {
   })
 }
 
-export function requirePassword (folder) {
+export function requireLocked (folder) {
   if (!folder.passwordHash) throw new ApiError('invalid_request', { message: 'This folder has no password' })
 }
 

@@ -11,7 +11,7 @@ import { FolderJson } from '#server/files/schemas.js'
 import { PageQuery } from '#server/http/paging.js'
 import { route } from '#server/http/route.js'
 import { IdParams, listOf } from '#server/http/schemas.js'
-import { deleteUnread, listLockedFolders } from './locked-folders.js'
+import { deleteWithMailedCode, listLockedFolders } from './locked-folders.js'
 import { replacePassword, unlockFolder } from './passwords.js'
 
 const NewPassword = z.string()
@@ -66,7 +66,7 @@ export function lockRoutes (services) {
     params: IdParams,
     body: CodeProof
   }), async (context) => {
-    await deleteUnread(services, aboutFolder(context))
+    await deleteWithMailedCode(services, aboutFolder(context))
 
     return context.body(null, 204)
   })

@@ -5,7 +5,8 @@ import { and, eq, inArray, isNotNull, not } from 'drizzle-orm'
 import { devices } from '#server/db/schema/accounts.js'
 import { items } from '#server/db/schema/items.js'
 import { notifications, shares } from '#server/db/schema/shares.js'
-import { keyset } from '#server/http/paging.js'
+import { withoutFolder } from '#server/files/item-json.js'
+import { selectPage } from '#server/http/paging.js'
 
 /** Runs in the transaction that makes the share, and gives the push to send after it. */
 export async function recordShareReceived (tx, { caller, share, itemType }) {
@@ -36,23 +37,22 @@ export function sendPush ({ pushSender, log }, push) {
   pushSender.send(push).catch((error) => log.warn({ error }, 'a push could not be sent'))
 }
 
-export async function listNotifications ({ db }, { caller, cursor, limit }) {
-  const page = keyset({ columns: [notifications.arrival], order: 'desc', cursor, limit })
-
+export async function listNotifications ({ db }, { caller, ...page }) {
   // The name is read through the share, so it goes when the share ends or a lock covers the item.
-  const rows = await db.select({ notification: notifications, itemName: items.name }).from(notifications)
+  const select = db.select({ notification: notifications, share: shares, item: items }).from(notifications)
     .leftJoin(shares, eq(shares.id, notifications.shareId))
     .leftJoin(items, and(eq(items.id, shares.itemId), not(items.underLock)))
-    .where(and(eq(notifications.toUid, caller.uid), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit)
 
-  const listed = page.result(rows, ({ notification }) => [notification.arrival])
-  return {
-    items: listed.items.map(notificationJson),
-    nextCursor: listed.nextCursor,
-    unreadCount: await db.$count(notifications, isUnreadBy(caller))
-  }
+  const listed = await selectPage(select, {
+    ...page,
+    where: eq(notifications.toUid, caller.uid),
+    columns: [notifications.arrival],
+    order: 'desc',
+    valuesOf: ({ notification }) => [notification.arrival],
+    toJson: notificationJson
+  })
+
+  return { ...listed, unreadCount: await db.$count(notifications, isUnreadBy(caller)) }
 }
 
 /** Without `ids`, marks them all. */
@@ -65,8 +65,18 @@ function isUnreadBy (caller) {
   return and(eq(notifications.toUid, caller.uid), not(notifications.read))
 }
 
-function notificationJson ({ notification, itemName }) {
-  const { id, toUid, kind, shareId, fromName, read, createdAt, itemType, itemId } = notification
-
-  return { id, toUid, kind, shareId, fromName, read, createdAt, itemType, itemId, itemName }
+function notificationJson ({ notification, share, item }) {
+  return {
+    id: notification.id,
+    toUid: notification.toUid,
+    kind: notification.kind,
+    shareId: notification.shareId,
+    shareEnded: share === null,
+    fromName: notification.fromName,
+    itemType: notification.itemType,
+    itemId: notification.itemId,
+    itemName: item && withoutFolder(item).name,
+    read: notification.read,
+    createdAt: notification.createdAt
+  }
 }

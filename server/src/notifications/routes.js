@@ -14,6 +14,7 @@ const NotificationJson = z.object({
   toUid: Id,
   kind: z.literal('shareReceived'),
   shareId: Id,
+  shareEnded: z.boolean(),
   fromName: z.string(),
   itemType: ItemType,
   itemId: Id,

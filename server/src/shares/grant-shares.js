@@ -10,9 +10,9 @@ import { ApiError } from '#server/http/api-error.js'
 import { countAttempt } from '#server/http/rate-limit.js'
 import { recordShareReceived, sendPush } from '#server/notifications/notifications.js'
 import { releaseUploaders, withReshares } from './end-shares.js'
+import { requirePerson } from './find-person.js'
 import { findShare, requireManagedShare } from './find-share.js'
 import { peopleIn } from './participants.js'
-import { requirePerson } from './people.js'
 import { readShareJson } from './share-json.js'
 import { chooseSource, editCeiling, fitToType, isWithin } from './share-rules.js'
 
@@ -74,8 +74,8 @@ async function insertShare (tx, { caller, access, grantee, perms, now }) {
 }
 
 async function updateShare (tx, { caller, access, share, perms }) {
-  // A share keeps its source while that is enough. Its own reshares hold no more than the source
-  // does, so they are never chosen in its place, and no ring of shares can hold itself up.
+  // A reshare moves to another source only to gain what its present one cannot give. Its own
+  // descendants cannot give that either, so it never comes to depend on one of them.
   const source = share.sourceShareId && await findShare(tx, share.sourceShareId)
   const keepsSource = isWithin(perms, editCeiling({ caller, share, source }))
   const sourceShareId = keepsSource ? share.sourceShareId : requireSource({ access, perms }).id
@@ -99,7 +99,7 @@ async function takeFromReshares (tx, { share, lost }) {
 }
 
 function requireSource ({ access, perms }) {
-  const source = chooseSource({ heldShares: access.shares, perms })
+  const source = chooseSource({ heldShares: access.heldShares, perms })
   if (!source) throw new ApiError('no_access')
 
   return source

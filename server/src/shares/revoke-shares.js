@@ -6,9 +6,9 @@ import { and, eq } from 'drizzle-orm'
 import { shares } from '#server/db/schema/shares.js'
 import { inTransaction } from '#server/db/transaction.js'
 import { lockOwner } from '#server/files/lock-owner.js'
+import { blockSender } from './blocks.js'
 import { endShares } from './end-shares.js'
 import { requireManagedShare, requireReceivedShare } from './find-share.js'
-import { blockSender } from './people.js'
 
 export async function revokeShare (services, { caller, shareId }) {
   const { ownerUid } = await requireManagedShare(services.db, { caller, shareId })

@@ -5,9 +5,10 @@ import { OpenAPIHono, z } from '@hono/zod-openapi'
 import { PageQuery } from '#server/http/paging.js'
 import { route } from '#server/http/route.js'
 import { Id, IdParams, listOf } from '#server/http/schemas.js'
+import { listBlocks, unblockSender } from './blocks.js'
+import { lookUpPerson } from './find-person.js'
 import { editShare, shareItem } from './grant-shares.js'
 import { listIncoming, listParticipants } from './list-shares.js'
-import { listBlocks, lookUpPerson, unblockSender } from './people.js'
 import { leaveShare, revokeShare } from './revoke-shares.js'
 import {
   BlockJson, IncomingShareJson, ItemType, ParticipantJson, Perms, PersonJson, ShareJson, TypedPublicId

@@ -1,10 +1,9 @@
 // Reads shares together with the names that go with them, and shapes them for clients.
 
-import { eq, sql } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
-import { addUp } from '#server/access/rights.js'
-import { prepared } from '#server/db/prepared.js'
+import { permsOf } from '#server/access/rights.js'
 import { users } from '#server/db/schema/accounts.js'
 import { items } from '#server/db/schema/items.js'
 import { shares } from '#server/db/schema/shares.js'
@@ -14,9 +13,6 @@ const owner = alias(users, 'owner')
 const grantee = alias(users, 'grantee')
 const granter = alias(users, 'granter')
 const source = alias(shares, 'source')
-
-const selectShare = prepared('select_share', (db) => selectShares(db)
-  .where(eq(shares.id, sql.placeholder('shareId'))))
 
 export function selectShares (db, extraColumns = {}) {
   return db
@@ -39,7 +35,7 @@ export function selectShares (db, extraColumns = {}) {
 }
 
 export async function readShareJson (db, { caller, shareId }) {
-  const [row] = await selectShare(db, { shareId })
+  const [row] = await selectShares(db).where(eq(shares.id, shareId))
 
   return shareJson(row, caller)
 }
@@ -58,7 +54,7 @@ export function shareJson (row, caller) {
     granteePublicId: row.granteePublicId,
     grantedByUid: share.grantedByUid,
     grantedByName: row.grantedByName,
-    perms: addUp([share]),
+    perms: permsOf(share),
     canEdit: mayManage({ caller, share }),
     grantable: fitToType(editCeiling({ caller, share, source: row.source }), item.type),
     // A share that ends is deleted, so every one that can be read is in force.

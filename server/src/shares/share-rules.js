@@ -1,10 +1,8 @@
 // Who may give or change a share, and how much it may hold.
 
-import { PERMISSIONS, VIEW_ONLY } from '@khizana/common/permissions.js'
+import { ALL_PERMISSIONS, PERMISSIONS, VIEW_ONLY } from '@khizana/common/permissions.js'
 
-import { addUp } from '#server/access/rights.js'
-
-const EVERYTHING = Object.fromEntries(PERMISSIONS.map((permission) => [permission, true]))
+import { addUp, permsOf } from '#server/access/rights.js'
 
 // Nothing can be uploaded into a file.
 export function fitToType (perms, type) {
@@ -22,18 +20,18 @@ export function mayManage ({ caller, share }) {
 /** The most that the caller can make this share hold while it keeps its source. */
 export function editCeiling ({ caller, share, source }) {
   if (!mayManage({ caller, share })) return VIEW_ONLY
-  if (!source) return EVERYTHING
+  if (!source) return ALL_PERMISSIONS
 
   // A granter who has since lost the right to reshare can only take permissions away.
   const mayWiden = caller.uid === share.ownerUid || source.reshare
-  return addUp([mayWiden ? source : share])
+  return permsOf(mayWiden ? source : share)
 }
 
 /** The permissions that the caller could put in a new share of the item that `access` is about. */
 export function grantCeiling (access) {
-  if (access.isOwner) return EVERYTHING
+  if (access.isOwner) return ALL_PERMISSIONS
 
-  return addUp(access.shares.filter((share) => share.reshare))
+  return addUp(access.heldShares.filter((share) => share.reshare))
 }
 
 /** The oldest of a person's shares that alone allows a reshare with these permissions. */

@@ -21,9 +21,10 @@ export function shortLinkRoutes (services) {
     summary: 'Shorten a web address. The same address gives you the same link',
     body: z.object({ url: z.string() }),
     gives: ShortLinkJson
-  }), async (context) => context.json(
-    await shorten(services, { caller: context.get('caller'), ...context.req.valid('json') })
-  ))
+  }), async (context) => {
+    const caller = context.get('caller')
+    return context.json(await shorten(services, { caller, ...context.req.valid('json') }))
+  })
 
   routes.openapi(route({
     method: 'get',

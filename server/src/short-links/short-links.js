@@ -1,6 +1,7 @@
 // Short links. The server only stores a target and points at it, and never fetches it.
 
 import { hash } from 'node:crypto'
+
 import { MINUTE_MS } from '@khizana/common/time.js'
 import { tidyWebAddress, webAddressProblem } from '@khizana/common/web-address.js'
 import { and, eq, sql } from 'drizzle-orm'

@@ -8,7 +8,7 @@ import { changeItem } from '#server/access/change-item.js'
 import { users } from '#server/db/schema/accounts.js'
 import { deletedHashes, items, trashEntries } from '#server/db/schema/items.js'
 import { announceChange } from '#server/files/announce-change.js'
-import { accessedItemJson } from '#server/files/read-item.js'
+import { seenItemJson } from '#server/files/read-item.js'
 import { subtreeIds } from '#server/files/subtree.js'
 import { disableHiddenLinks } from '#server/links/disable-links.js'
 import { endSharesOfTrashed } from '#server/shares/end-shares.js'
@@ -17,7 +17,7 @@ import { trimTrash } from './trim.js'
 export async function deleteItem (services, { caller, itemId, type, ignoreLocks }) {
   const request = { caller, itemId, type, need: 'delete', ignoreLocks }
 
-  const deleted = await changeItem(services, request, async ({ tx, owner, access }) => {
+  const { json, change } = await changeItem(services, request, async ({ tx, owner, access }) => {
     const { item, isOwner, ownerUid } = access
     const sizeBytes = await markTrashed(tx, item)
 
@@ -38,13 +38,12 @@ export async function deleteItem (services, { caller, itemId, type, ignoreLocks 
     const linksDisabled = await disableHiddenLinks(tx, { ownerUid })
     await trimTrash(tx, owner)
 
-    return { access, affectedUids, linksDisabled }
+    return { json: seenItemJson(access), change: { item, affectedUids, linksDisabled } }
   })
 
-  const { item } = deleted.access
-  announceChange(services, item, deleted)
+  announceChange(services, change)
 
-  return accessedItemJson({ ...deleted.access, item: { ...item, trashId: item.id } })
+  return { ...json, deleted: true }
 }
 
 // Gives the size of the files that it marked.

@@ -5,27 +5,27 @@ import { and, eq, not } from 'drizzle-orm'
 import { ownerRights } from '#server/access/rights.js'
 import { items, trashEntries } from '#server/db/schema/items.js'
 import { itemJson } from '#server/files/item-json.js'
-import { keyset } from '#server/http/paging.js'
+import { selectPage } from '#server/http/paging.js'
 import { outsideClosedLocks } from '#server/locks/closed-locks.js'
 import { isExpired, TRASH_MS } from './purge.js'
 
-export async function listTrash (services, { caller, cursor, limit }) {
+export async function listTrash (services, { caller, ...page }) {
   const { db, clock } = services
-  const page = keyset({ columns: [trashEntries.deletedAt, trashEntries.id], order: 'desc', cursor, limit })
-
-  const rows = await db.select({ entry: trashEntries, item: items }).from(trashEntries)
+  const select = db.select({ entry: trashEntries, item: items }).from(trashEntries)
     .innerJoin(items, eq(items.id, trashEntries.id))
-    .where(and(
+
+  return selectPage(select, {
+    ...page,
+    where: and(
       eq(trashEntries.ownerUid, caller.uid),
       not(isExpired(clock)),
-      await outsideClosedLocks(services, caller),
-      page.where
-    ))
-    .orderBy(...page.orderBy)
-    .limit(page.limit)
-
-  const result = page.result(rows, ({ entry }) => [entry.deletedAt, entry.id])
-  return { ...result, items: result.items.map(entryJson) }
+      await outsideClosedLocks(services, caller)
+    ),
+    columns: [trashEntries.deletedAt, trashEntries.id],
+    order: 'desc',
+    valuesOf: ({ entry }) => [entry.deletedAt, entry.id],
+    toJson: entryJson
+  })
 }
 
 function entryJson ({ entry, item }) {

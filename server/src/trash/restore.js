@@ -1,9 +1,9 @@
 // Brings a deletion back from Trash. Its shares and links stay ended.
 
-import { and, desc, eq, inArray, isNotNull, isNull, not, or, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNotNull, isNull, not, or } from 'drizzle-orm'
 
 import { changeItem } from '#server/access/change-item.js'
-import { isAtOrAbove, lineageOf } from '#server/access/lineage.js'
+import { depthOf, isAtOrAbove } from '#server/access/lineage.js'
 import { deletedHashes, items, trashEntries } from '#server/db/schema/items.js'
 import { requireDepth } from '#server/files/depth.js'
 import { placeItem } from '#server/files/place-item.js'
@@ -31,7 +31,7 @@ export async function restoreItem (services, { caller, itemId }) {
     await placeItem(tx, { item, parentId, now: clock.now() })
     await returnToBackup(tx, item)
     await tx.update(items).set({ trashId: null }).where(eq(items.trashId, itemId))
-    await settleLocks(tx, { itemId })
+    await settleLocks(tx, item)
 
     return { type: item.type, folderId: parentId }
   })
@@ -40,7 +40,7 @@ export async function restoreItem (services, { caller, itemId }) {
   return readItem(services, { caller, itemId, type })
 }
 
-// Its old folder. If that is gone, the top, unless that would lift it out of a lock that still stands.
+// Its old folder. If that is gone, the nearest locked folder that was above it, or else the top.
 async function placeToReturnTo (tx, item) {
   const [nearest] = await tx.select({ id: items.id }).from(items)
     .where(and(
@@ -48,7 +48,7 @@ async function placeToReturnTo (tx, item) {
       isNull(items.trashId),
       or(eq(items.id, item.parentId), isNotNull(items.passwordHash))
     ))
-    .orderBy(desc(sql`cardinality(${lineageOf(items.id)})`))
+    .orderBy(desc(depthOf(items.id)))
     .limit(1)
 
   return nearest?.id ?? null

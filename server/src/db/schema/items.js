@@ -20,6 +20,8 @@ export const items = pgTable('items', {
   // The parent, or the owner for an item at the top, so that one index serves both.
   placeId: uuid().notNull().generatedAlwaysAs(sql`coalesce(parent_id, owner_uid)`),
   name: sortedText().notNull(),
+  // The name as typed at the last rename, before any " (2)". Null if it was never renamed.
+  typedName: text(),
   nameKey: text().notNull(),
   searchKey: text().notNull(),
   passwordHash: text(),

@@ -5,9 +5,9 @@ import { html } from 'hono/html'
 import { frame } from './frame.js'
 
 const NOT_FOUND = { title: 'غير موجود', detail: html`<span lang="en">not found</span>` }
-const TOO_MANY = { title: 'محاولات كثيرة', detail: 'انتظر دقيقة، ثم افتح الرابط من جديد.' }
+const TOO_MANY = { title: 'طلبات كثيرة', detail: 'انتظر دقيقة، ثم افتح الرابط من جديد.' }
 const PREPARING = { title: 'الرابط قيد التجهيز', detail: 'ستُحدَّث هذه الصفحة تلقائيًا حين يصبح جاهزًا.' }
-const UNAVAILABLE = { title: 'الخدمة غير متاحة الآن', detail: 'حاول مرة أخرى بعد قليل.' }
+const UNAVAILABLE = { title: 'الخدمة غير متاحة الآن', detail: 'أعد المحاولة بعد قليل.' }
 
 export function errorPage ({ code, retryAfter }) {
   const notice = noticeFor({ code, retryAfter })

@@ -2,6 +2,7 @@
 
 import { hash } from 'node:crypto'
 import { readFileSync } from 'node:fs'
+
 import { html, raw } from 'hono/html'
 
 export const SITE_NAME = 'خِزانة'

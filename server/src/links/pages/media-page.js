@@ -10,7 +10,7 @@ export function mediaPage ({ url, slug, name, isVideo }) {
     <meta property="og:locale" content="ar_AR">
     <meta property="og:type" content="${isVideo ? 'video.other' : 'website'}">
     <meta property="og:title" content="${name}">
-    <meta property="og:description" content="${isVideo ? 'مقطع فيديو' : 'صورة'} على ${SITE_NAME}">
+    <meta property="og:description" content="${isVideo ? 'مقطع فيديو' : 'صورة'} في ${SITE_NAME}">
     <meta property="og:url" content="${url}">
     <meta property="og:image" content="${url}/poster">
     <meta name="twitter:card" content="summary_large_image">
