@@ -5,11 +5,11 @@ import { networkChanged } from './connection/slice.js'
 import { createSession } from './session/session.js'
 import { signedOut } from './session/slice.js'
 import { createStore } from './store.js'
+import { whenActive } from './when-active.js'
 
 export function createCore ({ device }) {
   const store = createStore()
-  const api = createApi({ device })
-  const session = createSession({ device, store, api })
+  const session = createSession({ device, store, api: createApi({ device }) })
   let starting = null
   let stopWatchingNetwork = null
 
@@ -26,8 +26,8 @@ export function createCore ({ device }) {
     }
   }
 
-  // A locked phone may refuse its keychain to an app that the system started. Sign-in would then
-  // meet whoever opens the app, and signing in again would erase their offline files.
+  // A locked phone may refuse its keychain to an app started in the background, so it is read again
+  // once the app is opened. Giving up would show Sign-in, and a new sign-in erases offline files.
   async function restoreOnceSeen () {
     await whenActive(device.appState)
     await session.restore()
@@ -44,18 +44,5 @@ export function createCore ({ device }) {
     await session.stop()
   }
 
-  return { device, store, api, session, account: session.account, start: startOnce, stop }
-}
-
-function whenActive (appState) {
-  if (appState.current() === 'active') return
-
-  return new Promise((resolve) => {
-    const unsubscribe = appState.subscribe((state) => {
-      if (state !== 'active') return
-
-      unsubscribe()
-      resolve()
-    })
-  })
+  return { device, store, session, account: session.account, start: startOnce, stop }
 }

@@ -1,10 +1,12 @@
-// The texts of the gallery backup: its screen, its strip, its albums and its notification.
+// The texts of the gallery backup: its screen, its strip and its notification.
 
+import { connectionStrings, WIFI } from './connection.js'
 import { formatTimeSpan } from './dates.js'
-import { formatNumber, isolateLtr } from './format.js'
+import { errorText } from './errors.js'
+import { formatNumber } from './format.js'
 import { plural } from './plural.js'
 
-const WIFI = isolateLtr('Wi-Fi')
+const paused = (reason) => `متوقف مؤقتًا: ${reason}`
 
 export const backupStrings = {
   title: 'نسخ المعرض احتياطيًا',
@@ -14,22 +16,25 @@ export const backupStrings = {
     scanning: 'جارٍ فحص المعرض',
     scanFailed: 'تعذّرت قراءة المعرض',
     running: 'جارٍ النسخ الاحتياطي',
-    offline: 'متوقف مؤقتًا: بانتظار الاتصال',
-    serverDown: 'متوقف مؤقتًا: بانتظار الخادم',
-    needsWifi: `متوقف مؤقتًا: بانتظار شبكة ${WIFI}`,
-    storageFull: 'متوقف مؤقتًا: مساحة التخزين ممتلئة',
-    incomplete: 'لم تُنسخ بعض الملفات',
+    offline: paused(connectionStrings.waiting),
+    serverDown: paused(connectionStrings.waitingForServer),
+    needsWifi: paused(connectionStrings.waitingForWifi),
+    storageFull: errorText({ code: 'storage_full' }),
     done: 'اكتمل النسخ الاحتياطي'
   },
   hints: {
     off: 'شغّله لتبقى صورك ومقاطع الفيديو محفوظة حتى لو ضاع الهاتف.',
+    denied: 'اسمح بالوصول إلى الصور ومقاطع الفيديو من إعدادات الهاتف، فيبدأ النسخ حين تعود.',
+    scanFailed: 'لم يكتمل الفحص، وقد تكون في المعرض صور لم تُنسخ بعد.',
     offline: 'يُستأنف النسخ تلقائيًا عند عودة الاتصال.',
     serverDown: 'الخادم لا يستجيب الآن. يُستأنف النسخ تلقائيًا حين يعود.',
-    needsWifi: `تتصل الآن ببيانات الهاتف أو بشبكة محدودة. للنسخ عبرها أوقف خيار «عبر ${WIFI} فقط».`,
-    storageFull: 'احذف ما لا تحتاج إليه من ملفاتك، فيُستأنف النسخ تلقائيًا.'
+    needsWifi: `اتصالك الآن عبر بيانات الهاتف أو شبكة محدودة. لتنسخ عبره، أوقف خيار «عبر ${WIFI} فقط».`,
+    storageFull: 'احذف ما لا تحتاج إليه من ملفاتك، فيُستأنف النسخ تلقائيًا.',
+    incomplete: 'تجد السبب في القائمة أدناه.'
   },
   doneWithSelected: 'نُسخت الصور المحددة فقط',
-  turnOn: 'تشغيل',
+  nothingToCopy: 'لا توجد صور لنسخها',
+  setUp: 'إعداد',
   copied: 'تم نسخ',
   progress: 'تقدّم النسخ الاحتياطي',
   ofTotal: (totalCount) => `من ${formatNumber(totalCount)}`,
@@ -44,13 +49,11 @@ export const backupStrings = {
   noMobileData: 'لا تُستخدم بيانات الهاتف',
   usesMobileData: 'قد تُستخدم بيانات الهاتف',
   recheck: 'التحقق من النسخ الاحتياطي',
-  rechecking: 'جارٍ التحقق…',
-  recheckDetail: 'يجري كل أسبوع، ويعيد رفع ما ينقص في الخادم',
+  rechecking: 'جارٍ التحقق',
+  recheckDetail: 'يجري أسبوعيًا، ويعيد نسخ أي ملف ناقص',
   rechecked: 'اكتمل التحقق من النسخ الاحتياطي',
 
-  denied: 'لا يمكن نسخ المعرض دون إذن الوصول إلى الصور ومقاطع الفيديو. امنح الإذن من إعدادات الهاتف.',
-  scanFailed: 'لم يكتمل فحص المعرض، وقد تكون فيه صور لم تُنسخ بعد.',
-  limited: 'سمحت بالوصول إلى صور محددة فقط، ولن يُنسخ غيرها ولا ما تلتقطه لاحقًا.',
+  limited: 'الإذن مقصور على صور محددة، فلن يُنسخ غيرها ولا ما تلتقطه لاحقًا.',
   allowAll: 'السماح بكل الصور',
   chooseMore: 'تحديد صور أخرى',
   iosLimits: 'تُنسخ الصورة الحية دون حركتها، وتُنسخ الصورة المعدّلة بشكلها الحالي دون أصلها.',
@@ -69,15 +72,5 @@ export const backupStrings = {
     few: 'تعذّر نسخ # ملفات',
     many: 'تعذّر نسخ # ملفًا',
     other: 'تعذّر نسخ # ملف'
-  }),
-
-  albums: 'الألبومات',
-  allAlbums: 'كل الألبومات',
-  allAlbumsDetail: 'ومنها ما يُنشأ لاحقًا',
-  chooseAnAlbum: 'اختر ألبومًا واحدًا على الأقل',
-  noAlbums: 'لا توجد ألبومات',
-  noAlbumsHint: 'تظهر هنا الألبومات التي تنشئها في المعرض',
-  albumCount: (count) => plural(count, {
-    one: 'ألبوم واحد', two: 'ألبومان', few: '# ألبومات', many: '# ألبومًا', other: '# ألبوم'
   })
 }

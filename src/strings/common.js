@@ -19,8 +19,6 @@ export const common = {
   share: 'مشاركة',
 
   loadFailed: 'تعذّر التحميل',
-  offlineBanner: 'أنت دون اتصال. يمكنك تصفّح المحفوظ فقط.',
-  staleBanner: 'تعذّر الوصول إلى الخادم.\nقد يكون ما تراه قديمًا.',
   offlineTitle: 'لا يوجد اتصال',
   offlineHint: 'سيظهر المحتوى حين يعود الاتصال.',
   noAccessHint: 'ربما حُذف هذا العنصر أو أُلغيت مشاركته معك.',

@@ -7,10 +7,10 @@ export const photosStrings = {
   jumpFrom: (month) => `${formatMonth(month)}، الانتقال إلى شهر آخر`,
   selectMonth: 'تحديد الشهر',
   selectAllOf: (month) => `تحديد كل صور ${formatMonth(month)}`,
-  waiting: 'بانتظار النسخ الاحتياطي',
+  waiting: 'لم تُنسخ بعد',
+  loadAgain: 'إعادة محاولة تحميل الصور',
   emptyTitle: 'لا توجد صور بعد',
   emptyHint: 'شغّل النسخ الاحتياطي لتظهر هنا صورك ومقاطع الفيديو.',
-  backingUpTitle: 'لم تُنسخ أي صورة بعد',
   backingUpHint: 'تظهر هنا صورك ومقاطع الفيديو فور نسخها.',
   startBackup: 'إعداد النسخ الاحتياطي'
 }

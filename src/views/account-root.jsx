@@ -1,5 +1,5 @@
-// Everything that a signed-in account sees. Where the person is stays outside the app lock, and
-// all that is drawn stands inside it.
+// Everything that a signed-in account sees. The app lock unmounts the pages, so the list of open
+// ones is kept above it, and an unlock returns to the same page.
 
 import { QueryClientProvider } from '@tanstack/react-query'
 import { NativeRouter } from 'react-router-native'

@@ -1,7 +1,7 @@
 // The app's root view. It is handed a core, and shows Sign-in or the signed-in account.
 
 import { QueryClientProvider } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -14,32 +14,39 @@ import { colors } from '#styles/tokens.js'
 import { AccountRoot } from './account-root.jsx'
 import { ErrorBoundary } from './components/error-boundary.jsx'
 import { CoreContext, useCore } from './hooks/use-core.js'
-import { Launch } from './navigation/use-deep-links.js'
+import { LaunchLinkFollowed } from './navigation/use-deep-links.js'
 import { SignInPage } from './pages/sign-in/sign-in-page.jsx'
 
 export function Root ({ core }) {
-  const [launch] = useState({})
+  const launchLinkFollowed = useRef(false)
 
   useEffect(() => { core.start() }, [core])
 
-  // Android draws edge to edge and no longer shrinks the window for the keyboard, so both pad.
   return (
     <CoreContext value={core}>
       <StoreProvider store={core.store}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.ground}>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar barStyle='light-content' />
-            <KeyboardAvoidingView behavior='padding' style={styles.fill}>
-              <View style={styles.fill}>
-                <ErrorBoundary>
-                  <Launch value={launch}><Session /></Launch>
-                </ErrorBoundary>
-              </View>
-            </KeyboardAvoidingView>
-          </PaperProvider>
-        </SafeAreaProvider>
+        <LaunchLinkFollowed value={launchLinkFollowed}>
+          <Ground>
+            <ErrorBoundary><Session /></ErrorBoundary>
+          </Ground>
+        </LaunchLinkFollowed>
       </StoreProvider>
     </CoreContext>
+  )
+}
+
+// Android draws edge to edge and, like iOS, leaves it to the app to make room for the keyboard.
+// The inner view is what shrinks: what is placed absolutely would ignore the padding.
+function Ground ({ children }) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.ground}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar barStyle='light-content' />
+        <KeyboardAvoidingView behavior='padding' style={styles.fill}>
+          <View style={styles.fill}>{children}</View>
+        </KeyboardAvoidingView>
+      </PaperProvider>
+    </SafeAreaProvider>
   )
 }
 

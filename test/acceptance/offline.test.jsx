@@ -47,7 +47,7 @@ test('check 10: a PDF kept offline is drawn in airplane mode, under the offline 
   await app.restart()
   await app.press('تذكرة.pdf')
 
-  await app.see('صفحة 1 من 1')
+  await app.see('الصفحة 1 من 1')
   await app.see(/أنت دون اتصال/)
   expect(await (await openedPage).inkOnFirstPage()).toBeCloseTo(0.5, 1)
 })

@@ -4,10 +4,8 @@ import { fireEvent, waitFor } from '@testing-library/react-native'
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { photo } from '#test/support/pictures.js'
+import '#test/support/still-gallery.jsx'
 import { upload } from '#test/support/uploads.js'
-
-jest.mock('react-native-gesture-handler', () => require('#test/support/still-gallery.jsx'))
-jest.mock('react-native-zoom-toolkit', () => require('#test/support/still-gallery.jsx'))
 
 const server = serverForThisFile({ worker: true })
 
@@ -62,6 +60,21 @@ test('photos stand under the month they were taken, and one from another device 
 
   await app.see('ديسمبر 2024')
   await app.control('جديدة.jpg')
+})
+
+test('a month that failed to load is fetched again from its empty tile', async () => {
+  const owner = await server.signUp()
+  await addPhoto(owner, { name: 'عيد.jpg' })
+  const app = await openApp({ server, email: owner.email })
+  const failure = () => new Response('{}', { status: 500, headers: { 'Error-Code': 'internal_error' } })
+  const mend = app.controls.network.intercept(({ path }, send) => path === '/photos' ? failure() : send())
+  await app.press('الصور')
+  const tile = await app.control('إعادة محاولة تحميل الصور')
+
+  mend()
+  fireEvent.press(tile)
+
+  expect(await app.control('عيد.jpg')).toBeVisible()
 })
 
 test('of 100,000 photos, only those on screen are mounted or fetched', async () => {
@@ -133,7 +146,7 @@ test('a photo that waits for Wi-Fi already shows', async () => {
 
   app.account().backup.turnOn()
 
-  expect(await app.control('بانتظار النسخ الاحتياطي')).toBeVisible()
+  expect(await app.control('لم تُنسخ بعد')).toBeVisible()
 })
 
 test("an upload's progress draws no photo again", async () => {

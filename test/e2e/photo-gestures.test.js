@@ -1,4 +1,4 @@
-// Swiping and zooming in the Viewer, with the real gesture libraries.
+// Swiping, zooming and pulling in the Viewer, with the real gesture libraries.
 
 import { after, test } from 'node:test'
 
@@ -18,12 +18,12 @@ const owner = await preview.server.signUp()
 for (const seed of [1, 2]) await upload(owner, { name: `${seed}.jpg`, bytes: await photo({ seed }) })
 
 async function openFirstPhoto () {
-  const { page, press } = await preview.openPhone({ email: owner.email, width: WIDTH })
+  const { page, press, see } = await preview.openPhone({ email: owner.email, width: WIDTH })
   const boxOf = (name) => page.getByRole('img', { name }).first().boundingBox()
   await press('1.jpg')
   await eventually(async () => expect((await boxOf('2.jpg')).x).toBeLessThan(-WIDTH))
 
-  return { mouse: page.mouse, boxOf }
+  return { mouse: page.mouse, boxOf, see }
 }
 
 test('a swipe to the right brings in the next photo, as an Arabic page turns', async () => {
@@ -43,4 +43,15 @@ test('a double tap enlarges the photo', async () => {
   await mouse.dblclick(WIDTH / 2, 400)
 
   await eventually(async () => expect((await boxOf('1.jpg')).width).toBeGreaterThan(2 * WIDTH))
+})
+
+test('pulling the photo down leaves the Viewer', async () => {
+  const { mouse, see } = await openFirstPhoto()
+
+  await mouse.move(WIDTH / 2, 300)
+  await mouse.down()
+  await mouse.move(WIDTH / 2, 600, { steps: 8 })
+  await mouse.up()
+
+  await see('المساحة المستخدمة')
 })

@@ -1,15 +1,10 @@
-// The server's calls for public links and short links.
+// The calls for public links and short links.
 
-export function linkCalls (client) {
+export function linkCalls ({ request }) {
   return {
-    list: ({ fileId, cursor, signal }) =>
-      client.request({ method: 'GET', path: '/links', query: { fileId, cursor }, signal }),
-
-    create: ({ fileId, expiresAt }) =>
-      client.request({ method: 'POST', path: '/links', body: { fileId, expiresAt } }),
-
-    disable: ({ id }) => client.request({ method: 'DELETE', path: `/links/${id}` }),
-
-    shorten: ({ url }) => client.request({ method: 'POST', path: '/short', body: { url } })
+    list: ({ fileId, cursor, signal }) => request({ path: '/links', query: { fileId, cursor }, signal }),
+    create: ({ fileId, expiresAt }) => request({ method: 'POST', path: '/links', body: { fileId, expiresAt } }),
+    disable: ({ id }) => request({ method: 'DELETE', path: `/links/${id}` }),
+    shorten: ({ url }) => request({ method: 'POST', path: '/short', body: { url } })
   }
 }

@@ -20,15 +20,16 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
 
   let subscriptions = []
   let stopped = false
-  let phone = null
+  let sensorState = null
   let leftAt = null
   let openPrompt = null
   let promptIsDue = false
-  // So that a broken sensor shuts nobody out. It ends with the first minute away.
+  // From a sign-in until the first minute away, the phone's passcode opens the lock too. That is
+  // the way in for someone whose sensor has broken.
   let passcodePasses = justSignedIn
 
   async function start () {
-    await checkPhone()
+    await checkSensor()
     subscriptions = [
       appState.subscribe(onAppState),
       store.subscribe(followSetting),
@@ -49,15 +50,15 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
     if (!stopped) store.dispatch(appLockChanged(changes))
   }
 
-  async function checkPhone () {
-    phone = await sensor.check()
-    change({ enrolled: phone.enrolled })
+  async function checkSensor () {
+    sensorState = await sensor.check()
+    change({ enrolled: sensorState.enrolled })
     followSetting()
   }
 
   function followSetting () {
     const user = store.getState().session.user ?? userAtOpening
-    const enabled = Boolean(user.biometricLock) && phone.canLock
+    const enabled = Boolean(user.biometricLock) && sensorState.canLock
 
     if (enabled !== current().enabled) change({ enabled })
   }
@@ -86,17 +87,18 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
     const awayMs = clock.now() - leftAt
     leftAt = null
 
+    // A clock that was set back could hide any length of time.
     if (awayMs > MAX_AWAY_MS || awayMs < 0) {
       passcodePasses = false
       if (current().enabled) lock()
     }
     change({ away: false })
-    checkPhone().catch(report)
+    checkSensor().catch(report)
   }
 
   function recognise (title) {
     openPrompt ??= biometrics
-      .confirm({ title, allowPasscode: passcodePasses || phone.unsure })
+      .confirm({ title, allowPasscode: passcodePasses || sensorState.unsure })
       .finally(() => { openPrompt = null })
 
     return openPrompt
@@ -106,10 +108,10 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
     promptIsDue = false
     const recognised = await recognise(appLockStrings.unlockPrompt)
     change({ locked: !recognised, failed: !recognised })
-    if (!recognised || !phone.unsure) return
+    if (!recognised || !sensorState.unsure) return
 
     await sensor.settleAfterPasscode()
-    await checkPhone()
+    await checkSensor()
   }
 
   // Turning it on asks too, so that nobody locks the app behind a face that is not theirs.

@@ -1,5 +1,5 @@
-// Whether this phone can be held to the app lock. A phone that has had biometrics always can: iOS
-// reports none after five failed tries, and that must not open the app.
+// Whether the app lock applies on this phone. Once a phone has shown biometrics it always does,
+// because iOS reports none after five failed tries, and that must not open the app.
 
 const KEY = 'hasBiometrics'
 

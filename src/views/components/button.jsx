@@ -16,15 +16,19 @@ const KINDS = {
   dangerText: { frame: 'bare', tone: 'error', variant: 'label' }
 }
 
-export function Button ({ label, onPress, kind = 'primary', busy, disabled, accessibilityLabel, style }) {
-  const { frame, tone, variant } = KINDS[kind]
+// Dark text on a dimmed accent cannot be read, so a primary button turns grey instead.
+const GREYED = { frame: 'greyed', tone: 'secondary', variant: 'body' }
+
+export function Button ({ label, onPress, kind = 'primary', busy, disabled = false, accessibilityLabel, style }) {
+  const greyed = disabled && kind === 'primary'
+  const { frame, tone, variant } = greyed ? GREYED : KINDS[kind]
 
   return (
     <Touchable
       label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      dimmed={Boolean(disabled)}
+      dimmed={disabled && !greyed}
       onPress={() => onPress()}
       style={[styles.button, styles[frame], style]}
     >
@@ -47,6 +51,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden'
   },
   filled: { backgroundColor: colors.accent },
+  greyed: { backgroundColor: colors.hairline },
   outlined: { borderWidth: sizes.hairline, borderColor: colors.outline },
   bare: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 }

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
-  // Unlike a text's, an input's left and right are not swapped in a right-to-left layout.
+  // A right-to-left layout swaps `textAlign` for a Text, but not for a TextInput.
   input: {
     flex: 1,
     minWidth: 0,

@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native'
 import { colors, sizes, space } from '#styles/tokens.js'
 
 import { ProgressBar } from './progress-bar.jsx'
-import { Text } from './text.jsx'
+import { Framed, Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
 export function ProgressStrip ({ title, detail, fraction, tone = 'text', onPress }) {
   return (
     <Touchable label={title} accessibilityHint={detail || undefined} onPress={onPress} style={styles.strip}>
       <View style={styles.texts}>
-        <Text variant='caption' tone={tone} style={styles.title}>{title}</Text>
-        <Text variant='caption' tone='secondary'>{detail}</Text>
+        <Framed value>
+          <Text variant='caption' tone={tone}>{title}</Text>
+          <Text variant='caption' tone='secondary'>{detail}</Text>
+        </Framed>
       </View>
       {typeof fraction === 'number' && <ProgressBar fraction={fraction} label={title} />}
     </Touchable>
@@ -31,6 +33,5 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.raised
   },
-  texts: { flexDirection: 'row', gap: space.sm },
-  title: { flex: 1 }
+  texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm }
 })

@@ -7,7 +7,7 @@ import { Text as PaperText } from 'react-native-paper'
 import { colors } from '#styles/tokens.js'
 import { fonts, FRAMED_TEXT_SCALE, largestScales, textStyles } from '#styles/type.js'
 
-// True inside a bar that has one line for all its texts, such as a page's title and buttons.
+// True inside a bar that does not scroll away, where large text would crowd out the page.
 export const Framed = createContext(false)
 
 export function Text ({ variant = 'body', tone = 'text', strong, align, style, ...textProps }) {

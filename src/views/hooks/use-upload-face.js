@@ -11,7 +11,5 @@ export function useUploadFace ({ name, asset, locksAbove = [], lockedFolderId })
   if (isLocked) return { name: transferStrings.lockedFile }
 
   // iOS tells an asset's name only once it has been opened.
-  const kind = asset?.isVideo ? transferStrings.video : transferStrings.photo
-
-  return { name: name ?? kind, asset }
+  return { name: name ?? transferStrings.kindOf(asset), asset }
 }

@@ -12,7 +12,7 @@ import { IconButton } from '#views/components/icon-button.jsx'
 import { Framed, Text } from '#views/components/text.jsx'
 import { useGoBack } from '#views/hooks/use-go-back.js'
 
-// True under a tab bar, which then keeps clear of the home bar in the page's place.
+// True for a page with the tab bar below it. That bar then leaves the room for the home bar.
 export const AboveTabs = createContext(false)
 
 /** `back` is true for the usual back arrow, or what the arrow should do in its place. */

@@ -37,7 +37,7 @@ export const StackedPage = memo(function StackedPage ({ location, isPushed, inFr
   )
 })
 
-// It stands before the page, so that a handler of the page's own is added later and is run instead.
+// Android runs the handler that was added last. This mounts before the page, so a page's own wins.
 function BackButton ({ to }) {
   const navigate = useNavigate()
   useBackPress(() => navigate(to))

@@ -8,15 +8,13 @@ import { useDevice } from '#views/hooks/use-core.js'
 
 import { pathOfLink } from './deep-link.js'
 
-// An object for each launch of the screens. Android can launch them again in the same JavaScript.
-export const Launch = createContext(null)
-
 // The system repeats the launch link whenever it is asked, even to the next account that signs in.
-const launchesFollowed = new WeakSet()
+// So the root view keeps a ref that says whether the link has been followed.
+export const LaunchLinkFollowed = createContext(null)
 
 export function useDeepLinks () {
   const device = useDevice()
-  const launch = useContext(Launch)
+  const followedRef = useContext(LaunchLinkFollowed)
   const navigate = useNavigate()
 
   const follow = useEffectEvent((url) => {
@@ -25,11 +23,11 @@ export function useDeepLinks () {
   })
 
   useEffect(() => {
-    if (!launchesFollowed.has(launch)) {
-      launchesFollowed.add(launch)
+    if (!followedRef.current) {
+      followedRef.current = true
       device.linking.initialUrl().then((url) => follow(url)).catch(reportUnexpected(device))
     }
 
     return device.linking.subscribe((url) => follow(url))
-  }, [device, launch])
+  }, [device, followedRef])
 }

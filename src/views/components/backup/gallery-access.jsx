@@ -4,7 +4,6 @@ import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useRef } from 'react'
 
 import { mayReadGallery } from '#core/backup/scanner.js'
-import { backupStrings } from '#strings/backup.js'
 import { common } from '#strings/common.js'
 import { pickerStrings } from '#strings/media-picker.js'
 import { Button } from '#views/components/button.jsx'
@@ -62,7 +61,7 @@ export function GalleryAccess ({ children }) {
       {permission.status === 'limited' && (
         <Notice
           text={pickerStrings.limited}
-          action={{ label: backupStrings.chooseMore, onPress: chooseMore.start }}
+          action={{ label: pickerStrings.chooseMore, onPress: chooseMore.start }}
         />
       )}
       {children}

@@ -1,16 +1,13 @@
 // Where to put a download, and then its progress. `handOut` is what `useHandOut` gives.
 
-import { StyleSheet, View } from 'react-native'
-
-import { formatSizeOf } from '#strings/format.js'
 import { exportStrings } from '#strings/viewer.js'
-import { space } from '#styles/tokens.js'
 import { Button } from '#views/components/button.jsx'
 import { Form } from '#views/components/form.jsx'
 import { MenuRow } from '#views/components/menu-row.jsx'
-import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { SaveFailure } from '#views/components/save-failure.jsx'
 import { Text } from '#views/components/text.jsx'
+
+import { DownloadProgress } from './download-progress.jsx'
 
 const ICONS = { gallery: 'image-multiple-outline', files: 'folder-download-outline', app: 'export-variant' }
 
@@ -39,20 +36,9 @@ function Progress ({ handOut, sizeBytes }) {
 
   return (
     <Form>
-      <View style={styles.progress}>
-        <View style={styles.line}>
-          <Text variant='label'>{exportStrings.downloading}</Text>
-          <Text variant='label' tone='secondary'>{formatSizeOf({ part: receivedBytes, whole: sizeBytes })}</Text>
-        </View>
-        <ProgressBar fraction={receivedBytes / sizeBytes} label={exportStrings.downloading} />
-        <Text variant='caption' tone='secondary'>{exportStrings.stayHint}</Text>
-      </View>
+      <DownloadProgress label={exportStrings.downloading} part={receivedBytes} whole={sizeBytes} />
+      <Text variant='caption' tone='secondary'>{exportStrings.stayHint}</Text>
       <Button kind='secondary' label={exportStrings.cancel} onPress={handOut.cancel} />
     </Form>
   )
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: space.sm },
-  line: { flexDirection: 'row', justifyContent: 'space-between' }
-})

@@ -8,7 +8,7 @@ import { formatPercent } from '#strings/format.js'
 import { offlineStrings } from '#strings/offline.js'
 import { sizes } from '#styles/tokens.js'
 import { Icon } from '#views/components/icon.jsx'
-import { Text } from '#views/components/text.jsx'
+import { Framed, Text } from '#views/components/text.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
 
 const LOOKS = {
@@ -19,7 +19,7 @@ const LOOKS = {
   failed: { name: 'alert-circle', tone: 'error' }
 }
 
-export function OfflineBadge ({ item }) {
+export function OfflineBadge ({ item, style }) {
   const { offline, store } = useAccount()
   const summary = useSelector((state) => state.offline.kept[item.id])
   // The files inside a kept folder can be too many for the store, so the service is asked about those.
@@ -29,10 +29,12 @@ export function OfflineBadge ({ item }) {
   const status = summary?.status ?? 'saved'
 
   return (
-    <View accessible role='img' aria-label={offlineStrings.statuses[status]} style={styles.badge}>
+    <View accessible role='img' aria-label={offlineStrings.statuses[status]} style={[styles.badge, style]}>
       <Icon {...LOOKS[status]} size={sizes.smallIcon} />
       {status === 'saving' && summary.sizeBytes > 0 && (
-        <Text variant='caption' tone='accent'>{formatPercent(summary.savedBytes / summary.sizeBytes)}</Text>
+        <Framed value>
+          <Text variant='caption' tone='accent'>{formatPercent(summary.savedBytes / summary.sizeBytes)}</Text>
+        </Framed>
       )}
     </View>
   )

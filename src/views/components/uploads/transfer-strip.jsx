@@ -36,7 +36,7 @@ function FailureStrip ({ failedCount, onPress }) {
   return (
     <ProgressStrip
       title={transferStrings.failed(failedCount)}
-      detail={sharedCause && transferStrings.failure(sharedCause)}
+      detail={sharedCause ? transferStrings.failure(sharedCause) : transferStrings.showCauses}
       tone='error'
       onPress={onPress}
     />

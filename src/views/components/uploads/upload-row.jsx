@@ -1,15 +1,16 @@
 // One upload in a list: how far it has got or why it failed, and what can be done about it.
 
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { hasContent } from '#core/uploads/upload-list.js'
 import { common } from '#strings/common.js'
-import { formatPercent, formatSizeOf, isolate, joinDetails } from '#strings/format.js'
+import { formatSizeOf, isolate, joinDetails } from '#strings/format.js'
 import { transferStrings } from '#strings/transfers.js'
-import { radius, sizes } from '#styles/tokens.js'
+import { radius, sizes, space } from '#styles/tokens.js'
 import { Button } from '#views/components/button.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
+import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { useUploadFace } from '#views/hooks/use-upload-face.js'
 
 import { AssetPicture } from './asset-picture.jsx'
@@ -20,9 +21,7 @@ function detailOf ({ upload, waitReason }) {
   if (status === 'duplicate') return transferStrings.awaitsAnswer
 
   const amount = sizeBytes > 0 && formatSizeOf({ part: sentBytes, whole: sizeBytes })
-  if (status === 'uploading') {
-    return amount ? joinDetails([formatPercent(sentBytes / sizeBytes), amount]) : transferStrings.preparing
-  }
+  if (status === 'uploading') return amount || transferStrings.preparing
 
   const wait = lastError && !waitReason ? transferStrings.retrying : transferStrings.waiting(waitReason)
 
@@ -35,14 +34,21 @@ export function UploadRow ({ upload, waitReason, onRetry, onCancel }) {
   const canRetry = hasFailed && hasContent(upload)
 
   return (
-    <ListRow
-      title={isolate(name)}
-      titleLines={1}
-      detail={detailOf({ upload, waitReason })}
-      detailTone={hasFailed ? 'error' : 'secondary'}
-      start={<AssetPicture asset={asset} style={styles.picture} />}
-      end={<Buttons name={name} onRetry={canRetry && onRetry} onCancel={onCancel} />}
-    />
+    <View>
+      <ListRow
+        title={isolate(name)}
+        titleLines={1}
+        detail={detailOf({ upload, waitReason })}
+        detailTone={hasFailed ? 'error' : 'secondary'}
+        start={<AssetPicture asset={asset} style={styles.picture} />}
+        end={<Buttons name={name} onRetry={canRetry && onRetry} onCancel={onCancel} />}
+      />
+      {!hasFailed && upload.sentBytes > 0 && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={upload.sentBytes / upload.sizeBytes} label={name} />
+        </View>
+      )}
+    </View>
   )
 }
 
@@ -60,5 +66,6 @@ function Buttons ({ name, onRetry, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radius.control }
+  picture: { width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radius.control },
+  progress: { position: 'absolute', bottom: 0, start: space.md, end: space.md }
 })

@@ -1,8 +1,9 @@
-// The backup's switches, its albums and its check against the server.
+// The backup's switches and its albums.
 
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
+import { albumStrings } from '#strings/albums.js'
 import { backupStrings } from '#strings/backup.js'
 import { ListRow } from '#views/components/list-row.jsx'
 import { SwitchRow } from '#views/components/switch-row.jsx'
@@ -17,7 +18,6 @@ export function BackupChoices () {
   const albums = useSelector((state) => state.backup.albums)
   const setOn = useAction({ run: (value) => value ? backup.turnOn() : backup.turnOff() })
   const setWifiOnly = useAction({ run: backup.setWifiOnly })
-  const recheck = useAction({ run: backup.recheck, done: backupStrings.rechecked })
 
   return (
     <>
@@ -35,18 +35,10 @@ export function BackupChoices () {
       />
       <ListRow
         chevron
-        title={backupStrings.albums}
-        detail={albums ? backupStrings.albumCount(albums.length) : backupStrings.allAlbums}
+        title={albumStrings.title}
+        detail={albums ? albumStrings.count(albums.length) : albumStrings.all}
         onPress={() => navigate('/backup/albums')}
       />
-      {isOn && (
-        <ListRow
-          title={backupStrings.recheck}
-          detail={recheck.busy ? backupStrings.rechecking : backupStrings.recheckDetail}
-          disabled={recheck.busy}
-          onPress={() => recheck.start()}
-        />
-      )}
     </>
   )
 }

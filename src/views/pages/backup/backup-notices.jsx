@@ -5,44 +5,30 @@ import { useSelector } from 'react-redux'
 
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { backupStrings } from '#strings/backup.js'
-import { common } from '#strings/common.js'
 import { Notice } from '#views/components/notice.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount, useDevice } from '#views/hooks/use-core.js'
 
-export function BackupNotices () {
-  const device = useDevice()
-  const { backup } = useAccount()
-  const hasScanFailed = useSelector((state) => state.backup.phase === 'scanFailed')
+export function LimitedNotice () {
+  const { linking } = useDevice()
   const isLimited = useSelector((state) => state.backup.isLimited)
+  if (!isLimited) return null
+
+  const allowAll = { label: backupStrings.allowAll, onPress: linking.openSettings }
+  return <Notice icon='alert-outline' tone='accent' text={backupStrings.limited} action={allowAll} />
+}
+
+export function DeletedNotice () {
+  const { backup, device } = useAccount()
   const deletedCount = useSelector((state) => state.backup.deletedCount)
-  const runAgain = useAction({ run: backup.run })
   const backUpAgain = useAction({ run: backup.backUpDeletedAgain })
 
   useEffect(() => {
     backup.countDeleted().catch(reportUnexpected(device))
   }, [backup, device])
 
-  return (
-    <>
-      {hasScanFailed && (
-        <Notice text={backupStrings.scanFailed} action={{ label: common.retry, onPress: runAgain.start }} />
-      )}
-      {isLimited && (
-        <Notice
-          icon='alert-outline'
-          tone='accent'
-          text={backupStrings.limited}
-          action={{ label: backupStrings.allowAll, onPress: device.linking.openSettings }}
-        />
-      )}
-      {deletedCount > 0 && (
-        <Notice
-          icon='cloud-off-outline'
-          text={backupStrings.deleted(deletedCount)}
-          action={{ label: backupStrings.backUpAgain, onPress: backUpAgain.start }}
-        />
-      )}
-    </>
-  )
+  if (deletedCount === 0) return null
+
+  const action = { label: backupStrings.backUpAgain, onPress: backUpAgain.start }
+  return <Notice icon='cloud-off-outline' text={backupStrings.deleted(deletedCount)} action={action} />
 }

@@ -17,13 +17,14 @@ export function FailureList () {
   const { backup } = useAccount()
   const failures = useSelector((state) => state.backup.failures)
   const failedCount = useSelector((state) => state.backup.failedCount)
+  const cardOffersRetry = useSelector((state) => state.backup.phase === 'incomplete')
   const retry = useAction({ run: backup.retryFailed })
   if (failedCount === 0) return null
 
   return (
     <>
       <SectionTitle>{backupStrings.failed(failedCount)}</SectionTitle>
-      {failedCount > 2 && (
+      {failedCount > 1 && !cardOffersRetry && (
         <Form><Button kind='secondary' label={transferStrings.retryAll} onPress={() => retry.start()} /></Form>
       )}
       {failures.map((failure) => (

@@ -7,42 +7,37 @@ import { backupStrings } from '#strings/backup.js'
 import { formatDateTime } from '#strings/dates.js'
 import { formatNumber, formatSizeOf, isolate } from '#strings/format.js'
 import { space } from '#styles/tokens.js'
-import { backupTone } from '#views/components/backup/backup-tone.js'
+import { backupTone, isSetUp } from '#views/components/backup/phases.js'
 import { Card } from '#views/components/card.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
-import { Text } from '#views/components/text.jsx'
+import { Framed, Text } from '#views/components/text.jsx'
 import { useBackupStatusText } from '#views/hooks/use-backup-status-text.js'
 import { useDevice } from '#views/hooks/use-core.js'
 
+import { NextStep } from './next-step.jsx'
+
 export function ProgressCard () {
-  const { clock } = useDevice()
   const progress = useSelector((state) => state.backup)
-  const { phase, doneCount, totalCount, current, timeLeftMs, lastRunAt } = progress
+  const { phase, totalCount, current } = progress
   const status = useBackupStatusText()
   const hint = backupStrings.hints[phase]
 
   return (
     <Card>
-      {phase !== 'off' && <Counts doneCount={doneCount} totalCount={totalCount} isDone={phase === 'done'} />}
+      {isSetUp(phase) && totalCount > 0 && <Counts {...progress} />}
       <View>
-        {current
+        {phase === 'running' && current
           ? <CurrentFile {...current} />
           : <Text strong variant='label' tone={backupTone(phase)}>{status}</Text>}
         {hint && <Text variant='caption' tone='secondary'>{hint}</Text>}
-        <View style={[styles.line, styles.wrapping]}>
-          {lastRunAt !== null && (
-            <Text variant='caption' tone='secondary'>
-              {backupStrings.lastRun(formatDateTime({ date: lastRunAt, now: clock.now() }))}
-            </Text>
-          )}
-          {timeLeftMs !== null && <Text variant='caption' tone='secondary'>{backupStrings.timeLeft(timeLeftMs)}</Text>}
-        </View>
+        <Times {...progress} />
       </View>
+      <NextStep />
     </Card>
   )
 }
 
-function Counts ({ doneCount, totalCount, isDone }) {
+function Counts ({ phase, isLimited, doneCount, totalCount }) {
   const spoken = `${backupStrings.copied} ${backupStrings.doneOfTotal({ doneCount, totalCount })}`
 
   return (
@@ -57,7 +52,7 @@ function Counts ({ doneCount, totalCount, isDone }) {
       <ProgressBar
         fraction={doneCount / totalCount}
         label={backupStrings.progress}
-        tone={isDone ? 'success' : 'accent'}
+        tone={phase === 'done' && !isLimited ? 'success' : 'accent'}
       />
     </>
   )
@@ -65,16 +60,31 @@ function Counts ({ doneCount, totalCount, isDone }) {
 
 function CurrentFile ({ name, sentBytes, sizeBytes }) {
   return (
-    <View style={styles.line}>
-      <Text variant='caption' numberOfLines={1} ellipsizeMode='middle' style={styles.name}>{isolate(name)}</Text>
-      <Text variant='caption' tone='secondary'>{formatSizeOf({ part: sentBytes, whole: sizeBytes })}</Text>
+    <Framed value>
+      <View style={styles.line}>
+        <Text variant='label' numberOfLines={1} ellipsizeMode='middle' style={styles.name}>{isolate(name)}</Text>
+        <Text variant='label' tone='secondary'>{formatSizeOf({ part: sentBytes, whole: sizeBytes })}</Text>
+      </View>
+    </Framed>
+  )
+}
+
+function Times ({ lastRunAt, timeLeftMs }) {
+  const now = useDevice().clock.now()
+  const lastRun = lastRunAt !== null && backupStrings.lastRun(formatDateTime({ date: lastRunAt, now }))
+  const timeLeft = timeLeftMs !== null && backupStrings.timeLeft(timeLeftMs)
+
+  return (
+    <View style={[styles.line, styles.wrapping]}>
+      {lastRun && <Text variant='caption' tone='secondary'>{lastRun}</Text>}
+      {timeLeft && <Text variant='caption' tone='secondary'>{timeLeft}</Text>}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.md },
   wrapping: { flexWrap: 'wrap' },
-  name: { flexShrink: 1 }
+  name: { flex: 1 }
 })

@@ -9,6 +9,7 @@ import { recordsOf } from '#core/queries/paged-query.js'
 import { pickerStrings } from '#strings/media-picker.js'
 import { GalleryAccess } from '#views/components/backup/gallery-access.jsx'
 import { Button } from '#views/components/button.jsx'
+import { useGrid } from '#views/components/content/use-grid.js'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
 import { withToggled } from '#views/components/items/use-selection.js'
@@ -19,8 +20,6 @@ import { useGoBack } from '#views/hooks/use-go-back.js'
 import { Page } from '#views/layouts/page.jsx'
 
 import { AssetTile } from './asset-tile.jsx'
-
-const COLUMNS = 4
 
 export function MediaPickerPage () {
   const { folderId } = useParams()
@@ -45,6 +44,7 @@ function AssetGrid ({ destination }) {
   const query = useInfiniteQuery(assetsQuery(useDevice()))
   const assets = useMemo(() => withoutRepeats(recordsOf(query.data)), [query.data])
   const [picked, setPicked] = useState(new Map())
+  const { columns } = useGrid()
   const goBack = useGoBack()
   const upload = useAction({
     run: () => uploads.addAssets({ destination, assets: [...picked.values()] }),
@@ -58,7 +58,7 @@ function AssetGrid ({ destination }) {
       <PagedList
         query={query}
         items={assets}
-        numColumns={COLUMNS}
+        numColumns={columns}
         renderItem={({ item }) => <AssetTile asset={item} isPicked={picked.has(item.id)} onToggle={toggle} />}
         empty={<EmptyState icon='image-outline' title={pickerStrings.empty} hint={pickerStrings.emptyHint} />}
       />

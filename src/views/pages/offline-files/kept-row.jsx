@@ -13,15 +13,14 @@ import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { useOpenItem } from '#views/hooks/use-open-item.js'
 
-export function KeptRow ({ summary }) {
+export function KeptRow ({ summary, onRemove }) {
   const { item, status } = summary
   const { offline } = useAccount()
   const openItem = useOpenItem()
-  const keep = useAction({ run: offline.keep })
-  const remove = useAction({ run: offline.remove })
+  const { start: keep } = useAction({ run: offline.keep })
 
-  const button = ({ icon, label, action }) => (
-    <IconButton icon={icon} tone='secondary' label={label(item.name)} onPress={() => action.start(item)} />
+  const button = ({ icon, label, act }) => (
+    <IconButton icon={icon} tone='secondary' label={label(item.name)} onPress={() => act(item)} />
   )
 
   return (
@@ -36,9 +35,9 @@ export function KeptRow ({ summary }) {
       onPress={() => openItem(item)}
       end={(
         <>
-          {status === 'failed' && button({ icon: 'refresh', label: offlineStrings.retry, action: keep })}
-          {status === 'waitingForWifi' && button({ icon: 'download', label: offlineStrings.now, action: keep })}
-          {button({ icon: 'close', label: offlineStrings.remove, action: remove })}
+          {status === 'failed' && button({ icon: 'refresh', label: offlineStrings.retry, act: keep })}
+          {status === 'waitingForWifi' && button({ icon: 'download', label: offlineStrings.now, act: keep })}
+          {button({ icon: 'close', label: offlineStrings.remove, act: onRemove })}
         </>
       )}
     />

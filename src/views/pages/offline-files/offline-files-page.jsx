@@ -10,34 +10,54 @@ import { formatSize } from '#strings/format.js'
 import { offlineStrings } from '#strings/offline.js'
 import { colors } from '#styles/tokens.js'
 import { Button } from '#views/components/button.jsx'
-import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
 import { LoadingState } from '#views/components/loading-state.jsx'
-import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { Page } from '#views/layouts/page.jsx'
 
 import { KeptRow } from './kept-row.jsx'
+import { RemoveDialog } from './remove-dialog.jsx'
+
+// Left on, the list would hide a row that is added above its first.
+const NO_ANCHOR = { disabled: true }
 
 const idOf = (item) => item.id
 
 export function OfflineFilesPage () {
+  const { offline } = useAccount()
+  const [itemToRemove, setItemToRemove] = useState(null)
   const { loaded, kept, totalBytes } = useSelector((state) => state.offline)
   const items = useMemo(() => sortItems(Object.values(kept).map(({ item }) => item)), [kept])
-  const renderRow = ({ item }) => <KeptRow summary={kept[item.id]} />
+  const renderRow = ({ item }) => <KeptRow summary={kept[item.id]} onRemove={setItemToRemove} />
 
   return (
-    <Page back title={offlineStrings.title}>
+    <Page back scroll={items.length === 0} title={offlineStrings.title}>
       {!loaded && <LoadingState />}
       {loaded && items.length === 0 && (
-        <EmptyState icon='cloud-download-outline' title={offlineStrings.emptyTitle} hint={offlineStrings.emptyHint} />
+        <EmptyState
+          icon='cloud-download-outline'
+          title={offlineStrings.emptyTitle}
+          hint={offlineStrings.emptyHint}
+        />
       )}
       {items.length > 0 && (
         <>
           <Total bytes={totalBytes} />
-          <FlashList data={items} keyExtractor={idOf} renderItem={renderRow} />
+          <FlashList
+            data={items}
+            keyExtractor={idOf}
+            renderItem={renderRow}
+            maintainVisibleContentPosition={NO_ANCHOR}
+          />
         </>
+      )}
+      {itemToRemove && (
+        <RemoveDialog
+          title={offlineStrings.removeQuestion(itemToRemove.name)}
+          remove={() => offline.remove(itemToRemove)}
+          onClose={() => setItemToRemove(null)}
+        />
       )}
     </Page>
   )
@@ -46,7 +66,6 @@ export function OfflineFilesPage () {
 function Total ({ bytes }) {
   const { offline } = useAccount()
   const [isAsking, setIsAsking] = useState(false)
-  const clear = useAction({ run: offline.clear })
 
   return (
     <>
@@ -57,13 +76,9 @@ function Total ({ bytes }) {
         style={styles.total}
       />
       {isAsking && (
-        <ConfirmDialog
-          danger
-          title={offlineStrings.clearTitle}
-          message={offlineStrings.clearMessage}
-          confirmLabel={offlineStrings.clearConfirm}
-          busy={clear.busy}
-          onConfirm={clear.start}
+        <RemoveDialog
+          title={offlineStrings.clearQuestion}
+          remove={offline.clear}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -60,7 +60,7 @@ function Month ({ month, name, count = 0, onChoose }) {
       style={[styles.cell, styles.month]}
     >
       <Text>{name}</Text>
-      <Text variant='caption' tone='secondary'>{formatNumber(count)}</Text>
+      {count > 0 && <Text variant='caption' tone='secondary'>{formatNumber(count)}</Text>}
     </Touchable>
   )
 }
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md, paddingVertical: space.sm },
   years: { borderBottomWidth: sizes.hairline, borderBottomColor: colors.hairline },
   cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, overflow: 'hidden' },
-  year: { minWidth: '20%', minHeight: sizes.touch },
+  year: { minWidth: '20%', minHeight: sizes.touch, paddingHorizontal: space.sm },
   openYear: { backgroundColor: colors.accent },
-  month: { minWidth: '25%', minHeight: sizes.row }
+  month: { flexGrow: 1, minWidth: '33%', minHeight: sizes.row, paddingHorizontal: space.xs }
 })

@@ -1,9 +1,10 @@
-// The Photos tab before its first photo. It points to the backup unless that is on already.
+// The Photos tab before its first photo. It points to the backup unless that is at work already.
 
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { photosStrings } from '#strings/photos.js'
+import { isSetUp } from '#views/components/backup/phases.js'
 import { Button } from '#views/components/button.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 
@@ -13,13 +14,13 @@ const ICON = 'image-multiple-outline'
 
 export function NoPhotos () {
   const navigate = useNavigate()
-  const backupIsOn = useSelector((state) => state.backup.isOn)
+  const backupIsSetUp = useSelector((state) => isSetUp(state.backup.phase))
 
-  if (backupIsOn) {
+  if (backupIsSetUp) {
     return (
       <>
         <WaitingPhotos />
-        <EmptyState icon={ICON} title={photosStrings.backingUpTitle} hint={photosStrings.backingUpHint} />
+        <EmptyState icon={ICON} title={photosStrings.emptyTitle} hint={photosStrings.backingUpHint} />
       </>
     )
   }

@@ -5,13 +5,11 @@ import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { photosStrings } from '#strings/photos.js'
-import { colors, radius, sizes, space } from '#styles/tokens.js'
-import { Icon } from '#views/components/icon.jsx'
+import { FootMark } from '#views/components/content/tile-marks.jsx'
+import { TILE_GAP, useGrid } from '#views/components/content/use-grid.js'
 import { SectionTitle } from '#views/components/section-title.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { AssetPicture } from '#views/components/uploads/asset-picture.jsx'
-
-import { TILE_GAP, useGrid } from './use-grid.js'
 
 // One row however many wait, so that the timeline under it holds still as they go.
 export function WaitingPhotos () {
@@ -27,9 +25,7 @@ export function WaitingPhotos () {
         {assets.slice(0, columns).map((asset) => (
           <View key={asset.id}>
             <AssetPicture asset={asset} style={{ width: tileSize, height: tileSize }} />
-            <View style={styles.mark}>
-              <Icon name='cloud-upload-outline' tone='text' size={sizes.smallIcon} />
-            </View>
+            <FootMark icon='cloud-upload-outline' />
           </View>
         ))}
       </View>
@@ -38,13 +34,5 @@ export function WaitingPhotos () {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: TILE_GAP },
-  mark: {
-    position: 'absolute',
-    bottom: space.xs,
-    end: space.xs,
-    padding: space.xs,
-    borderRadius: radius.control,
-    backgroundColor: colors.scrim
-  }
+  row: { flexDirection: 'row', gap: TILE_GAP }
 })

@@ -12,47 +12,47 @@ import { Form } from '#views/components/form.jsx'
 import { UnlockForm } from '#views/components/locks/unlock-form.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { UploadRow } from '#views/components/uploads/upload-row.jsx'
+import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { Page } from '#views/layouts/page.jsx'
+
+// Left on, the list would scroll after a failed row as it moves to the end.
+const NO_ANCHOR = { disabled: true }
 
 const keyOf = (transfer) => transfer.key
 
 export function TransfersPage () {
   const { uploads } = useAccount()
-  const { transfers, waitReason } = useSelector((state) => state.uploads)
+  const { transfers, finished, waitReason } = useSelector((state) => state.uploads)
   const [isCancelling, setIsCancelling] = useState(false)
   const [folderToUnlock, setFolderToUnlock] = useState(null)
+  const sendAgain = useAction({ run: (chosen) => uploads.retry(chosen.map(keyOf)) })
+  const cancel = useAction({ run: (chosen) => uploads.cancel(chosen.map(keyOf)) })
   const failed = transfers.filter((transfer) => transfer.status === 'failed')
 
   function retry (chosen) {
-    uploads.retry(chosen.filter((transfer) => !transfer.lockedFolderId).map(keyOf))
+    sendAgain.start(chosen.filter((transfer) => !transfer.lockedFolderId))
     setFolderToUnlock(chosen.find((transfer) => transfer.lockedFolderId)?.lockedFolderId)
   }
 
   function retryUnlocked () {
-    uploads.retry(failed.filter((transfer) => transfer.lockedFolderId === folderToUnlock).map(keyOf))
+    sendAgain.start(failed.filter((transfer) => transfer.lockedFolderId === folderToUnlock))
     setFolderToUnlock(null)
   }
 
   function cancelAll () {
-    uploads.cancel(transfers.map(keyOf))
+    cancel.start(transfers)
     setIsCancelling(false)
   }
 
-  if (transfers.length === 0) {
-    return (
-      <Page back title={transferStrings.title}>
-        <EmptyState icon='cloud-upload-outline' title={transferStrings.empty} hint={transferStrings.emptyHint} />
-      </Page>
-    )
-  }
+  if (transfers.length === 0) return <NoTransfers finishedCount={finished.count} />
 
   const renderRow = ({ item }) => (
     <UploadRow
       upload={item}
       waitReason={waitReason}
       onRetry={() => retry([item])}
-      onCancel={() => uploads.cancel([item.key])}
+      onCancel={() => cancel.start([item])}
     />
   )
 
@@ -65,7 +65,12 @@ export function TransfersPage () {
         <Form><Button kind='secondary' label={transferStrings.retryAll} onPress={() => retry(failed)} /></Form>
       )}
     >
-      <FlashList data={transfers} keyExtractor={keyOf} renderItem={renderRow} />
+      <FlashList
+        data={transfers}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={NO_ANCHOR}
+      />
       {isCancelling && (
         <ConfirmDialog
           danger
@@ -89,4 +94,12 @@ export function TransfersPage () {
       )}
     </Page>
   )
+}
+
+function NoTransfers ({ finishedCount }) {
+  const state = finishedCount > 0
+    ? { icon: 'cloud-check-outline', title: transferStrings.finished(finishedCount) }
+    : { icon: 'cloud-upload-outline', title: transferStrings.empty, hint: transferStrings.emptyHint }
+
+  return <Page back scroll title={transferStrings.title}><EmptyState {...state} /></Page>
 }

@@ -1,6 +1,6 @@
-// Pictures side by side: swipe to the next, and pinch or double-tap to zoom.
+// Pictures side by side: swipe to the next, pinch or double-tap to zoom, and pull down to leave.
 
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Gallery } from 'react-native-zoom-toolkit'
@@ -8,16 +8,21 @@ import { Gallery } from 'react-native-zoom-toolkit'
 import { space } from '#styles/tokens.js'
 
 import { Slide } from './slide.jsx'
+import { usePullToLeave } from './use-pull-to-leave.js'
 
 // The one in view and one on each side, whose previews are then there before the swipe.
 const SLIDES_MOUNTED = 3
-
-const idOf = (file) => file.id
+// About where a camera's original runs out of pixels.
+const LARGEST_ZOOM = 4
 
 export function MediaPager ({ files, index, onShow }) {
   const gallery = useRef(null)
   const indexInView = useRef(index)
   const [stage, setStage] = useState(null)
+  const [zoomedIndex, setZoomedIndex] = useState(null)
+  const onVerticalPull = usePullToLeave()
+
+  if (zoomedIndex !== null && zoomedIndex !== index) setZoomedIndex(null)
 
   // The arrows change the index from outside.
   useEffect(() => {
@@ -32,7 +37,11 @@ export function MediaPager ({ files, index, onShow }) {
     onShow(files[swipedTo])
   }
 
-  const renderItem = useCallback((file) => <Slide file={file} stage={stage} />, [stage])
+  // The library copies all of its data to the UI thread, so it is given ids and not whole files.
+  const ids = useMemo(() => files.map((file) => file.id), [files])
+  const renderItem = useCallback((_id, place) => {
+    return <Slide file={files[place]} stage={stage} wasZoomed={place === zoomedIndex} />
+  }, [files, stage, zoomedIndex])
 
   return (
     <GestureHandlerRootView
@@ -42,14 +51,17 @@ export function MediaPager ({ files, index, onShow }) {
       <Gallery
         rtl
         ref={gallery}
-        data={files}
+        data={ids}
         initialIndex={index}
-        keyExtractor={idOf}
+        keyExtractor={String}
         renderItem={renderItem}
         windowSize={SLIDES_MOUNTED}
+        maxScale={LARGEST_ZOOM}
         gap={space.md}
         tapOnEdgeToItem={false}
         onIndexChange={onIndexChange}
+        onZoomBegin={setZoomedIndex}
+        onVerticalPull={onVerticalPull}
       />
     </GestureHandlerRootView>
   )

@@ -11,11 +11,11 @@ import { EmptyState } from '#views/components/empty-state.jsx'
 import { FileFacts } from './file-facts.jsx'
 
 export function NotShown ({ file, reason, onDownload, onRetry }) {
-  const hint = file.sizeBytes > 0 && viewerStrings.downloadHint
+  const hint = onRetry ? viewerStrings.retryOrDownloadHint : viewerStrings.downloadHint
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState icon={itemIcon(file)} title={reason} hint={hint}>
+      <EmptyState icon={itemIcon(file)} title={reason} hint={file.sizeBytes > 0 && hint}>
         <Button label={common.download} onPress={onDownload} />
         {onRetry && <Button kind='secondary' label={common.retry} onPress={onRetry} />}
       </EmptyState>
@@ -25,7 +25,11 @@ export function NotShown ({ file, reason, onDownload, onRetry }) {
 }
 
 export function NotKept () {
-  return <EmptyState icon='wifi-off' title={viewerStrings.notKept} hint={viewerStrings.notKeptHint} />
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState icon='wifi-off' title={viewerStrings.notKept} hint={viewerStrings.notKeptHint} />
+    </ScrollView>
+  )
 }
 
 const styles = StyleSheet.create({

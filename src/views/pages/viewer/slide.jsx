@@ -1,4 +1,5 @@
-// One picture of the pager. Its thumbnail is already on the phone, and shows until the preview arrives.
+// One picture of the pager. Its thumbnail is already on the phone, and shows until the preview
+// arrives. The original is fetched only for someone who zooms.
 
 import { useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
@@ -12,16 +13,22 @@ import { EmptyState } from '#views/components/empty-state.jsx'
 import { LoadingState } from '#views/components/loading-state.jsx'
 import { useOnline } from '#views/hooks/use-online.js'
 import { usePicture } from '#views/hooks/use-picture.js'
+import { useSlow } from '#views/hooks/use-slow.js'
 
 import { NotKept } from './not-shown.jsx'
+import { Original } from './original.jsx'
 import { StageLabel } from './stage-label.jsx'
 
-// A preview stands still, so a GIF is shown from its original unless that is huge.
-const MAX_GIF_BYTES = 20 * 1024 * 1024
+const MAX_ORIGINAL_BYTES = 20 * 1024 * 1024
+const STILLS_THAT_PHONES_DRAW = ['image/jpeg', 'image/png', 'image/webp', 'image/heic', 'image/heif']
 
 /** `stage` is the pager's size, or null before it is measured. */
-export function Slide ({ file, stage }) {
-  const moves = file.mime === 'image/gif' && file.sizeBytes <= MAX_GIF_BYTES
+export function Slide ({ file, stage, wasZoomed }) {
+  const isSmallEnough = file.sizeBytes <= MAX_ORIGINAL_BYTES
+  const sharpens = wasZoomed && isSmallEnough && STILLS_THAT_PHONES_DRAW.includes(file.mime)
+  // A preview stands still, so a GIF is its own preview.
+  const moves = isSmallEnough && file.mime === 'image/gif'
+
   const thumbnail = usePicture({ file, part: 'thumbnail' })
   const preview = usePicture({ file, part: moves ? 'content' : 'preview' })
   const [drawn, setDrawn] = useState(null)
@@ -42,7 +49,8 @@ export function Slide ({ file, stage }) {
           onLoad={({ nativeEvent }) => setDrawn(nativeEvent)}
         />
       )}
-      {thumbnail.uri && isPassingFailure(preview.error) && <StageLabel text={viewerStrings.lowQuality} />}
+      {sharpens && <Original file={file} />}
+      {thumbnail.uri && !preview.uri && <WhyBlurred error={preview.error} />}
     </View>
   )
 }
@@ -59,6 +67,13 @@ function Picture ({ uri, ...imageProps }) {
       style={StyleSheet.absoluteFill}
     />
   )
+}
+
+function WhyBlurred ({ error }) {
+  const isSlow = useSlow()
+  if (error) return isPassingFailure(error) && <StageLabel text={viewerStrings.lowQuality} />
+
+  return isSlow && <StageLabel text={viewerStrings.loadingPreview} />
 }
 
 function NoPicture ({ file, error }) {

@@ -3,10 +3,14 @@
 import { StyleSheet } from 'react-native'
 
 import { colors, radius, space } from '#styles/tokens.js'
-import { Text } from '#views/components/text.jsx'
+import { Framed, Text } from '#views/components/text.jsx'
 
 export function StageLabel ({ text }) {
-  return <Text variant='caption' style={styles.label}>{text}</Text>
+  return (
+    <Framed value>
+      <Text variant='caption' align='center' style={styles.label}>{text}</Text>
+    </Framed>
+  )
 }
 
 const styles = StyleSheet.create({

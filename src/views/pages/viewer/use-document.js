@@ -40,9 +40,10 @@ export function useDocument (file) {
     }
   })
 
+  const waitsForPage = !pageIsReady && state.step === 'opening'
   useEffect(() => {
-    if (!pageIsReady) return account.device.clock.after(PAGE_START_MS, () => setState(UNREADABLE))
-  }, [account, pageIsReady])
+    if (waitsForPage) return account.device.clock.after(PAGE_START_MS, () => setState(UNREADABLE))
+  }, [account, waitsForPage])
 
   const shouldOpen = pageIsReady && state.step === 'opening'
   useEffect(() => {
@@ -71,10 +72,16 @@ export function useDocument (file) {
     post({ kind: 'password', password })
   }
 
+  // An unreadable document has no web view, and the new one will say when it is ready.
+  function retry () {
+    if (state.step === 'unreadable') setPageIsReady(false)
+    setState(OPENING)
+  }
+
   return {
     ...state,
     tryPassword,
-    retry: () => setState(OPENING),
+    retry,
     webViewProps: { ref: webView, onMessage, onError: () => setState(UNREADABLE) }
   }
 }
