@@ -3,7 +3,7 @@
 
 import { MINUTE_MS } from '@khizana/common/time.js'
 import { UploadError } from './upload-error.js'
-import { withWatchdog } from './watchdog.js'
+import { unlessGivenUp } from './watchdog.js'
 
 // iOS may fetch an original from iCloud first. It reports no progress, and can hang.
 const PHOTO_OPEN_MS = 3 * MINUTE_MS
@@ -32,20 +32,23 @@ export function createLocalFiles ({ device, uid }) {
     return `${scratchDir}/${device.newId()}`
   }
 
-  function openAsset ({ asset, signal }) {
+  async function openAsset ({ asset, signal }) {
     const quietMs = asset.isVideo ? VIDEO_OPEN_MS : PHOTO_OPEN_MS
+    const copyTo = await newScratchPath()
+    let opening = null
 
-    return withWatchdog({ clock, signal, quietMs }, async (watchdog) => {
-      const copyTo = await newScratchPath()
-      try {
-        const original = await gallery.openOriginal({ asset, copyTo })
-        if (watchdog.signal.aborted) await remove(copyTo)
-        return original
-      } catch (error) {
-        await remove(copyTo)
-        return rejectAsUploadError(error)
-      }
-    })
+    function open () {
+      opening = gallery.openOriginal({ asset, copyTo }).catch(rejectAsUploadError)
+      return opening
+    }
+
+    try {
+      return await unlessGivenUp({ clock, signal, quietMs }, open)
+    } catch (error) {
+      // A copy that was given up on is still being written, so it is removed when that ends.
+      Promise.allSettled([opening]).then(() => remove(copyTo))
+      throw error
+    }
   }
 
   /** Lends `work` the `{ path, name, sizeBytes, modifiedAt }` of an asset or a picked document. */
@@ -68,7 +71,7 @@ export function createLocalFiles ({ device, uid }) {
   async function measure ({ file, signal }) {
     const hashedAt = clock.now()
     const hash = () => fileSystem.hash(file.path).catch(rejectAsUploadError)
-    const contentHash = await withWatchdog({ clock, signal }, hash)
+    const contentHash = await unlessGivenUp({ clock, signal }, hash)
 
     return { contentHash, hashedAt, name: file.name, sizeBytes: file.sizeBytes, modifiedAt: file.modifiedAt }
   }

@@ -3,21 +3,17 @@
 import { UploadError } from './upload-error.js'
 
 /**
- * Runs `work({ signal, reportProgress })`. Rejects with 'stalled' after `quietMs` without progress,
- * and with 'interrupted' when `signal` aborts, also where the work cannot be stopped.
+ * Waits for `work(reportProgress)`, which it cannot stop. Rejects with 'stalled' after `quietMs`
+ * without progress, and with 'interrupted' when `signal` aborts.
  */
-export async function withWatchdog ({ clock, signal, quietMs }, work) {
+export async function unlessGivenUp ({ clock, signal, quietMs }, work) {
   if (signal?.aborted) throw new UploadError('interrupted')
 
-  const controller = new AbortController()
   let cancelTimer = null
   let isOver = false
   let giveUp
   const givenUp = new Promise((_resolve, reject) => {
-    giveUp = (code) => {
-      reject(new UploadError(code))
-      controller.abort()
-    }
+    giveUp = (code) => reject(new UploadError(code))
   })
   const interrupt = () => giveUp('interrupted')
 
@@ -31,10 +27,22 @@ export async function withWatchdog ({ clock, signal, quietMs }, work) {
   signal?.addEventListener('abort', interrupt)
   reportProgress()
   try {
-    return await Promise.race([givenUp, work({ signal: controller.signal, reportProgress })])
+    return await Promise.race([givenUp, work(reportProgress)])
   } finally {
     isOver = true
     cancelTimer?.()
     signal?.removeEventListener('abort', interrupt)
+  }
+}
+
+/** The same for `work({ signal, reportProgress })`, which is told to stop when it is given up on. */
+export async function withWatchdog (limits, work) {
+  const controller = new AbortController()
+
+  try {
+    return await unlessGivenUp(limits, (reportProgress) => work({ signal: controller.signal, reportProgress }))
+  } catch (error) {
+    controller.abort()
+    throw error
   }
 }
