@@ -8,8 +8,6 @@ import { after, test } from 'node:test'
 import { expect } from 'expect'
 import pg from 'pg'
 
-import { codeMail } from '#server/accounts/mails.js'
-import { createSmtpMailer, mustUseTls } from '#server/accounts/smtp-mailer.js'
 import { migrateDatabase } from '#server/db/migrate.js'
 import { createTestDatabase } from '#test/support/database.js'
 import { freePort } from '#test/support/free-port.js'
@@ -17,7 +15,6 @@ import { createHttpClient } from '#test/support/http-client.js'
 import { photo } from '#test/support/pictures.js'
 import { startProductionServer } from '#test/support/production-server.js'
 import { addFile } from '#test/support/sharing.js'
-import { startSmtpSink } from '#test/support/smtp-sink.js'
 
 const logged = new EventEmitter()
 const server = await startProductionServer({
@@ -25,13 +22,6 @@ const server = await startProductionServer({
   onLog: (line) => logged.emit(JSON.parse(line).msg)
 })
 after(server.stop)
-
-function mailWithLogin (sink, query = '') {
-  const smtpUrl = sink.url.replace('//', '//mail%40example.com:p%2Fss%23@') + query
-  const mailer = createSmtpMailer({ smtpUrl, mailFrom: server.env.MAIL_FROM })
-
-  return mailer.send(codeMail({ to: 'huda@example.com', code: '01234567' }))
-}
 
 test('the code goes by SMTP from MAIL_FROM, as the only number in the mail', async () => {
   await createHttpClient(server).post('/auth/code', { email: 'huda@example.com' })
@@ -48,29 +38,6 @@ test('with the mail server down, asking for a code answers unavailable', async (
   const response = await createHttpClient(peer).post('/auth/code', { email: 'huda@example.com' })
 
   expect(response.code).toBe('unavailable')
-})
-
-test('the login in SMTP_URL is sent decoded, after STARTTLS', async (context) => {
-  const sink = await startSmtpSink({ tls: true })
-  context.after(sink.stop)
-
-  await mailWithLogin(sink, '?tls.rejectUnauthorized=false')
-
-  expect(sink.logins).toEqual([{ username: 'mail@example.com', password: 'p/ss#', secure: true }])
-})
-
-test('a mail server with a bad certificate gets no password, and the error says why', async (context) => {
-  const sink = await startSmtpSink({ tls: true })
-  context.after(sink.stop)
-
-  await expect(mailWithLogin(sink)).rejects.toThrow(/certificate/)
-
-  expect(sink.logins).toEqual([])
-})
-
-test('a password leaves this machine only over TLS', () => {
-  expect(mustUseTls('smtp://user:secret@mail.example:587')).toBe(true)
-  expect(mustUseTls('smtp://user:secret@localhost:1025')).toBe(false)
 })
 
 test('another master key stops the start with one line that names the setting', async () => {

@@ -56,7 +56,3 @@ function blamesAddress ({ command, response }) {
 function withoutRecipient ({ code, command, message, responseCode = 'no reply' }) {
   return new Error(`SMTP failed at ${command}: ${code}, ${code === 'ESOCKET' ? message : responseCode}`)
 }
-
-export function mustUseTls (smtpUrl) {
-  return Boolean(tlsOptions(smtpUrl).requireTLS)
-}
