@@ -14,6 +14,7 @@ export function contentCalls (client) {
     download: ({ fileId, part, range, withGrants = false, ...transfer }) => client.download({
       path: pathOf({ fileId, part }),
       headers: range && rangeHeader(range),
+      isSmall: part !== 'content',
       withGrants,
       ...transfer
     }),
