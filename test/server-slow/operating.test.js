@@ -3,6 +3,7 @@
 import { randomBytes } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { basename } from 'node:path'
+import { Readable } from 'node:stream'
 import { afterEach, beforeEach, test } from 'node:test'
 
 import { expect } from 'expect'
@@ -93,7 +94,8 @@ test('objects copied as they are from the disk to a bucket are served from there
   const sealed = await readFile(path)
   const moved = await restartWith(S3_ENV)
 
-  await moved.services.store.put({ name: basename(path), sizeBytes: sealed.length, source: [sealed] })
+  const source = Readable.from(sealed)
+  await moved.services.store.put({ name: basename(path), sizeBytes: sealed.length, source })
 
   const response = await download(moved.owner, file, { Range: 'bytes=100000-' })
   expect(hashOf(response.bytes)).toBe(hashOf(bytes.subarray(100_000)))

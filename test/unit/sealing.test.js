@@ -1,6 +1,7 @@
 // The sealed format: every range opens to the bytes that went in, and nothing altered opens at all.
 
 import { randomBytes } from 'node:crypto'
+import { Readable } from 'node:stream'
 import { test } from 'node:test'
 
 import { expect } from 'expect'
@@ -9,7 +10,7 @@ import fc from 'fast-check'
 import { readAll } from '#server/storage/byte-reader.js'
 import { DamagedObject } from '#server/storage/errors.js'
 import { HEADER_BYTES, sealedSize } from '#server/storage/sealed-format.js'
-import { seal, sealKey, unseal, unsealKey } from '#server/storage/sealing.js'
+import { createSealer, sealKey, unseal, unsealKey } from '#server/storage/sealing.js'
 
 const SEEDED = { seed: 20270131, numRuns: 150 }
 const KEY = randomBytes(32)
@@ -32,7 +33,9 @@ async function * inChunks (bytes, chunkSize) {
 }
 
 function sealBytes (plain, { chunkSize = 50_000, sizeBytes = plain.length } = {}) {
-  return readAll(seal({ key: KEY, label: LABEL, sizeBytes, source: inChunks(plain, chunkSize) }))
+  const sealer = createSealer({ key: KEY, label: LABEL, sizeBytes })
+
+  return readAll(Readable.from(inChunks(plain, chunkSize)).pipe(sealer))
 }
 
 function opening (sealed, { chunkSize = 50_000, ...options }) {

@@ -27,5 +27,9 @@ export async function checkBucket ({ store, log }) {
 
     // An outage passes, and listings and sign-in work meanwhile.
     log.warn({ error }, 'the bucket at S3_URL does not answer')
+    return
   }
+
+  // A web console answers 200 to anything, and uploads to it would be confirmed and lost.
+  throw new SettingError('S3_URL', 'is not a bucket: it gave an object that does not exist')
 }

@@ -1,11 +1,11 @@
 // Writes and reads one part: a run of a blob's bytes, sealed as one object in the store.
 // A part is `{ name, kind, number, sizeBytes }`, as in the objects table.
 
-import { Readable } from 'node:stream'
+import { Readable, pipeline } from 'node:stream'
 
 import { newObjectName } from './object-names.js'
 import { sealedSize } from './sealed-format.js'
-import { seal, unseal } from './sealing.js'
+import { createSealer, unseal } from './sealing.js'
 
 export const ORIGINAL = 'original'
 
@@ -14,14 +14,17 @@ const REMOVALS_AT_ONCE = 16
 /** Resolves with the part once it is durable. It counts as stored only when its row is committed. */
 export async function writePart (store, { key, kind, number, sizeBytes, source }) {
   const part = { name: newObjectName(), kind, number, sizeBytes }
+  const sealer = createSealer({ key, label: labelOf(part), sizeBytes })
 
-  await store.put({
-    name: part.name,
-    sizeBytes: sealedSize(sizeBytes),
-    source: seal({ key, label: labelOf(part), sizeBytes, source })
-  })
+  // An error of the source ends the sealer too, and so comes back from `put`.
+  pipeline(source, sealer, () => {})
 
-  return part
+  try {
+    await store.put({ name: part.name, sizeBytes: sealedSize(sizeBytes), source: sealer })
+    return part
+  } finally {
+    sealer.destroy()
+  }
 }
 
 export function readPart (store, { key, part, start, end }) {

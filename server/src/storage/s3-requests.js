@@ -3,8 +3,8 @@
 
 import http from 'node:http'
 import https from 'node:https'
+import { finished } from 'node:stream'
 import { text } from 'node:stream/consumers'
-import { pipeline } from 'node:stream/promises'
 import { setTimeout as pause } from 'node:timers/promises'
 
 import { SECOND_MS } from '@khizana/common/time.js'
@@ -16,6 +16,7 @@ import { StoreUnavailable } from './errors.js'
 const ANSWER_WITHIN_MS = 20 * SECOND_MS
 const BODY_SILENCE_MS = 90 * SECOND_MS
 const FIRST_REFUSAL_STATUS = 300
+const TOO_MANY_REQUESTS = 429
 const FIRST_FAILURE_STATUS = 500
 const RETRY_PAUSES_MS = [50, 500]
 
@@ -26,7 +27,7 @@ export function createS3Sender ({ url, region, accessKey, secretKey }) {
     service: 's3', region, accessKeyId: accessKey, secretAccessKey: secretKey, cache: new Map()
   }
 
-  async function sendOnce ({ method, path, headers, body = [] }) {
+  async function sendOnce ({ method, path, headers, body }) {
     const signed = await new AwsV4Signer({ ...signing, method, url: `${url}/${path}` }).sign()
     const request = transport.request(signed.url, {
       method,
@@ -51,8 +52,7 @@ export function createS3Sender ({ url, region, accessKey, secretKey }) {
       try {
         return await sendOnce(request)
       } catch (error) {
-        const mayPass = error.status >= FIRST_FAILURE_STATUS || error.cause?.code === 'ECONNRESET'
-        if (request.body || !mayPass) throw error
+        if (request.body || !mayPass(error)) throw error
       }
 
       await pause(pauseMs)
@@ -75,6 +75,10 @@ export function valuesOf ({ xml, tag }) {
   return Array.from(xml.matchAll(`<${tag}>([^<]+)</${tag}>`), (match) => match[1])
 }
 
+function mayPass ({ status, cause }) {
+  return status >= FIRST_FAILURE_STATUS || status === TOO_MANY_REQUESTS || cause?.code === 'ECONNRESET'
+}
+
 // A refusal can come before the body has all been sent, so the two are not awaited in turn.
 function exchange (request, body) {
   const awaitAnswer = () => request.setTimeout(ANSWER_WITHIN_MS)
@@ -89,6 +93,15 @@ function exchange (request, body) {
       resolve(response)
     })
 
-    pipeline(body, request).catch(reject)
+    if (body) sendBody(request, body)
+    else request.end()
   })
+}
+
+// Not a pipeline, which would pass the bucket's errors back and make them look like the body's own.
+function sendBody (request, body) {
+  finished(body, (error) => {
+    if (error) request.destroy(error)
+  })
+  body.pipe(request)
 }

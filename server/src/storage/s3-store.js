@@ -12,26 +12,11 @@ export function createS3Store (settings) {
   const send = createS3Sender(settings)
 
   async function put ({ name, sizeBytes, source }) {
-    let sourceError = null
-
-    async function * body () {
-      try {
-        yield * source
-      } catch (error) {
-        sourceError = error
-        throw error
-      }
-    }
-
-    const chunks = body()
-
     try {
       const headers = { 'content-length': sizeBytes }
-      await readText(await send({ method: 'PUT', path: objectPath(name), headers, body: chunks }))
+      await readText(await send({ method: 'PUT', path: objectPath(name), headers, body: source }))
     } catch (error) {
-      // The request can fail while the source waits for a chunk, and the caller needs it back first.
-      await chunks.return()
-      throw sourceError ?? error
+      throw source.errored ?? error
     }
   }
 

@@ -58,7 +58,8 @@ export function segmentCiphers ({ key, label, header }) {
   if (!isKnown) throw new DamagedObject(`${label} does not start with a known header`)
 
   const salt = header.subarray(SALT_START, SALT_START + SALT_BYTES)
-  const noncePrefix = header.subarray(SALT_START + SALT_BYTES)
+  // A copy, since a slice would keep the whole chunk that the header came in.
+  const noncePrefix = Buffer.from(header.subarray(SALT_START + SALT_BYTES))
   const objectKey = createSecretKey(hkdfSync('sha256', key, salt, `khizana/${VERSION}/${label}`, KEY_BYTES))
 
   function nonceOf (segment) {

@@ -1,39 +1,49 @@
 // Seals and opens streams and keys in the stored format, holding at most a segment at a time.
 
+import { Transform } from 'node:stream'
+
 import { createByteReader, readAll } from './byte-reader.js'
 import {
   HEADER_BYTES, KEY_BYTES, newHeader, segmentAt, segmentCiphers
 } from './sealed-format.js'
 
-/** Yields the sealed form of `source`, which must hold exactly `sizeBytes`. */
-export async function * seal ({ key, label, sizeBytes, source }) {
+/** A stream that takes exactly `sizeBytes` and gives their sealed form. */
+export function createSealer ({ key, label, sizeBytes }) {
   const header = newHeader()
   const ciphers = segmentCiphers({ key, label, header })
-  yield header
+  const sealer = new Transform({ transform, flush })
 
   let offset = 0
   let segment = segmentAt({ offset, sizeBytes })
   let cipher = ciphers.startSealing(segment)
 
-  for await (let chunk of source) {
-    if (offset + chunk.length > sizeBytes) throw new RangeError(`${label} is over ${sizeBytes} bytes`)
+  function transform (chunk, _encoding, done) {
+    if (offset + chunk.length > sizeBytes) return done(new RangeError(`${label} is over ${sizeBytes} bytes`))
 
     while (chunk.length > 0) {
       if (offset === segment.plainEnd) {
-        yield finalTag(cipher)
+        sealer.push(finalTag(cipher))
         segment = segmentAt({ offset, sizeBytes })
         cipher = ciphers.startSealing(segment)
       }
 
       const piece = chunk.subarray(0, segment.plainEnd - offset)
-      yield cipher.update(piece)
+      sealer.push(cipher.update(piece))
       offset += piece.length
       chunk = chunk.subarray(piece.length)
     }
+
+    done()
   }
 
-  if (offset < sizeBytes) throw new RangeError(`${label} is under ${sizeBytes} bytes`)
-  yield finalTag(cipher)
+  function flush (done) {
+    if (offset < sizeBytes) return done(new RangeError(`${label} is under ${sizeBytes} bytes`))
+
+    done(null, finalTag(cipher))
+  }
+
+  sealer.push(header)
+  return sealer
 }
 
 /**

@@ -1,12 +1,13 @@
 // Writes that are on the disk itself, and not only in the system's cache, when they resolve.
 
 import { open } from 'node:fs/promises'
+import { Writable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
+import { callbackify } from 'node:util'
 
+import { createBatcher } from './batcher.js'
 import { StoreUnavailable } from './errors.js'
 
-// Handing a write to another thread costs about what sealing a chunk does, so chunks go in batches.
-// A client that stalls leaves up to this much waiting in memory.
-const BATCH_BYTES = 128 * 1024
 const EARLY_SYNC_BYTES = 1536 * 1024
 const PRIVATE_FILE = 0o600
 
@@ -16,8 +17,7 @@ export async function writeSynced ({ path, sizeBytes, source }) {
   let written = 0
 
   async function write (batch) {
-    // The batch is emptied, or its bytes would stay in memory until the next one had arrived.
-    written += (await file.writev(batch.splice(0))).bytesWritten
+    written += (await file.writev(batch)).bytesWritten
 
     // The disk works while the rest is still arriving, which leaves the last sync little to do.
     const isDue = written >= (syncs.length + 1) * EARLY_SYNC_BYTES && written < sizeBytes
@@ -25,13 +25,8 @@ export async function writeSynced ({ path, sizeBytes, source }) {
   }
 
   try {
-    // The next batch is gathered while this one is written.
-    let writing
-    for await (const batch of batchesOf(source)) {
-      await writing
-      writing = awaitedLater(write(batch))
-    }
-    await writing
+    const disk = new Writable({ write: callbackify(write), objectMode: true, highWaterMark: 1 })
+    await pipeline(source, createBatcher(), disk)
 
     // A full disk takes part of a write and reports no error.
     if (written !== sizeBytes) throw new StoreUnavailable('The disk took only part of an object')
@@ -49,23 +44,6 @@ function awaitedLater (promise) {
   promise.catch(() => {})
 
   return promise
-}
-
-async function * batchesOf (source) {
-  let batch = []
-  let batchBytes = 0
-
-  for await (const chunk of source) {
-    batch.push(chunk)
-    batchBytes += chunk.length
-    if (batchBytes < BATCH_BYTES) continue
-
-    yield batch
-    batch = []
-    batchBytes = 0
-  }
-
-  if (batchBytes > 0) yield batch
 }
 
 export async function syncFolder (path) {

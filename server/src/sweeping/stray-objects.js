@@ -1,6 +1,8 @@
 // Finds objects that have no row, as a crash between a write and its commit leaves them. Listing a
 // large store is slow, so each hour has one shard, and all are seen in under eleven days.
 
+import { Readable } from 'node:stream'
+
 import { HOUR_MS } from '@khizana/common/time.js'
 import { inArray } from 'drizzle-orm'
 
@@ -47,7 +49,7 @@ async function claimStore ({ db, store }) {
   } catch (error) {
     if (!(error instanceof DamagedObject)) throw error
 
-    await store.put({ name: CLAIM_NAME, sizeBytes: claim.length, source: [claim] })
+    await store.put({ name: CLAIM_NAME, sizeBytes: claim.length, source: Readable.from(claim) })
     return true
   }
 }

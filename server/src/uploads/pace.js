@@ -4,7 +4,7 @@
 
 const BYTES_A_TURN = 256 * 1024
 
-/** Gives `waitForTurn(bytes)`, which resolves, first come first served, when they may be worked on. */
+/** Gives `waitForTurn(bytes)`, which counts them and lets their senders go on, first come first served. */
 export function createPace () {
   const waiting = []
   let spentBytes = 0

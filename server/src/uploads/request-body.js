@@ -1,6 +1,6 @@
 // Reads raw bytes from Node's own request, which is faster than the web stream that Hono offers.
 
-import { finished } from 'node:stream'
+import { Transform, finished } from 'node:stream'
 
 import { MAX_WHOLE_UPLOAD_BYTES } from '@khizana/common/limits.js'
 import { MINUTE_MS } from '@khizana/common/time.js'
@@ -19,29 +19,36 @@ export function requireDeclaredSize (request, sizeBytes) {
   if (declared !== undefined && Number(declared) !== sizeBytes) throw new ApiError('size_mismatch')
 }
 
-/** Yields the body and shows each chunk to `observe`. Any other length is a `size_mismatch`. */
-export async function * readBody (request, { sizeBytes, observe }) {
+/**
+ * The body as a stream that shows each chunk to `observe`. Any other length is a `size_mismatch`.
+ * Uploads use streams throughout, because a waiting generator keeps its last chunk in memory.
+ */
+export function readBody (request, { sizeBytes, observe }) {
+  const { socket } = request
+  const body = new Transform({ transform, flush })
   let received = 0
 
-  request.socket.setTimeout(STALLED_BODY_MS)
-  try {
-    // Destroying the request would close the connection that a refusal has to go out on.
-    for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-      received += chunk.length
-      if (received > sizeBytes) break
+  function transform (chunk, _encoding, done) {
+    received += chunk.length
+    if (received > sizeBytes) return done(new ApiError('size_mismatch'))
 
-      await waitForTurn(chunk.length)
-      observe(chunk)
-      yield chunk
-    }
-  } catch (error) {
-    if (!request.readableAborted) throw error
-    throw new ApiError('size_mismatch', { message: 'The connection was cut' })
-  } finally {
-    request.socket.setTimeout(0)
+    observe(chunk)
+    body.push(chunk)
+    waitForTurn(chunk.length).then(done)
   }
 
-  if (received !== sizeBytes) throw new ApiError('size_mismatch')
+  function flush (done) {
+    socket.setTimeout(0)
+    done(received < sizeBytes ? new ApiError('size_mismatch') : null)
+  }
+
+  socket.setTimeout(STALLED_BODY_MS)
+  finished(request, (error) => {
+    if (error) body.destroy(new ApiError('size_mismatch', { message: 'The connection was cut' }))
+  })
+
+  // Not a pipeline, which would close the connection that a refusal has to go out on.
+  return request.pipe(body)
 }
 
 // Android reads no answer until it has sent its whole body. An early refusal would reach it as a
@@ -54,5 +61,5 @@ export async function answerAfterBody (context, next) {
   if (request.complete || request.destroyed || !isBounded) return
 
   request.socket.setTimeout(STALLED_BODY_MS)
-  await new Promise((resolve) => finished(request.resume(), resolve))
+  await new Promise((resolve) => finished(request.unpipe().resume(), resolve))
 }
