@@ -50,6 +50,15 @@ test('a backup of content that the owner has ends with that file, and no byte is
   expect((await again.complete()).body).toEqual(file)
 })
 
+test('asking after a backup of content that the owner has gives the offset that opening gave', async () => {
+  await upload(owner, { bytes })
+  const again = partedUpload(owner, backup)
+
+  const opened = await again.open()
+
+  expect((await again.status()).body).toEqual({ ...opened.body, offset: bytes.length })
+})
+
 test('a backup asks for its bytes after all when the file it matched is deleted meanwhile', async () => {
   const file = await upload(owner, { bytes })
   const again = partedUpload(owner, backup)

@@ -1,6 +1,6 @@
 // Opens an upload, or resumes one, and holds room for it in its owner's quota.
 
-import { MAX_OPEN_UPLOADS } from '@khizana/common/limits.js'
+import { MAX_OPEN_UPLOADS, PART_BYTES } from '@khizana/common/limits.js'
 import { eq } from 'drizzle-orm'
 
 import { devices } from '#server/db/schema/accounts.js'
@@ -11,7 +11,7 @@ import { ApiError } from '#server/http/api-error.js'
 import { findAlreadyStored, findStoredBlob } from './already-stored.js'
 import { holdEnd, isHeld, requireRoom } from './quota.js'
 import {
-  askedUpload, findUpload, isUpload, requireSameFile, requireUpload, requireUploadAccess, uploadJson
+  askedUpload, findUpload, isUpload, requireSameFile, requireUpload, requireUploadAccess
 } from './upload-rows.js'
 
 const RETRY_AFTER_SECONDS = 60
@@ -31,6 +31,17 @@ export async function openUpload (services, { caller, ...fields }) {
     const upload = { ...known, keepBoth: known.keepBoth || asked.keepBoth }
     return takeHold({ ...services, db: tx }, { caller, upload })
   })
+}
+
+/** As in `openUpload`, a backup of content that its owner already has counts as fully sent. */
+export async function describeUpload ({ db }, target) {
+  const upload = await requireUpload(db, target)
+  if (upload.source !== 'gallerySync') return uploadJson(upload)
+
+  const blob = await findStoredBlob(db, upload)
+  const { needsNoBytes } = await findAlreadyStored(db, { upload, blob })
+
+  return uploadJson(upload, { needsNoBytes })
 }
 
 /** Takes again a hold that ended with an idle hour, a sign-out or a revoke. */
@@ -64,7 +75,11 @@ async function takeHold ({ db: tx, clock }, { caller, upload }) {
     lastActiveAt: new Date(now)
   }).where(isUpload(upload))
 
-  return uploadJson(needsNoBytes ? { ...upload, confirmedBytes: upload.sizeBytes } : upload)
+  return uploadJson(upload, { needsNoBytes })
+}
+
+function uploadJson ({ id, sizeBytes, confirmedBytes }, { needsNoBytes } = {}) {
+  return { id, partBytes: PART_BYTES, offset: needsNoBytes ? sizeBytes : confirmedBytes }
 }
 
 // The device's row is locked because uploads to different owners share no other lock.

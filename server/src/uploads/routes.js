@@ -6,7 +6,7 @@ import { route } from '#server/http/route.js'
 import { IdParams } from '#server/http/schemas.js'
 import { cancelUpload } from './cancel-upload.js'
 import { completeUpload } from './complete-upload.js'
-import { openUpload } from './open-upload.js'
+import { describeUpload, openUpload } from './open-upload.js'
 import { receivePart } from './receive-part.js'
 import { receiveWhole } from './receive-whole.js'
 import { answerAfterBody } from './request-body.js'
@@ -14,7 +14,6 @@ import { createRunningHashes } from './running-hashes.js'
 import {
   NewUpload, OffsetJson, PartParams, UploadedFileJson, UploadJson, WholeUploadQuery
 } from './schemas.js'
-import { requireUpload, uploadJson } from './upload-rows.js'
 
 export function uploadRoutes (services) {
   const routes = new OpenAPIHono()
@@ -39,7 +38,7 @@ export function uploadRoutes (services) {
     summary: 'How much of an upload is confirmed',
     params: IdParams,
     gives: UploadJson
-  }), async (context) => context.json(uploadJson(await requireUpload(services.db, target(context)))))
+  }), async (context) => context.json(await describeUpload(services, target(context))))
 
   routes.openapi(route({
     method: 'put',

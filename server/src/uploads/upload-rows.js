@@ -1,6 +1,5 @@
 // Finds an upload's row, and says what a request asks for in the same shape.
 
-import { PART_BYTES } from '@khizana/common/limits.js'
 import { cleanName } from '@khizana/common/names.js'
 import { and, eq, sql } from 'drizzle-orm'
 
@@ -86,8 +85,4 @@ export function requireSameFile ({ known, asked }) {
   if (IDENTIFYING_FIELDS.some((field) => known[field] !== asked[field])) {
     throw new ApiError('invalid_request', { message: 'id: already names an upload of another file' })
   }
-}
-
-export function uploadJson (upload) {
-  return { id: upload.id, partBytes: PART_BYTES, offset: upload.confirmedBytes }
 }
