@@ -4,8 +4,8 @@
 import { MAX_HASHES_PER_CHECK } from '@khizana/common/limits.js'
 
 /** It rests while `lookAhead` files of its kind are queued. */
-export function createFeeder (backup, { isVideo, smallestBatch, lookAhead }) {
-  const { device, tally, galleryUploads, knownContent, localFiles, serverWatch, onChange } = backup
+export function createFeeder (parts, { isVideo, smallestBatch, lookAhead }) {
+  const { device, tally, galleryUploads, knownContent, localFiles, serverWatch, mayWork, onChange } = parts
   // Hashes wait here until the server has answered, so that a lost request costs no hashing.
   const hashed = new Map()
   let ids = []
@@ -66,7 +66,7 @@ export function createFeeder (backup, { isVideo, smallestBatch, lookAhead }) {
   }
 
   function review () {
-    if (!backup.mayWork()) return controller?.abort()
+    if (!mayWork()) return controller?.abort()
 
     const hasWork = hashed.size > 0 || nextIndex < ids.length
     if (!controller && hasWork && queuedCount() < lookAhead) feed()

@@ -7,8 +7,8 @@ import { hasSameDates } from './ledger.js'
 // Android dates a change to the second, so a camera's second write can keep the first one's date.
 const DATE_SETTLES_MS = 2 * SECOND_MS
 
-export function createGalleryUploads (account, backup) {
-  const { queue, ledger, tally, room, knownContent, onChange } = backup
+export function createGalleryUploads (account, parts) {
+  const { queue, ledger, tally, room, knownContent, mayWork, offer, scanAgain, onChange } = parts
   const list = createUploadList(account, { name: 'backup-uploads', onChange })
   const vanishedIds = new Set()
 
@@ -33,7 +33,7 @@ export function createGalleryUploads (account, backup) {
       if (!latest) continue
 
       if (hasSameDates(latest, asset)) tally.note(asset, outcome)
-      else backup.offer(latest)
+      else offer(latest)
     }
 
     return ledger.record(results.map(entryOf))
@@ -56,7 +56,7 @@ export function createGalleryUploads (account, backup) {
     vanishedIds.add(upload.key)
     tally.forget(upload.key)
     await drop(upload)
-    backup.scanner.request()
+    scanAgain()
     return true
   }
 
@@ -70,7 +70,7 @@ export function createGalleryUploads (account, backup) {
     finish,
     takesFailure,
     outcomeWithoutSending: knownContent.outcomeWithoutSending,
-    allows: (upload) => backup.mayWork() && isChosen(upload) && room.mayFit(upload)
+    allows: (upload) => mayWork() && isChosen(upload) && room.mayFit(upload)
   })
 
   return {

@@ -18,37 +18,52 @@ const VIDEO_FEED = { isVideo: true, smallestBatch: 1, lookAhead: 4 }
 /** `lifetime` is a signal that aborts when the account closes. */
 export function createBackupParts (account, { lifetime }) {
   const { device, api } = account
-  const backup = { device, api, lifetime, ...account.uploads.shared, waitReason, mayWork, offer }
+  const { queue, serverWatch, localFiles, onChange } = account.uploads.shared
+
+  const settings = createSettings(account, { onChange })
+  const assetTable = createAssetTable()
+  const ledger = createLedger(account, { assetTable })
+  const tally = createTally({ assetTable })
+  const room = createRoom({ api, device, mayWork, onChange })
+  const knownContent = createKnownContent({ api, device, ledger })
+  const galleryUploads = createGalleryUploads(account, {
+    queue, ledger, tally, room, knownContent, mayWork, offer, scanAgain, onChange
+  })
+
+  const feeding = { device, tally, galleryUploads, knownContent, localFiles, serverWatch, mayWork, onChange }
+  const photoFeeder = createFeeder(feeding, PHOTO_FEED)
+  const videoFeeder = createFeeder(feeding, VIDEO_FEED)
+  const feeders = [photoFeeder, videoFeeder]
+
+  const scanner = createScanner({
+    device, lifetime, settings, assetTable, ledger, tally, galleryUploads, feeders, offer, onChange
+  })
+  const recheck = createRecheck({ api, device, lifetime, settings, ledger, tally, galleryUploads, scanner })
 
   function waitReason () {
-    const { connected, unmeteredWifi } = backup.serverWatch.network()
-    const needsWifi = connected && !unmeteredWifi && backup.settings.current().wifiOnly
+    const { connected, unmeteredWifi } = serverWatch.network()
+    const needsWifi = connected && !unmeteredWifi && settings.current().wifiOnly
 
-    return needsWifi ? 'needsWifi' : backup.serverWatch.waitReason()
+    return needsWifi ? 'needsWifi' : serverWatch.waitReason()
   }
 
   // It covers hashing too, since reading an original can download it from iCloud.
   function mayWork () {
-    const isAllowed = backup.settings.current().isOn && mayReadGallery(backup.scanner.status().permission)
+    const isAllowed = settings.current().isOn && mayReadGallery(scanner.status().permission)
 
-    return isAllowed && !lifetime.aborted && backup.queue.isOpen() && !waitReason()
+    return isAllowed && !lifetime.aborted && queue.isOpen() && !waitReason()
   }
 
   function offer (asset) {
-    backup.galleryUploads.retryIfEdited(asset)
-    backup.feeders[asset.isVideo ? 'videos' : 'photos'].offer(asset.id)
+    const feeder = asset.isVideo ? videoFeeder : photoFeeder
+
+    galleryUploads.retryIfEdited(asset)
+    feeder.offer(asset.id)
   }
 
-  backup.settings = createSettings(account, backup)
-  backup.assetTable = createAssetTable()
-  backup.ledger = createLedger(account, backup)
-  backup.tally = createTally(backup)
-  backup.room = createRoom(backup)
-  backup.knownContent = createKnownContent(backup)
-  backup.galleryUploads = createGalleryUploads(account, backup)
-  backup.feeders = { photos: createFeeder(backup, PHOTO_FEED), videos: createFeeder(backup, VIDEO_FEED) }
-  backup.scanner = createScanner(backup)
-  backup.recheck = createRecheck(backup)
+  function scanAgain () {
+    scanner.request()
+  }
 
-  return backup
+  return { lifetime, settings, ledger, tally, room, galleryUploads, feeders, scanner, recheck, waitReason }
 }

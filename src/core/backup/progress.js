@@ -6,9 +6,9 @@ import { createTimeLeft } from './time-left.js'
 const MAX_FAILURES_LISTED = 50
 const MAX_WAITING_LISTED = 8
 
-export function createProgress (backup) {
-  const { device, settings, tally, queue, room, galleryUploads, scanner } = backup
-  const timeLeft = createTimeLeft({ clock: device.clock, queue })
+export function createProgress (account, { settings, tally, room, galleryUploads, scanner, waitReason }) {
+  const { queue } = account.uploads.shared
+  const timeLeft = createTimeLeft({ clock: account.device.clock, queue })
 
   function phaseOf ({ waitingCount, queued, failed }) {
     const { isScanning, hasFailed, permission } = scanner.status()
@@ -18,7 +18,7 @@ export function createProgress (backup) {
 
     if (waitingCount > 0) {
       const isFull = queued.length > 0 && !queued.some(room.mayFit)
-      return backup.waitReason() ?? (isFull ? 'storageFull' : 'running')
+      return waitReason() ?? (isFull ? 'storageFull' : 'running')
     }
 
     if (isScanning || !permission) return 'scanning'

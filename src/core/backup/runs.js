@@ -9,10 +9,11 @@ import { publishBackup } from './slice.js'
 
 const TIME_TO_STOP_MS = 2 * SECOND_MS
 
-export function createRuns (account, backup) {
-  const { device, lifetime, queue, serverWatch, scanner, recheck, room, onChange } = backup
-  const feeders = Object.values(backup.feeders)
-  const progress = createProgress(backup)
+export function createRuns (account, parts) {
+  const { device } = account
+  const { queue, serverWatch, onChange, subscribe, whenStarted } = account.uploads.shared
+  const { lifetime, settings, galleryUploads, feeders, scanner, recheck, room, waitReason } = parts
+  const progress = createProgress(account, parts)
   const notice = createProgressNotice(account)
   const report = reportUnexpected(device)
   const waiters = []
@@ -41,7 +42,7 @@ export function createRuns (account, backup) {
     queue.wake()
     scanner.request()
     room.check()
-    const mayRecheck = backup.settings.current().isOn && !backup.waitReason()
+    const mayRecheck = settings.current().isOn && !waitReason()
     if (mayRecheck && recheck.isDue()) recheck.all().catch(report)
 
     await new Promise((resolve) => {
@@ -75,19 +76,19 @@ export function createRuns (account, backup) {
   }
 
   function onNetwork ({ connected, unmeteredWifi }) {
-    const isConnected = backup.settings.current().wifiOnly ? unmeteredWifi : connected
+    const isConnected = settings.current().wifiOnly ? unmeteredWifi : connected
     if (isConnected && !wasConnected) run().catch(report)
     wasConnected = isConnected
   }
 
   // The first screen waits for the settings alone.
   async function start () {
-    await backup.settings.load()
+    await settings.load()
     publishBackup(account.store, progress())
 
-    loaded = Promise.all([backup.whenStarted(), backup.galleryUploads.load()])
+    loaded = Promise.all([whenStarted(), galleryUploads.load()])
     unsubscribers = [
-      backup.subscribe(review),
+      subscribe(review),
       device.appState.subscribe(onAppState),
       device.network.subscribe(onNetwork),
       account.live.subscribe(room.check)

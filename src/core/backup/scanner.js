@@ -7,8 +7,9 @@ export function mayReadGallery (permission) {
   return permission === 'granted' || permission === 'limited'
 }
 
-export function createScanner (backup) {
-  const { device, settings, assetTable, ledger, tally, galleryUploads, feeders, onChange } = backup
+export function createScanner ({
+  device, lifetime, settings, assetTable, ledger, tally, galleryUploads, feeders, offer, onChange
+}) {
   const status = { isScanning: false, hasFailed: false, permission: null }
   let controller = null
   let isScanWanted = false
@@ -23,7 +24,7 @@ export function createScanner (backup) {
 
       const outcome = ledger.outcomeOf(asset)
       tally.note(asset, outcome)
-      if (!outcome) backup.offer(asset)
+      if (!outcome) offer(asset)
     }
     onChange()
   }
@@ -47,7 +48,7 @@ export function createScanner (backup) {
     status.permission = await device.gallery.permission()
     if (!mayReadGallery(status.permission)) return
 
-    for (const feeder of Object.values(feeders)) feeder.startOver()
+    for (const feeder of feeders) feeder.startOver()
 
     const { albums } = settings.current()
     scanNumber += 1
@@ -75,7 +76,7 @@ export function createScanner (backup) {
   }
 
   function request () {
-    if (!settings.current().isOn || backup.lifetime.aborted) return
+    if (!settings.current().isOn || lifetime.aborted) return
 
     isScanWanted = true
     if (!status.isScanning) scanWhileWanted()

@@ -38,9 +38,10 @@ export async function unlessGivenUp ({ clock, signal, quietMs }, work) {
 /** The same for `work({ signal, reportProgress })`, which is told to stop when it is given up on. */
 export async function withWatchdog (limits, work) {
   const controller = new AbortController()
+  const { signal } = controller
 
   try {
-    return await unlessGivenUp(limits, (reportProgress) => work({ signal: controller.signal, reportProgress }))
+    return await unlessGivenUp(limits, (reportProgress) => work({ signal, reportProgress }))
   } catch (error) {
     controller.abort()
     throw error
