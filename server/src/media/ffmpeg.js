@@ -1,7 +1,7 @@
 // Runs the system's ffmpeg and ffprobe, at a lower priority and without our settings.
 
 import { execFile } from 'node:child_process'
-import { promisify } from 'node:util'
+
 import { MINUTE_MS } from '@khizana/common/time.js'
 
 import { lowerPriority } from './lower-priority.cjs'
@@ -24,23 +24,20 @@ export function inputFrom (url) {
   ]
 }
 
-/** Gives what `tool` printed. */
+/** Gives what `tool` printed. Whether it succeeds or fails, the process has ended by then. */
 export async function runTool (tool, { args, signal, timeLimitMs = 10 * MINUTE_MS }) {
-  const running = promisify(execFile)(tool, ['-loglevel', 'error', ...args], {
-    env: { PATH: process.env.PATH },
-    encoding: 'buffer',
-    maxBuffer: MAX_OUTPUT_BYTES,
-    timeout: timeLimitMs,
-    killSignal: 'SIGKILL',
-    signal
-  })
-  if (running.child.pid) lowerPriority(running.child.pid)
+  signal?.throwIfAborted()
+  const { error, stdout, stderr } = await runToItsEnd(tool, { args, signal, timeLimitMs })
+  const complaint = `${tool}: ${stderr.toString().trim().slice(-MAX_COMPLAINT_LENGTH)}`
 
-  try {
-    return (await running).stdout
-  } catch (error) {
-    throw explain({ tool, error })
-  }
+  // This comes first, because ffmpeg exits with 0 when the disk fills as it writes a file's end.
+  if (NOT_THE_VIDEOS_FAULT.test(complaint)) throw new Error(complaint)
+  if (!error) return stdout
+
+  const refused = typeof error.code === 'number' && error.code !== TOLD_TO_STOP
+  if (refused) throw new UnreadableMedia(complaint)
+
+  throw new Error(`${tool} did not finish: ${error.signal ?? error.code}`)
 }
 
 export async function isFfmpegInstalled () {
@@ -51,11 +48,24 @@ export async function isFfmpegInstalled () {
   return checks.every((check) => check.status === 'fulfilled')
 }
 
-function explain ({ tool, error }) {
-  const refused = typeof error.code === 'number' && error.code !== TOLD_TO_STOP
-  if (!refused) return new Error(`${tool} did not finish: ${error.signal ?? error.code}`)
+function runToItsEnd (tool, { args, signal, timeLimitMs }) {
+  const options = {
+    env: { PATH: process.env.PATH },
+    encoding: 'buffer',
+    maxBuffer: MAX_OUTPUT_BYTES,
+    timeout: timeLimitMs,
+    killSignal: 'SIGKILL'
+  }
 
-  const complaint = `${tool}: ${error.stderr.toString().trim().slice(-MAX_COMPLAINT_LENGTH)}`
+  return new Promise((resolve) => {
+    const child = execFile(tool, ['-loglevel', 'error', ...args], options, (error, stdout, stderr) => {
+      signal?.removeEventListener('abort', kill)
+      resolve({ error, stdout, stderr })
+    })
+    if (child.pid) lowerPriority(child.pid)
 
-  return NOT_THE_VIDEOS_FAULT.test(complaint) ? new Error(complaint) : new UnreadableMedia(complaint)
+    // Given the signal, execFile would send SIGTERM and answer at once, while ffmpeg went on writing.
+    const kill = () => child.kill('SIGKILL')
+    signal?.addEventListener('abort', kill)
+  })
 }

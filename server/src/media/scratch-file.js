@@ -7,7 +7,10 @@ import { join } from 'node:path'
 
 const PRIVATE_FILE = 0o600
 
-/** Calls `task(path)`. Other processes can open the path too, until the task ends. */
+/**
+ * Calls `task(path)`. Another process may be given the path, and must end before the task does:
+ * afterwards the same path can lead to any file that this process has open.
+ */
 export async function withScratchFile (task) {
   const path = join(tmpdir(), `khizana-${randomUUID()}`)
   const file = await open(path, 'wx', PRIVATE_FILE)
