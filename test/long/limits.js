@@ -8,9 +8,11 @@ import {
 } from '@khizana/common/limits.js'
 import sharp from 'sharp'
 
+import { MAX_ARCHIVE_ENTRIES } from '#server/downloads/archive-limits.js'
 import { newPhotoBytes } from '#test/support/gallery-upload.js'
 import { bodyOf } from '#test/support/http-client.js'
-import { peakMemoryMb } from '#test/support/peak-memory.js'
+import { addFolders } from '#test/support/many-folders.js'
+import { peakMemoryDuring } from '#test/support/peak-memory.js'
 import { startProductionServer } from '#test/support/production-server.js'
 import { addFile, tryShare } from '#test/support/sharing.js'
 import { hashOf, partedUpload, sendWhole } from '#test/support/uploads.js'
@@ -71,6 +73,13 @@ const LIMITS = [
     return () => person.get(`/files/${id}/thumbnail`)
   }],
 
+  ['Items in a zip', 'invalid_request', async (person, server) => {
+    const parent = await person.createFolder('عمل')
+    await addFolders(server, { parent, count: MAX_ARCHIVE_ENTRIES + 1 })
+
+    return () => person.get(`/folders/${parent.id}/archive`)
+  }],
+
   ['Open uploads', 'rate_limited', (person) =>
     useUp(MAX_OPEN_UPLOADS, () => partedUpload(person, { bytes: BYTES }).open())],
 
@@ -119,13 +128,16 @@ const LIMITS = [
     useUp(MISSES_PER_MINUTE, () => person.get('/s/absent', undefined, from(203)))]
 ]
 
-/** @returns {Promise<{ refusals: { limit, expected, answer, ms }[], peakMb: number }>} */
+/**
+ * `peakMb` counts the server together with its decoders.
+ * @returns {Promise<{ refusals: { limit, expected, answer, ms }[], peakMb: number }>}
+ */
 export async function passEachLimit () {
   const env = { NODE_OPTIONS: `--max-old-space-size=${MEMORY_CAP_MB}`, TRUST_PROXY: '1' }
   const server = await startProductionServer({ env })
   const refusals = []
 
-  try {
+  async function passAll () {
     for (const [limit, expected, reachLimit] of LIMITS) {
       const goPast = await reachLimit(await server.signUp(), server)
 
@@ -135,9 +147,8 @@ export async function passEachLimit () {
 
       refusals.push({ limit, expected, answer: code ?? status, ms })
     }
-
-    return { refusals, peakMb: await peakMemoryMb(server.pid) }
-  } finally {
-    await server.stop()
   }
+
+  const peakMb = await peakMemoryDuring(server.pid, passAll).finally(server.stop)
+  return { refusals, peakMb }
 }

@@ -39,7 +39,8 @@ for (const [what, Range, start, end] of RANGES) {
 test('a range that starts past the end is 416, with the size', async () => {
   const response = await download(owner, video, { Range: `bytes=${SIZE}-` })
 
-  expect([response.status, response.headers.get('Content-Range')]).toEqual([416, `bytes */${SIZE}`])
+  expect([response.status, response.code]).toEqual([416, 'range_not_satisfiable'])
+  expect(response.headers.get('Content-Range')).toBe(`bytes */${SIZE}`)
 })
 
 const ANSWERED_WHOLE = [

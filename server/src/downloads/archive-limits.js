@@ -3,10 +3,10 @@
 
 import { ApiError } from '#server/http/api-error.js'
 
-const MIB = 1024 * 1024
-
 export const MAX_ARCHIVE_ENTRIES = 150_000
-export const MAX_ARCHIVE_PATH_BYTES = 16 * MIB
+
+const MAX_PATH_MIB = 16
+const MAX_PATH_BYTES = MAX_PATH_MIB * 1024 * 1024
 
 // A list below this share of the limits takes little more memory than any download, and never waits.
 const SHORT_LIST = 0.01
@@ -15,8 +15,9 @@ export function requireWithinLimits (list) {
   if (shareOfLimits(list) <= 1) return
 
   throw new ApiError('invalid_request', {
-    message: `A zip can hold at most ${MAX_ARCHIVE_ENTRIES} items, with ${MAX_ARCHIVE_PATH_BYTES / MIB} MiB of paths`,
-    reason: 'too_many_items'
+    message: `A zip can hold at most ${MAX_ARCHIVE_ENTRIES} items, with ${MAX_PATH_MIB} MiB of paths`,
+    reason: 'tooManyItems',
+    limit: MAX_ARCHIVE_ENTRIES
   })
 }
 
@@ -36,5 +37,5 @@ export function createArchiveRoom () {
 }
 
 function shareOfLimits ({ entryCount, pathBytes }) {
-  return Math.max(entryCount / MAX_ARCHIVE_ENTRIES, pathBytes / MAX_ARCHIVE_PATH_BYTES)
+  return Math.max(entryCount / MAX_ARCHIVE_ENTRIES, pathBytes / MAX_PATH_BYTES)
 }
