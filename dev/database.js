@@ -5,7 +5,7 @@ import pg from 'pg'
 import { SettingError } from '#server/settings.js'
 import './load-env.js'
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/khizana'
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/khizana'
 
 // The trigram index sees Arabic letters only under a UTF-8 locale. Linux has the first of these
 // and macOS the second. With the last, search is right but reads every name of the account.

@@ -9,7 +9,7 @@ import { expect } from 'expect'
 import { items } from '#server/db/schema/items.js'
 import { SOME_BYTES } from '#test/support/backup-phone.js'
 import { backupSuite, expectGalleryStored } from '#test/support/backup-suite.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 
 const { server, newPhone, backedUpPhone } = await backupSuite()
 

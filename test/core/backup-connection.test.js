@@ -1,20 +1,19 @@
-// The backup on a bad connection or a full account: it waits, says why, and goes on by itself.
+// The backup on a bad connection: it waits, says why, and goes on by itself.
 
 import { test } from 'node:test'
 
 import { MINUTE_MS, SECOND_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
-import { A_PART, newContent, partNumber, SOME_BYTES } from '#test/support/backup-phone.js'
-import { backupSuite, expectGalleryStored } from '#test/support/backup-suite.js'
-import { eventually } from '#test/support/phone.js'
+import { A_PART, SOME_BYTES } from '#test/support/backup-phone.js'
+import { backupSuite, expectGalleryStored, reachPhase } from '#test/support/backup-suite.js'
+import { eventually } from '#test/support/eventually.js'
 
-const { server, newPhone } = await backupSuite()
+const { newPhone } = await backupSuite()
 
 const SLOW_LINK_BYTES_A_SECOND = 256_000 / 8
 
 const webPage = (status) => async () => new Response('<html>Welcome</html>', { status })
-const reachPhase = (phone, phase) => eventually(() => expect(phone.progress().phase).toBe(phase))
 
 const OUTAGES = {
   'a tunnel': () => Promise.reject(new TypeError('Network request failed')),
@@ -126,57 +125,6 @@ test('photos keep flowing beside videos that take for ever', async () => {
   await eventually(() => expect(phone.progress()).toMatchObject({ doneCount: 20, totalCount: 24 }))
 })
 
-for (const network of ['mobile', 'meteredWifi']) {
-  test(`a change to ${network} in mid-file sends no further bytes`, async () => {
-    const phone = await newPhone()
-    phone.addVideo()
-    phone.onNextRequest(partNumber(2), (request, send) => {
-      phone.controls.network.set(network)
-      return send()
-    })
-
-    await phone.backup().turnOn()
-    await phone.runToTheEnd()
-
-    expect(phone.progress().phase).toBe('needsWifi')
-    expect(phone.sent(/uploads/).filter((request) => request.network === network)).toEqual([])
-  })
-}
-
-test('an outdated answer about the network does not undo a change to mobile data', async () => {
-  const phone = await newPhone()
-  await phone.backup().turnOn()
-  phone.addPhotos(1)
-  const { current } = phone.device.network
-  phone.device.network.current = () => current().finally(() => phone.controls.network.set('mobile'))
-
-  await phone.backup().run()
-
-  expect(phone.progress().phase).toBe('needsWifi')
-})
-
-test('on mobile data no original is opened, since iCloud would download it', async () => {
-  const phone = await newPhone({ platform: 'ios' })
-  phone.addPhotos(2)
-  phone.controls.network.set('mobile')
-
-  await phone.backup().turnOn()
-
-  expect(phone.progress()).toMatchObject({ phase: 'needsWifi', totalCount: 2 })
-  expect(phone.controls.gallery.opened).toEqual([])
-})
-
-test('turning Wi-Fi-only off lets the backup use mobile data', async () => {
-  const phone = await newPhone()
-  phone.addPhotos(2)
-  phone.controls.network.set('mobile')
-  await phone.backup().turnOn()
-
-  await phone.backup().setWifiOnly(false)
-
-  await expectGalleryStored(phone)
-})
-
 test('photos taken offline are stored when the connection comes back', async () => {
   const phone = await newPhone()
   await phone.backup().turnOn()
@@ -186,46 +134,6 @@ test('photos taken offline are stored when the connection comes back', async () 
   phone.controls.network.set('wifi')
 
   await eventually(() => expectGalleryStored(phone))
-})
-
-async function fullPhone () {
-  const phone = await newPhone()
-  await server.setQuota(phone, 2 * newContent().sizeBytes)
-  phone.addPhotos(30)
-  await phone.backup().turnOn()
-
-  return phone
-}
-
-test('a full account is one pause, not a failure for each photo', async () => {
-  const phone = await fullPhone()
-
-  await phone.runToTheEnd()
-
-  expect(phone.progress()).toMatchObject({ phase: 'storageFull', doneCount: 2, failedCount: 0 })
-  expect(phone.sent(SOME_BYTES).length).toBeLessThan(10)
-})
-
-test('a backup that is paused for room goes on by itself when there is some', async () => {
-  const phone = await fullPhone()
-
-  await server.setQuota(phone, phone.user.quotaBytes)
-  phone.controls.clock.advance(MINUTE_MS)
-
-  await reachPhase(phone, 'done')
-  await expectGalleryStored(phone)
-})
-
-test('a video that does not fit holds back no photo that does', async () => {
-  const phone = await newPhone()
-  await server.setQuota(phone, 5 * newContent().sizeBytes)
-  phone.addVideo()
-  await phone.backup().turnOn()
-
-  phone.addPhotos(5)
-  await phone.backup().run()
-
-  expect(phone.progress()).toMatchObject({ phase: 'storageFull', doneCount: 5, totalCount: 6 })
 })
 
 test('time left follows the speed of the link', async () => {

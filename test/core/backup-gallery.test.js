@@ -6,7 +6,7 @@ import { expect } from 'expect'
 
 import { newContent, partNumber, SOME_BYTES, THREE_PARTS_BYTES } from '#test/support/backup-phone.js'
 import { backupSuite, expectGalleryStored } from '#test/support/backup-suite.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 
 const { server, newPhone, backedUpPhone } = await backupSuite()
 

@@ -1,42 +1,25 @@
-// What reaches the phone's disk when files are looked at or handed out, and what must not.
+// What reaches the phone's disk when files are looked at, and what must not.
 
 import { after, test } from 'node:test'
 
-import { MINUTE_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
 import { entriesOverLimit, MAX_CACHE_BYTES, MAX_CACHE_ENTRIES } from '#core/cache/cache-limit.js'
 import { openReader, pictureUri } from '#core/content/sources.js'
 import { virtualContent } from '#dev/stand-ins/content.js'
-import { downloadsOf, idsOnDisk, phoneAndComputer } from '#test/support/owner-phone.js'
-import { eventually } from '#test/support/phone.js'
-import { photo } from '#test/support/pictures.js'
+import { eventually } from '#test/support/eventually.js'
+import { downloadsOf, idsOnDisk } from '#test/support/owner-phone.js'
+import { addPhoto, folderWithPhoto, photoUnderOpenLock } from '#test/support/phone-with-photo.js'
 import { startTestServer } from '#test/support/server.js'
-import { addFile, lock, PASSWORD, share } from '#test/support/sharing.js'
+import { addFile, lock, share } from '#test/support/sharing.js'
 
 const server = await startTestServer({ worker: true })
 after(server.stop)
 
-const addPhoto = async (person, folder) => addFile(person, folder, { name: 'صورة.jpg', bytes: await photo({}) })
 const look = (phone, file, part = 'thumbnail') => pictureUri(phone.account(), { file, part })
 
-async function folderWithPhoto (context) {
-  const { phone, computer } = await phoneAndComputer({ server, context })
-  const folder = await computer.createFolder('العائلة')
-
-  return { phone, computer, folder, file: await addPhoto(computer, folder) }
-}
-
-async function photoUnderOpenLock (context) {
-  const { phone, computer, folder, file: beforeLock } = await folderWithPhoto(context)
-  await lock(computer, folder)
-  await phone.account().folderLocks.unlock({ folderId: folder.id, password: PASSWORD })
-
-  return { phone, beforeLock, file: await phone.account().api.files.file(beforeLock.id) }
-}
-
 test('a thumbnail that was seen once shows after a cold start with no network', async (context) => {
-  const { phone, file } = await folderWithPhoto(context)
+  const { phone, file } = await folderWithPhoto({ server, context })
   await look(phone, file)
 
   phone.controls.network.set('offline')
@@ -46,7 +29,7 @@ test('a thumbnail that was seen once shows after a cold start with no network', 
 })
 
 test('a thumbnail is fetched again after the system empties the cache', async (context) => {
-  const { phone, file } = await folderWithPhoto(context)
+  const { phone, file } = await folderWithPhoto({ server, context })
   await look(phone, file)
 
   phone.controls.files.emptyCache()
@@ -56,7 +39,7 @@ test('a thumbnail is fetched again after the system empties the cache', async (c
 })
 
 test('a thumbnail that scrolled away before its turn is never fetched', async (context) => {
-  const { phone, file } = await folderWithPhoto(context)
+  const { phone, file } = await folderWithPhoto({ server, context })
   const controller = new AbortController()
 
   const loading = pictureUri(phone.account(), { file, part: 'thumbnail', signal: controller.signal })
@@ -67,7 +50,7 @@ test('a thumbnail that scrolled away before its turn is never fetched', async (c
 })
 
 test('a full cache gives up what was used longest ago', async (context) => {
-  const { phone, computer, file: older } = await folderWithPhoto(context)
+  const { phone, computer, file: older } = await folderWithPhoto({ server, context })
   await look(phone, older)
   phone.controls.files.write(phone.controls.files.paths()[0], virtualContent({ sizeBytes: MAX_CACHE_BYTES }))
   phone.controls.clock.advance(1)
@@ -85,7 +68,7 @@ test('the cache is bounded by its number of files too', () => {
 })
 
 test('a kept photo has its preview with no network, though it was never opened', async (context) => {
-  const { phone, file } = await folderWithPhoto(context)
+  const { phone, file } = await folderWithPhoto({ server, context })
   await phone.account().offline.keep(file)
   await eventually(() => expect(phone.state().offline.kept[file.id].status).toBe('saved'))
 
@@ -95,7 +78,7 @@ test('a kept photo has its preview with no network, though it was never opened',
 })
 
 test("a revoke empties the recipient's cache of the share, and of nothing else", async (context) => {
-  const { phone, computer: recipient, file: own } = await folderWithPhoto(context)
+  const { phone, computer: recipient, file: own } = await folderWithPhoto({ server, context })
   const owner = await server.signUp()
   const shared = await addPhoto(owner)
   const given = await share(owner, shared, recipient)
@@ -107,7 +90,7 @@ test("a revoke empties the recipient's cache of the share, and of nothing else",
 })
 
 test('a photo whose folder is locked on another device leaves the cache', async (context) => {
-  const { phone, computer, folder, file } = await folderWithPhoto(context)
+  const { phone, computer, folder, file } = await folderWithPhoto({ server, context })
   await look(phone, file)
 
   await lock(computer, folder)
@@ -116,7 +99,7 @@ test('a photo whose folder is locked on another device leaves the cache', async 
 })
 
 test('what is under an open lock is shown without touching the disk', async (context) => {
-  const { phone, file } = await photoUnderOpenLock(context)
+  const { phone, file } = await photoUnderOpenLock({ server, context })
 
   const uri = await look(phone, file, 'preview')
   const read = await openReader(phone.account(), { file, onProgress: () => {} })
@@ -127,56 +110,14 @@ test('what is under an open lock is shown without touching the disk', async (con
 })
 
 test('a listing from before the lock cannot bring a locked photo into the cache', async (context) => {
-  const { phone, beforeLock } = await photoUnderOpenLock(context)
+  const { phone, beforeLock } = await photoUnderOpenLock({ server, context })
 
   await expect(look(phone, beforeLock)).rejects.toMatchObject({ code: 'folder_locked' })
   expect(phone.controls.files.paths()).toEqual([])
 })
 
 test('what is under an open lock cannot be kept offline', async (context) => {
-  const { phone, file } = await photoUnderOpenLock(context)
+  const { phone, file } = await photoUnderOpenLock({ server, context })
 
   await expect(phone.account().offline.keep(file)).rejects.toMatchObject({ code: 'folder_locked' })
 })
-
-test('a locked file that is saved to the phone leaves no copy in the app', async (context) => {
-  const { phone, file } = await photoUnderOpenLock(context)
-
-  const copy = await phone.account().outbox.prepareFile({ file })
-  await Promise.all([copy.deliver('files'), copy.discard()])
-
-  expect(phone.controls.picker.saved[0].bytes).toHaveLength(file.sizeBytes)
-  expect(phone.controls.files.paths()).toEqual([])
-})
-
-test('a file sent to another app stays long enough to be read, and then goes', async (context) => {
-  const { phone, file } = await folderWithPhoto(context)
-  const copy = await phone.account().outbox.prepareFile({ file })
-
-  await Promise.all([copy.deliver('app'), copy.discard()])
-  expect(phone.controls.files.paths()).toEqual([expect.stringMatching(/\/صورة\.jpg$/)])
-
-  phone.controls.clock.advance(5 * MINUTE_MS)
-  await eventually(() => expect(phone.controls.files.paths()).toEqual([]))
-})
-
-test("the longest Arabic name is cut to what a phone's disk takes, with its extension", async (context) => {
-  const { phone, computer } = await phoneAndComputer({ server, context })
-  const file = await addFile(computer, null, { name: `${'ع'.repeat(251)}.txt` })
-
-  const copy = await phone.account().outbox.prepareFile({ file })
-  await copy.deliver('files')
-
-  expect(phone.controls.picker.saved[0].name).toBe(`${'ع'.repeat(125)}.txt`)
-})
-
-for (const [name, savedName] of [['صورة.JPG', 'صورة.JPG'], ['صورة 2.5', 'صورة 2.5.jpg']]) {
-  test(`a photo named ${name} reaches the gallery as ${savedName}`, async (context) => {
-    const { phone, file } = await folderWithPhoto(context)
-
-    const copy = await phone.account().outbox.prepareFile({ file: { ...file, name } })
-    await copy.deliver('gallery')
-
-    expect(phone.controls.gallery.saved).toMatchObject([{ name: savedName }])
-  })
-}

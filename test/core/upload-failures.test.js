@@ -10,7 +10,7 @@ import { startMemoryServer } from '#dev/memory-server/memory-server.js'
 import {
   A_PART, newContent, partNumber, SOME_BYTES, startBackupPhone, THREE_PARTS_BYTES
 } from '#test/support/backup-phone.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 
 const GIB = 2 ** 30
 

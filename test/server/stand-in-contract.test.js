@@ -8,8 +8,8 @@ import { expect } from 'expect'
 import sharp from 'sharp'
 
 import { startMemoryServer } from '#dev/memory-server/memory-server.js'
+import { eventually } from '#test/support/eventually.js'
 import { bodyOf, signIn } from '#test/support/http-client.js'
-import { eventually } from '#test/support/phone.js'
 import { startTestServer } from '#test/support/server.js'
 
 const SERVERS = {

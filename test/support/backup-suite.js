@@ -5,6 +5,7 @@ import { after, afterEach } from 'node:test'
 import { expect } from 'expect'
 
 import { partNumber, startBackupPhone } from './backup-phone.js'
+import { eventually } from './eventually.js'
 import { startTestServer } from './server.js'
 
 export async function backupSuite () {
@@ -48,4 +49,8 @@ export async function backupSuite () {
 
 export async function expectGalleryStored (phone) {
   expect(await phone.storedHashes()).toEqual(await phone.galleryHashes())
+}
+
+export function reachPhase (phone, phase) {
+  return eventually(() => expect(phone.progress().phase).toBe(phase))
 }

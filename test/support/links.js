@@ -1,7 +1,7 @@
 // The verbs of public links, for tests. It imports nothing from the server, so Jest can load it.
 
 import { bodyOf } from './http-client.js'
-import { eventually } from './phone.js'
+import { eventually } from './eventually.js'
 
 /** Makes a link and waits until its copy is ready or has failed. `path` is its address on the server. */
 export async function publish (owner, file, { expiresAt } = {}) {

@@ -1,7 +1,7 @@
 // What a person does with the app lock and with locked folders, on a stand-in phone.
 
 import { createHttpClient } from './http-client.js'
-import { eventually } from './phone.js'
+import { eventually } from './eventually.js'
 import { addFile, lock, PASSWORD } from './sharing.js'
 
 /** Waits for the system's prompt, and answers with 'face', 'passcode' or 'cancel'. */
