@@ -11,10 +11,10 @@ import { BatchRun } from './batch-run.jsx'
 import { DeleteQuestion } from './delete-question.jsx'
 import { useUndoDeletion } from './use-undo-deletion.js'
 
-export function DeleteItems ({ items: selected, onDone, onClose }) {
+export function DeleteItems ({ items: selected, onDone, onUndone, onClose }) {
   const { api } = useAccount()
   const toast = useToast()
-  const undoDeletion = useUndoDeletion()
+  const undoDeletion = useUndoDeletion(onUndone)
   const [confirmed, setConfirmed] = useState(false)
   // What is ticked while the server is being asked was not part of the question.
   const [items] = useState(selected)

@@ -18,7 +18,7 @@ import { MoveItems } from './move-items.jsx'
 import { RenameSheet } from './name-sheets.jsx'
 
 /** The menu offers Select only where there is an `onSelect`. */
-export function ItemActions ({ item, onSelect, onDeleted, onClose }) {
+export function ItemActions ({ item, onSelect, onDeleted, onUndone, onClose }) {
   const { offline } = useAccount()
   const [chosen, setChosen] = useState(null)
   const stopKeeping = useAction({ run: offline.remove, done: keepStrings.removed(item), onDone: onClose })
@@ -41,7 +41,8 @@ export function ItemActions ({ item, onSelect, onDeleted, onClose }) {
     case 'move': return <MoveItems items={[item]} onClose={onClose} />
     case 'setPassword':
     case 'managePassword': return <FolderPasswordSheet folder={item} onClose={onClose} />
-    case 'delete': return <DeleteItems items={[item]} onDone={onDeleted} onClose={onClose} />
+    case 'delete':
+      return <DeleteItems items={[item]} onDone={onDeleted} onUndone={onUndone} onClose={onClose} />
     default:
       return <ItemMenu item={item} selectable={Boolean(onSelect)} onChoose={choose} onClose={onClose} />
   }

@@ -7,7 +7,7 @@ import { restoreStrings } from '#strings/item-actions.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { useToast } from '#views/hooks/use-toast.js'
 
-export function useUndoDeletion () {
+export function useUndoDeletion (onUndone) {
   const { api, queryClient } = useAccount()
   const toast = useToast()
 
@@ -17,7 +17,15 @@ export function useUndoDeletion () {
     const { done, failed } = await runForEach({ items, run: (item) => api.files.restore(item.id) })
     for (const queryKey of TREE_KEYS) queryClient.invalidateQueries({ queryKey })
 
-    if (failed.length === 0) toast(restoreStrings.done(done))
-    else toast(`${restoreStrings.failed(failed.map(({ item }) => item))}: ${errorText(failed[0].error)}`)
+    if (failed.length > 0) return toast(failureText(failed))
+
+    toast(restoreStrings.done(done))
+    onUndone?.()
   }
+}
+
+function failureText (failed) {
+  const items = failed.map(({ item }) => item)
+
+  return `${restoreStrings.failed(items)}: ${errorText(failed[0].error)}`
 }
