@@ -35,8 +35,15 @@ async function permission () {
   return 'undetermined'
 }
 
+function askForEverything () {
+  return PermissionsAndroid.requestMultiple(Object.values(permissionsToRead()).flat())
+}
+
 async function requestPermission () {
-  await PermissionsAndroid.requestMultiple(Object.values(permissionsToRead()).flat())
+  // Someone who has selected photos would be made to select again each time.
+  if (await permission() === 'limited') await PermissionsAndroid.requestMultiple(permissionsToRead().location)
+  else await askForEverything()
+
   const status = await permission()
 
   return status === 'undetermined' ? 'denied' : status
@@ -61,7 +68,7 @@ export const androidGallery = {
   permission,
   requestPermission,
   // Asking again is what opens the system's selection.
-  chooseMore: requestPermission,
+  chooseMore: askForEverything,
   maySave,
   openOriginal
 }

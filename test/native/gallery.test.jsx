@@ -2,7 +2,7 @@
 
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
-import { DeviceEventEmitter, Platform } from 'react-native'
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native'
 
 import { nativeError } from './support/native-files.js'
 import { mockNativeModules } from './support/native-modules.js'
@@ -11,6 +11,13 @@ const native = mockNativeModules()
 const { fileSystem } = require('#device/file-system.js')
 const { gallery } = require('#device/gallery.js')
 const copyTo = `${fileSystem.documentsDir}/copy`
+const { PERMISSIONS } = PermissionsAndroid
+
+const askedOnAndroid = () => native.PermissionsAndroid.requestMultiplePermissions.mock.calls.flat(2)
+
+function grantOnAndroid (names) {
+  native.PermissionsAndroid.checkPermission.mockImplementation(async (name) => names.includes(name))
+}
 
 async function addAsset (photo) {
   const id = native.addPhoto({ content: 'a photo', ...photo })
@@ -27,17 +34,34 @@ test('an asset that has left the gallery opens as null', async () => {
 
 test('access to selected photos reads as limited', async () => {
   native.RNCCameraRollPermission.checkPermission.mockResolvedValue('limited')
-  native.PermissionsAndroid.checkPermission.mockImplementation(async (name) => name.endsWith('USER_SELECTED'))
+  grantOnAndroid([PERMISSIONS.READ_MEDIA_VISUAL_USER_SELECTED])
 
   expect(await gallery.permission()).toBe('limited')
 })
 
 if (Platform.OS === 'android') {
   test('asking for the gallery also asks for the places in its photos', async () => {
+    grantOnAndroid([])
+
     await gallery.requestPermission()
 
-    const [asked] = native.PermissionsAndroid.requestMultiplePermissions.mock.lastCall
-    expect(asked).toContain('android.permission.ACCESS_MEDIA_LOCATION')
+    expect(askedOnAndroid()).toContain(PERMISSIONS.ACCESS_MEDIA_LOCATION)
+  })
+
+  test('someone who has selected photos is not asked to select again', async () => {
+    grantOnAndroid([PERMISSIONS.READ_MEDIA_VISUAL_USER_SELECTED])
+
+    await gallery.requestPermission()
+
+    expect(askedOnAndroid()).not.toContain(PERMISSIONS.READ_MEDIA_IMAGES)
+  })
+
+  test("choosing more photos opens the system's selection", async () => {
+    grantOnAndroid([PERMISSIONS.READ_MEDIA_VISUAL_USER_SELECTED])
+
+    await gallery.chooseMore()
+
+    expect(askedOnAndroid()).toContain(PERMISSIONS.READ_MEDIA_IMAGES)
   })
 }
 
