@@ -30,11 +30,20 @@ async function keepCopy ({ document, intoDir }) {
     return path
   }
 
+  await removeFailedCopy(fileName)
+
   // Android refuses to copy an empty file.
   if (document.size !== 0) return null
   await fileSystem.writeBase64({ path, base64: '' })
 
   return path
+}
+
+// Android leaves what it had written, which may be all the room that the phone had, and does not say where.
+async function removeFailedCopy (fileName) {
+  for (const folder of await fileSystem.list(fileSystem.cacheDir)) {
+    if (await fileSystem.stat(`${folder.path}/${fileName}`)) await fileSystem.remove(folder.path)
+  }
 }
 
 /** A file that could not be copied has a null `path`. */

@@ -1,6 +1,6 @@
 // The adapter for the system's document picker.
 
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { pathToFileURL } from 'node:url'
 
 import { nativeError } from './support/native-files.js'
@@ -11,32 +11,47 @@ const { fileSystem } = require('#device/file-system.js')
 const { picker } = require('#device/picker.js')
 const { cacheDir, documentsDir } = fileSystem
 
+// The library writes each copy into a new folder, and names it only when the copy succeeds.
+function willPick ({ size, written, succeeds }) {
+  native.RNDocumentPicker.pick.mockResolvedValue([{ uri: 'picked:1', name: 'عقد.pdf', size }])
+  native.RNDocumentPicker.keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => {
+    const path = `${mkdtempSync(`${cacheDir}/`)}/${fileName}`
+    writeFileSync(path, written)
+
+    return [succeeds ? { status: 'success', localUri: pathToFileURL(path).href } : { status: 'error' }]
+  })
+}
+
+const pickDocuments = () => picker.pickDocuments({ intoDir: documentsDir })
+
 test('a cancelled picker gives no files', async () => {
   native.RNDocumentPicker.pick.mockRejectedValue(nativeError('OPERATION_CANCELED'))
 
-  expect(await picker.pickDocuments({ intoDir: documentsDir })).toEqual([])
+  expect(await pickDocuments()).toEqual([])
 })
 
 test("a picked file ends in our folder, and the library's folder is removed", async () => {
-  native.RNDocumentPicker.pick.mockResolvedValue([{ uri: 'picked:1', name: 'عقد.pdf', size: 8 }])
-  native.RNDocumentPicker.keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => {
-    mkdirSync(`${cacheDir}/random`)
-    writeFileSync(`${cacheDir}/random/${fileName}`, 'contract')
+  willPick({ size: 8, written: 'contract', succeeds: true })
 
-    return [{ status: 'success', localUri: pathToFileURL(`${cacheDir}/random/${fileName}`).href }]
-  })
-
-  const [picked] = await picker.pickDocuments({ intoDir: documentsDir })
+  const [picked] = await pickDocuments()
 
   expect(readFileSync(picked.path, 'utf8')).toBe('contract')
   expect(readdirSync(cacheDir)).toEqual([])
 })
 
-test('an empty file is picked, though the library refuses to copy it', async () => {
-  native.RNDocumentPicker.pick.mockResolvedValue([{ uri: 'picked:1', name: 'فارغ.txt', size: 0 }])
-  native.RNDocumentPicker.keepLocalCopy.mockResolvedValue([{ status: 'error' }])
+test('a copy that fails halfway leaves nothing on the phone', async () => {
+  willPick({ size: 8, written: 'cont', succeeds: false })
 
-  const [picked] = await picker.pickDocuments({ intoDir: documentsDir })
+  const [picked] = await pickDocuments()
+
+  expect(picked.path).toBeNull()
+  expect(readdirSync(cacheDir)).toEqual([])
+})
+
+test('an empty file is picked, though the library refuses to copy it', async () => {
+  willPick({ size: 0, written: '', succeeds: false })
+
+  const [picked] = await pickDocuments()
 
   expect(await fileSystem.stat(picked.path)).toMatchObject({ sizeBytes: 0 })
 })
