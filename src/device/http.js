@@ -4,6 +4,7 @@
 import { abortable } from './abortable.js'
 import { networkError } from './device-errors.js'
 
+/** `onProgress` counts the bytes of the `body`, or those of the answer when there is none. */
 export function send ({ method, url, headers, body, responseType, onProgress, signal }) {
   return abortable(signal, ({ resolve, reject }) => {
     const request = new globalThis.XMLHttpRequest()
@@ -11,7 +12,9 @@ export function send ({ method, url, headers, body, responseType, onProgress, si
     request.responseType = responseType
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value)
 
-    request.upload.onprogress = ({ loaded }) => onProgress?.(loaded)
+    const carrier = body ? request.upload : request
+    if (onProgress) carrier.onprogress = ({ loaded }) => onProgress(loaded)
+
     request.onerror = () => reject(networkError())
     request.ontimeout = request.onerror
     request.onload = () => resolve({

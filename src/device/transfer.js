@@ -1,14 +1,17 @@
-// Moves files to and from the server. Uploaded and downloaded bytes stay on the native side.
+// Moves files to and from the server. The bytes of a large one stay on the native side.
 
 import { downloadFile, stopDownload } from '@dr.pogodin/react-native-fs'
 import { DAY_MS, MINUTE_MS } from '@khizana/common/time.js'
+import { Platform } from 'react-native'
 
 import { abortable } from './abortable.js'
 import { networkError, rethrowNamingFullDisk } from './device-errors.js'
+import { fileSystem } from './file-system.js'
 import { uriOf } from './file-uri.js'
 import { send } from './http.js'
 
 const PROGRESS_INTERVAL_MS = 250
+const OK = 200
 
 const outcomeOf = ({ status, headers }) => ({ status, errorCode: headers.get('Error-Code') })
 
@@ -45,8 +48,21 @@ function base64Of (blob) {
   })
 }
 
+// On iOS the library opens a session for each download, and never closes that of a stopped one.
+// Scrolling through photos stops hundreds, and near 500 the system refuses the app any more.
+function download ({ isSmall, ...options }) {
+  return isSmall && Platform.OS === 'ios' ? downloadThroughMemory(options) : downloadStraightToFile(options)
+}
+
+async function downloadThroughMemory ({ path, ...options }) {
+  const { base64, ...outcome } = await read(options)
+  if (outcome.status === OK) await fileSystem.writeBase64({ path, base64 })
+
+  return outcome
+}
+
 // On iOS nothing reaches `path` until all of it has come, and a range reports no progress.
-async function download ({ url, headers, path, onProgress, signal }) {
+async function downloadStraightToFile ({ url, headers, path, onProgress, signal }) {
   const answer = await abortable(signal, ({ resolve, reject }) => {
     const { jobId, promise } = downloadFile({
       fromUrl: url,

@@ -1,6 +1,7 @@
 // The adapters for requests and downloads.
 
 import { once } from 'node:events'
+import { existsSync, readFileSync } from 'node:fs'
 import { createServer } from 'node:http'
 
 import { Platform } from 'react-native'
@@ -9,13 +10,14 @@ import { nativeError } from './support/native-files.js'
 import { mockNativeModules } from './support/native-modules.js'
 
 const native = mockNativeModules()
+const { fileSystem } = require('#device/file-system.js')
 const { fetchText } = require('#device/http.js')
 const { transfer } = require('#device/transfer.js')
 
 const download = (options) => transfer.download({ url: 'https://khizana.test', path: '/file', ...options })
 
-async function askServerThatSays (text, ask) {
-  const server = createServer((request, response) => response.end(text)).listen(0, '127.0.0.1')
+async function askServerThatSays ({ status = 200, text }, ask) {
+  const server = createServer((request, response) => response.writeHead(status).end(text)).listen(0, '127.0.0.1')
   await once(server, 'listening')
 
   return ask(`http://127.0.0.1:${server.address().port}/`).finally(() => server.close())
@@ -58,16 +60,44 @@ test('an aborted download is stopped on the native side', async () => {
 })
 
 test('reading into memory gives the bytes as base64', async () => {
-  const answer = await askServerThatSays('secret', (url) => transfer.read({ url, headers: {} }))
+  const answer = await askServerThatSays({ text: 'secret' }, (url) => transfer.read({ url, headers: {} }))
 
   expect(answer).toEqual({ status: 200, errorCode: null, base64: btoa('secret') })
+})
+
+test('reading into memory reports its progress', async () => {
+  const onProgress = jest.fn()
+
+  await askServerThatSays({ text: 'secret' }, (url) => transfer.read({ url, headers: {}, onProgress }))
+
+  expect(onProgress).toHaveBeenLastCalledWith('secret'.length)
 })
 
 test('an answer waits for no timer, since Android stops them in the background', async () => {
   const setTimer = jest.spyOn(globalThis, 'setTimeout')
 
-  const answer = await askServerThatSays('مرحبًا', (url) => fetchText(url, { method: 'GET', headers: {} }))
+  const answer = await askServerThatSays({ text: 'مرحبًا' }, (url) => fetchText(url, { method: 'GET', headers: {} }))
 
   expect(await answer.text()).toBe('مرحبًا')
   expect(setTimer).not.toHaveBeenCalled()
 })
+
+if (Platform.OS === 'ios') {
+  test("a small download reaches its file without one of the library's sessions", async () => {
+    const path = `${fileSystem.cacheDir}/small`
+
+    await askServerThatSays({ text: 'a picture' }, (url) => download({ url, headers: {}, path, isSmall: true }))
+
+    expect(readFileSync(path, 'utf8')).toBe('a picture')
+    expect(native.ReactNativeFs.downloadFile).not.toHaveBeenCalled()
+  })
+
+  test('a small download that is refused writes nothing', async () => {
+    const path = `${fileSystem.cacheDir}/refused`
+    const refusal = { status: 403, text: 'no access' }
+
+    await askServerThatSays(refusal, (url) => download({ url, headers: {}, path, isSmall: true }))
+
+    expect(existsSync(path)).toBe(false)
+  })
+}

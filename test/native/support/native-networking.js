@@ -21,7 +21,7 @@ export function createNativeNetworking ({ realPath }) {
     return { blobId: String(blobs.length - 1), offset: 0, size: bytes.length }
   }
 
-  function send ({ id, method, url, headers, data, responseType }) {
+  function send ({ id, method, url, headers, data, responseType, incrementalUpdates }) {
     const emit = (event, ...values) => DeviceEventEmitter.emit(event, [id, ...values])
     const body = readBody(data)
 
@@ -30,6 +30,7 @@ export function createNativeNetworking ({ realPath }) {
 
       if (body) emit('didSendNetworkData', body.length, body.length)
       emit('didReceiveNetworkResponse', response.statusCode, response.headers, url)
+      if (incrementalUpdates) emit('didReceiveNetworkDataProgress', bytes.length, bytes.length)
       emit('didReceiveNetworkData', responseType === 'blob' ? keepAsBlob(bytes) : bytes.toString())
       emit('didCompleteNetworkResponse', null)
     }
@@ -45,8 +46,8 @@ export function createNativeNetworking ({ realPath }) {
     send({ ...query, id: lastIosId })
   }
 
-  function sendAsAndroid (method, url, id, headers, data, responseType) {
-    send({ id, method, url, headers: Object.fromEntries(headers), data, responseType })
+  function sendAsAndroid (method, url, id, headers, data, responseType, incrementalUpdates) {
+    send({ id, method, url, headers: Object.fromEntries(headers), data, responseType, incrementalUpdates })
   }
 
   return {
