@@ -52,10 +52,10 @@ export function createClient ({ device, token, readGrants = () => [], onSignedOu
 
   // With `withGrants` false the server itself keeps locked bytes off the disk, whatever a stale
   // listing says.
-  async function download ({ file, onProgress, signal, ...call }) {
+  async function download ({ file, isSmall, onProgress, signal, ...call }) {
     const { uri, headers } = source(call)
 
-    const receiving = device.transfer.download({ url: uri, headers, path: file, onProgress, signal })
+    const receiving = device.transfer.download({ url: uri, headers, path: file, isSmall, onProgress, signal })
 
     requireSuccess(await answerOf(receiving))
   }
