@@ -63,36 +63,52 @@ describe('the back gesture of iOS', () => {
 
   afterEach(() => jest.restoreAllMocks())
 
-  async function dragInFolder ({ from, to }) {
+  async function openFolder () {
     const { app } = await appWithFileInFolder()
     jest.replaceProperty(Platform, 'OS', 'ios')
     await app.press('عمل')
 
+    return app
+  }
+
+  async function dragLeft (app, { from }) {
     let page = await app.see('إجازة 2026.txt')
     while (!page.props.onMoveShouldSetResponderCapture) page = page.parent
 
     const touch = { touchActive: true, currentTimeStamp: 1, previousPageY: 0, currentPageY: 0 }
-    const touchBank = [{ ...touch, previousPageX: from, currentPageX: to }]
+    const touchBank = [{ ...touch, previousPageX: from, currentPageX: from - 200 }]
     const event = {
       touchHistory: { touchBank, numberActiveTouches: 1, indexOfSingleActiveTouch: 0, mostRecentTimeStamp: 1 }
     }
     await act(async () => {
       if (page.props.onMoveShouldSetResponderCapture(event)) page.props.onResponderRelease(event)
     })
-
-    return app
   }
 
   test('a drag from the right edge leaves the folder', async () => {
-    const app = await dragInFolder({ from: width - 4, to: width - 200 })
+    const app = await openFolder()
+
+    await dragLeft(app, { from: width - 4 })
 
     expect(app.hasControl('إجازة 2026.txt')).toBe(false)
   })
 
   test('a drag from the middle does not', async () => {
-    const app = await dragInFolder({ from: width / 2, to: width / 2 - 200 })
+    const app = await openFolder()
+
+    await dragLeft(app, { from: width / 2 })
 
     expect(app.hasControl('إجازة 2026.txt')).toBe(true)
+  })
+
+  test('a drag ends a selection before it leaves the folder', async () => {
+    const app = await openFolder()
+    await app.longPress('إجازة 2026.txt')
+    await app.press('تحديد')
+
+    await dragLeft(app, { from: width - 4 })
+
+    expect(await app.control('خيارات «إجازة 2026.txt»')).toBeVisible()
   })
 })
 

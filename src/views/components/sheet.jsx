@@ -4,13 +4,12 @@ import { useState } from 'react'
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { common } from '#strings/common.js'
 import { colors, radius, sizes, space } from '#styles/tokens.js'
 import { FRAMED_TEXT_SCALE } from '#styles/type.js'
 import { useDragAway } from '#views/hooks/use-drag-away.js'
 import { useEntrance } from '#views/hooks/use-entrance.js'
 
-import { Dialog } from './dialog.jsx'
+import { DiscardDialog } from './discard-dialog.jsx'
 import { FormScroll } from './form-scroll.jsx'
 import { Overlay } from './overlay.jsx'
 import { Text } from './text.jsx'
@@ -28,16 +27,7 @@ export function Sheet ({ title, onClose, guarded, tall, children }) {
       <Overlay onDismiss={dismiss} style={styles.overlay}>
         <Panel title={title} tall={tall} onDismiss={dismiss}>{children}</Panel>
       </Overlay>
-      {asking && (
-        <Dialog
-          title={common.discardTitle}
-          onClose={() => setAsking(false)}
-          actions={[
-            { label: common.keepTyping, onPress: () => setAsking(false) },
-            { label: common.discard, kind: 'danger', onPress: onClose }
-          ]}
-        />
-      )}
+      {asking && <DiscardDialog onDiscard={onClose} onClose={() => setAsking(false)} />}
     </>
   )
 }

@@ -1,21 +1,30 @@
-// Takes over Android's back button and gesture. The handler that was enabled last is the one run.
+// Takes over going back: Android's button and gesture, and on iOS the drag from a page's edge.
+// The handler that was enabled last is the one run.
 
-import { useEffect, useEffectEvent } from 'react'
+import { createContext, useContext, useEffect, useEffectEvent } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 import { useInFront } from './use-in-front.js'
 
+// The set of handlers that the enclosing page's drag chooses from.
+export const BackDragHandlers = createContext(null)
+
 export function useBackPress (handler, enabled = true) {
-  const listening = useInFront() && enabled && Platform.OS === 'android'
+  const listening = useInFront() && enabled
+  const dragHandlers = useContext(BackDragHandlers)
   const onBackPress = useEffectEvent(handler)
 
   useEffect(() => {
     if (!listening) return
 
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    function listener () {
       onBackPress()
       return true
-    })
-    return () => subscription.remove()
-  }, [listening])
+    }
+
+    if (Platform.OS === 'android') return BackHandler.addEventListener('hardwareBackPress', listener).remove
+
+    dragHandlers?.add(listener)
+    return () => dragHandlers?.delete(listener)
+  }, [dragHandlers, listening])
 }

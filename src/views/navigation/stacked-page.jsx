@@ -1,14 +1,13 @@
 // One open page. It answers Android's back button, and on iOS a drag from its start edge.
 
-import { memo } from 'react'
+import { memo, useState } from 'react'
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { colors, space } from '#styles/tokens.js'
-import { useBackPress } from '#views/hooks/use-back-press.js'
+import { BackDragHandlers, useBackPress } from '#views/hooks/use-back-press.js'
 import { useDragAway } from '#views/hooks/use-drag-away.js'
 import { useEntrance } from '#views/hooks/use-entrance.js'
-import { useGoBack } from '#views/hooks/use-go-back.js'
 import { InFront } from '#views/hooks/use-in-front.js'
 import { AppRoutes } from '#views/routes.jsx'
 
@@ -18,7 +17,8 @@ const EDGE_WIDTH = space.lg
 
 export const StackedPage = memo(function StackedPage ({ location, isPushed, inFront, visible }) {
   const opacity = useEntrance({ from: isPushed ? 0 : 1, to: 1 })
-  const drag = useBackGesture({ enabled: isPushed && Platform.OS === 'ios' })
+  const [backHandlers] = useState(() => new Set())
+  const drag = useBackDrag({ enabled: isPushed && Platform.OS === 'ios', backHandlers })
   const transform = [{ translateX: Animated.multiply(drag.distance, -1) }]
 
   return (
@@ -29,16 +29,18 @@ export const StackedPage = memo(function StackedPage ({ location, isPushed, inFr
     >
       <Animated.View {...drag.handlers} style={[styles.page, { opacity, transform }]}>
         <InFront value={inFront}>
-          {location.pathname !== HOME_PATH && <BackButton to={isPushed ? -1 : HOME_PATH} />}
-          <AppRoutes location={location} />
+          <BackDragHandlers value={backHandlers}>
+            {location.pathname !== HOME_PATH && <UsualWayBack to={isPushed ? -1 : HOME_PATH} />}
+            <AppRoutes location={location} />
+          </BackDragHandlers>
         </InFront>
       </Animated.View>
     </View>
   )
 })
 
-// Android runs the handler that was added last. This mounts before the page, so a page's own wins.
-function BackButton ({ to }) {
+// This mounts before the page, so a handler of the page's own wins over it.
+function UsualWayBack ({ to }) {
   const navigate = useNavigate()
   useBackPress(() => navigate(to))
 
@@ -46,14 +48,13 @@ function BackButton ({ to }) {
 }
 
 // Touches are measured from the left, and the start edge is the right one.
-function useBackGesture ({ enabled }) {
+function useBackDrag ({ enabled, backHandlers }) {
   const { width } = useWindowDimensions()
-  const goBack = useGoBack()
 
   return useDragAway({
     distanceOf: ({ dx }) => -dx,
     canStart: ({ moveX, dx, dy }) => enabled && moveX - dx > width - EDGE_WIDTH && -dx > Math.abs(dy),
-    onAway: goBack
+    onAway: () => [...backHandlers].at(-1)?.()
   })
 }
 

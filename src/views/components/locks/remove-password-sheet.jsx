@@ -11,14 +11,14 @@ import { usePasswordForm } from './use-password-form.js'
 
 export function RemovePasswordSheet ({ folder, onClose }) {
   const { folderLocks } = useAccount()
-  const { fieldProps, submit, busy } = usePasswordForm({
+  const { fieldProps, submit, busy, changed } = usePasswordForm({
     run: (currentPassword) => folderLocks.removePassword({ folderId: folder.id, currentPassword }),
     done: folderLockStrings.removed,
     onDone: () => onClose()
   })
 
   return (
-    <Sheet title={folderLockStrings.manageTitle(folder.name)} onClose={onClose}>
+    <Sheet title={folderLockStrings.manageTitle(folder.name)} guarded={changed} onClose={onClose}>
       <Form>
         <PasswordField {...fieldProps} autoFocus label={folderLockStrings.currentPassword} />
         <Button label={folderLockStrings.remove} busy={busy} onPress={submit} />

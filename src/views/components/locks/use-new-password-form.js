@@ -50,7 +50,7 @@ export function useNewPasswordForm ({ changing, ...actionOptions }) {
     }
   }
 
-  return { fieldProps, submit, busy: save.busy, changed: typed.password !== '' }
+  return { fieldProps, submit, busy: save.busy, changed: Object.values(typed).some(Boolean) }
 }
 
 // Any other failure goes under the last field, next to the button.
