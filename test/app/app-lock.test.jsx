@@ -1,8 +1,10 @@
 // The app lock's screen and its switch.
 
+import { MINUTE_MS } from '@khizana/common/time.js'
+
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { answerPrompt, leaveFor, makePrivateFolder, turnLockOn } from '#test/support/locks.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 import { share } from '#test/support/sharing.js'
 
 const server = serverForThisFile()
@@ -56,4 +58,13 @@ test('a notification tapped while the app is locked opens after the unlock', asy
   await answerPrompt(app, 'face')
 
   expect(await app.see('اليوم الأول')).toBeVisible()
+})
+
+test('a prompt that cannot be shown still offers to sign out', async () => {
+  const app = await openApp({ server, prepare: turnLockOn })
+  jest.spyOn(app.device.biometrics, 'confirm').mockRejectedValue(new Error('The keystore is broken'))
+
+  leaveFor(app, 2 * MINUTE_MS)
+
+  expect(await app.control('تسجيل الخروج')).toBeVisible()
 })

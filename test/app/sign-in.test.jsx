@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native'
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { clientOf } from '#test/support/locks.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 
 const server = serverForThisFile()
 

@@ -28,6 +28,9 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
   // the way in for someone whose sensor has broken.
   let passcodePasses = justSignedIn
 
+  let onOpened
+  const firstOpening = new Promise((resolve) => { onOpened = resolve })
+
   async function start () {
     await checkSensor()
     subscriptions = [
@@ -37,6 +40,8 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
     ]
 
     if (current().enabled) lock()
+    else onOpened()
+
     onAppState(appState.current())
   }
 
@@ -106,9 +111,13 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
 
   async function unlock () {
     promptIsDue = false
-    const recognised = await recognise(appLockStrings.unlockPrompt)
+    // A prompt that breaks counts as a failed one, which offers to sign out.
+    const recognised = await recognise(appLockStrings.unlockPrompt).catch(report)
     change({ locked: !recognised, failed: !recognised })
-    if (!recognised || !sensorState.unsure) return
+    if (!recognised) return
+
+    onOpened()
+    if (!sensorState.unsure) return
 
     await sensor.settleAfterPasscode()
     await checkSensor()
@@ -121,5 +130,6 @@ export function createAppLock ({ device, store, openStorage, profile, userAtOpen
     if (await recognise(title)) await profile.update({ biometricLock: enabled })
   }
 
-  return { start, stop, unlock, setEnabled }
+  // Any other prompt of the system would cancel the lock's, so it waits for `firstOpening`.
+  return { start, stop, unlock, setEnabled, firstOpening }
 }
