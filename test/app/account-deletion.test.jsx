@@ -3,8 +3,8 @@
 import { MINUTE_MS } from '@khizana/common/time.js'
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
-import { freshCode } from '#test/support/http-client.js'
-import { answerPrompt, clientOf, leaveFor, turnLockOn } from '#test/support/locks.js'
+import { deleteAccount } from '#test/support/http-client.js'
+import { answerPrompt, clientOf, leaveFor, makePrivateFolder, turnLockOn } from '#test/support/locks.js'
 
 const server = serverForThisFile()
 
@@ -26,7 +26,7 @@ async function confirmDeletion (app, code) {
 async function openDeletedAccount () {
   const person = await server.signUp()
   await person.createFolder('ذكريات')
-  await person.delete('/me', await freshCode(server, person))
+  await deleteAccount(server, person)
 
   return openApp({ server, email: person.email })
 }
@@ -94,4 +94,33 @@ test('starting over opens a new, empty account', async () => {
 
   await app.see('لا توجد ملفات بعد')
   expect(app.account().uid).not.toBe(app.user.uid)
+})
+
+test('starting over opens the new account even when its answer is lost', async () => {
+  const app = await openDeletedAccount()
+  await app.press('البدء بحساب فارغ')
+  app.controls.network.intercept(async (request, send) => {
+    const response = await send()
+    if (request.path === '/me/start-over') throw new Error('The connection was cut')
+
+    return response
+  })
+
+  await app.press('حذف الملفات والبدء من جديد')
+
+  expect(await app.see('لا توجد ملفات بعد')).toBeVisible()
+})
+
+test('a code that was asked for to delete a folder is not offered for the account', async () => {
+  const app = await openApp({ server, prepare: makePrivateFolder })
+  await app.press('خاص')
+  await app.press('نسيت كلمة المرور')
+  await app.press('إرسال رمز التأكيد')
+  await app.see(/أرسلنا رمزًا/)
+  await app.press('إغلاق')
+
+  await app.press('الإعدادات')
+  await app.press('حذف الحساب')
+
+  expect(await app.control('إرسال رمز التأكيد')).toBeVisible()
 })

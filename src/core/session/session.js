@@ -8,7 +8,7 @@ import { createAccount } from '#core/account.js'
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { createTurns } from '#core/turns.js'
 
-import { signedIn, signedOut, userRefreshed } from './slice.js'
+import { reopening, signedIn, signedOut, userRefreshed } from './slice.js'
 
 export function createSession ({ device, store, api }) {
   const storage = device.storage.open('session')
@@ -32,24 +32,7 @@ export function createSession ({ device, store, api }) {
       deviceName: device.name
     })
 
-    await begin({ user, token })
-  }
-
-  // Starting over after a deletion gives this device's token a new user.
-  async function reopenAs (user) {
-    const { token } = account
-
-    await end(account)
-    await begin({ user, token })
-  }
-
-  function begin ({ user, token }) {
-    return inTurn(async () => {
-      await eraseLeftovers()
-      await storage.set('user', user)
-      await device.secrets.saveToken(token)
-      await open({ user, token, justSignedIn: true })
-    })
+    await inTurn(() => begin({ user, token }))
   }
 
   // The phone forgets the token even when the server cannot be told.
@@ -66,6 +49,13 @@ export function createSession ({ device, store, api }) {
     // The server may have ended the session before its answer came, so the reason is given last.
     await end(deleted)
     store.dispatch(signedOut('deletion'))
+  }
+
+  async function begin ({ user, token }) {
+    await eraseLeftovers()
+    await storage.set('user', user)
+    await device.secrets.saveToken(token)
+    await open({ user, token, justSignedIn: true })
   }
 
   async function open ({ user, token, justSignedIn = false }) {
@@ -87,23 +77,39 @@ export function createSession ({ device, store, api }) {
 
   async function saveUser (owner, user) {
     if (owner !== account) return
+    if (user.uid !== account.uid) return reopenAs(user)
 
     store.dispatch(userRefreshed(user))
     await storage.set('user', user)
   }
 
-  // The token goes first and the user last, so a wipe that was cut short is finished at the next start.
+  // Starting over after a deletion gives this device's token a new user.
+  async function reopenAs (user) {
+    const { token } = account
+
+    store.dispatch(reopening())
+    await closeAndWipe()
+    await begin({ user, token })
+  }
+
   function end (ending, endedBy) {
     return inTurn(async () => {
       if (ending !== account) return
 
-      account = null
       store.dispatch(signedOut(endedBy))
-      await device.secrets.clear()
-      await ending.stop()
-      await ending.wipe()
-      await storage.clear()
+      await closeAndWipe()
     })
+  }
+
+  // The token goes first and the user last, so a wipe that was cut short is finished at the next start.
+  async function closeAndWipe () {
+    const closing = account
+    account = null
+
+    await device.secrets.clear()
+    await closing.stop()
+    await closing.wipe()
+    await storage.clear()
   }
 
   // A wipe that was cut short leaves data behind, and on iOS a token outlives an uninstall.

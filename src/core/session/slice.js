@@ -7,6 +7,7 @@ export const sessionSlice = createSlice({
   initialState: { status: 'starting', user: null },
   reducers: {
     signedIn: (state, { payload: user }) => ({ status: 'signedIn', user }),
+    reopening: () => ({ status: 'starting', user: null }),
     userRefreshed: (state, { payload: user }) => {
       if (state.user?.uid === user.uid) state.user = user
     },
@@ -15,4 +16,4 @@ export const sessionSlice = createSlice({
   }
 })
 
-export const { signedIn, userRefreshed, signedOut } = sessionSlice.actions
+export const { signedIn, reopening, userRefreshed, signedOut } = sessionSlice.actions

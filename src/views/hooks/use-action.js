@@ -3,6 +3,7 @@
 
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 
+import { isPassingFailure } from '#core/api/api-error.js'
 import { errorText } from '#strings/errors.js'
 
 import { useToast } from './use-toast.js'
@@ -15,10 +16,14 @@ export function useAction ({ run, stale = [], done, onDone, inlineError }) {
   const queryClient = useQueryClient()
   const toast = useToast()
 
+  function markStale () {
+    for (const queryKey of stale) queryClient.invalidateQueries({ queryKey })
+  }
+
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input) => run(input),
     onSuccess (result, input) {
-      for (const queryKey of stale) queryClient.invalidateQueries({ queryKey })
+      markStale()
 
       const text = typeof done === 'function' ? done(result, input) : done
       if (text) toast(text)
@@ -26,6 +31,8 @@ export function useAction ({ run, stale = [], done, onDone, inlineError }) {
       onDone?.(result, input)
     },
     onError (failure) {
+      // The server may have done it, with only its answer lost.
+      if (isPassingFailure(failure)) markStale()
       if (!inlineError) toast(errorText(failure))
     }
   })

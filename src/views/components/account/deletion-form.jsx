@@ -12,13 +12,11 @@ import { useMe } from '#views/hooks/use-me.js'
 
 import { CodeForm } from './code-form.jsx'
 
-const REQUEST_KEY = ['codeRequest']
-
-/** Its props are handed on to `CodeForm`. */
-export function DeletionForm ({ onDone, ...codeFormProps }) {
+/** `subjectId` is the id of what is deleted. The other props are handed on to `CodeForm`. */
+export function DeletionForm ({ subjectId, onDone, ...codeFormProps }) {
   const { session } = useCore()
   const { email } = useMe()
-  const [request, setRequest] = useCodeRequest()
+  const [request, setRequest] = useCodeRequest(subjectId)
   const mailCode = useAction({ run: () => session.requestCode(email), onDone: setRequest })
 
   function finish () {
@@ -50,9 +48,10 @@ export function DeletionForm ({ onDone, ...codeFormProps }) {
 
 // The app lock takes this form down if the mail takes over a minute to fetch. The query cache
 // holds the request for a few minutes more, so the code is still good after the unlock.
-function useCodeRequest () {
+function useCodeRequest (subjectId) {
   const queryClient = useQueryClient()
-  const { data } = useQuery({ queryKey: REQUEST_KEY, queryFn: skipToken, meta: { persist: false } })
+  const queryKey = ['codeRequest', subjectId]
+  const { data } = useQuery({ queryKey, queryFn: skipToken, meta: { persist: false } })
 
-  return [data, (request) => queryClient.setQueryData(REQUEST_KEY, request)]
+  return [data, (request) => queryClient.setQueryData(queryKey, request)]
 }

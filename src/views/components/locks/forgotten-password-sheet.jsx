@@ -14,6 +14,7 @@ export function ForgottenPasswordSheet ({ folder, onDeleted, onClose }) {
     <Sheet title={folderLockStrings.deleteTitle(folder.name)} onClose={onClose}>
       <Form><Text tone='secondary'>{folderLockStrings.forgotMessage}</Text></Form>
       <DeletionForm
+        subjectId={folder.id}
         submitLabel={folderLockStrings.deleteFolder}
         run={(proof) => folderLocks.deleteUnread({ folderId: folder.id, ...proof })}
         done={folderLockStrings.deleted}

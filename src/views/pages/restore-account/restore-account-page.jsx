@@ -9,22 +9,26 @@ import { Button } from '#views/components/button.jsx'
 import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { useAction } from '#views/hooks/use-action.js'
-import { useAccount, useCore } from '#views/hooks/use-core.js'
+import { useAccount, useDevice } from '#views/hooks/use-core.js'
 import { useMe } from '#views/hooks/use-me.js'
 import { Page } from '#views/layouts/page.jsx'
 
 export function RestoreAccountPage () {
   const { api, profile } = useAccount()
-  const { device, session } = useCore()
+  const { clock } = useDevice()
   const { restorableUntil } = useMe()
   const [asking, setAsking] = useState(false)
-  const deadline = formatDateTime({ date: restorableUntil, now: device.clock.now() })
+  const deadline = formatDateTime({ date: restorableUntil, now: clock.now() })
 
   const restore = useAction({
     run: async () => profile.replace(await api.account.restore()),
+    stale: [['me']],
     done: strings.restored
   })
-  const startOver = useAction({ run: async () => session.reopenAs(await api.account.startOver()) })
+  const startOver = useAction({
+    run: async () => profile.replace(await api.account.startOver()),
+    stale: [['me']]
+  })
 
   return (
     <Page scroll title={strings.title}>
