@@ -1,7 +1,9 @@
 // Signing a lost phone out from another.
 
+import { DAY_MS } from '@khizana/common/time.js'
+
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 
 const server = serverForThisFile()
 
@@ -46,4 +48,21 @@ test('signing out a phone that has already left is no failure', async () => {
   await app.press('تسجيل الخروج')
 
   expect(await app.see('تم تسجيل خروج الجهاز')).toBeVisible()
+})
+
+test('another phone is listed with the day on which it signed in', async () => {
+  const { email } = await server.signUp()
+
+  const app = await openDevices({ email, prepare: ({ controls }) => controls.clock.advance(7 * DAY_MS) })
+
+  expect(await app.see(/تاريخ الدخول: \d+ /)).toBeVisible()
+})
+
+test('this phone and a lost one of the same model have buttons of different names', async () => {
+  const lost = await server.signUp({ deviceName: 'iPhone' })
+  const app = await openDevices({ email: lost.email, name: 'iPhone' })
+
+  await app.press('تسجيل الخروج من iPhone')
+
+  expect(await app.see('تسجيل الخروج من iPhone؟')).toBeVisible()
 })

@@ -5,7 +5,7 @@ import { useState } from 'react'
 
 import { devicesQuery } from '#core/devices/queries.js'
 import { deviceStrings, signOutStrings } from '#strings/account.js'
-import { formatDateTime } from '#strings/dates.js'
+import { formatDate, formatDateTime } from '#strings/dates.js'
 import { isolate } from '#strings/format.js'
 import { SignOutDialog } from '#views/components/account/sign-out-dialog.jsx'
 import { Button } from '#views/components/button.jsx'
@@ -38,19 +38,23 @@ export function DevicesPage () {
 
 function DeviceRow ({ device, onSignOut }) {
   const { clock } = useDevice()
-  const lastUsed = formatDateTime({ date: device.lastUsedAt, now: clock.now() })
+  // Every iPhone is called "iPhone", so the dates are what tells two of them apart.
+  const history = deviceStrings.history({
+    signedIn: formatDate({ date: device.createdAt, now: clock.now() }),
+    lastUsed: formatDateTime({ date: device.lastUsedAt, now: clock.now() })
+  })
 
   return (
     <ListRow
       icon='cellphone'
       title={isolate(device.name)}
-      detail={device.current ? deviceStrings.current : deviceStrings.lastUsed(lastUsed)}
+      detail={device.current ? deviceStrings.current : history}
       detailTone={device.current ? 'success' : 'secondary'}
       end={
         <Button
           kind='dangerText'
           label={signOutStrings.signOut}
-          accessibilityLabel={deviceStrings.signOutOf(device.name)}
+          accessibilityLabel={deviceStrings.signOutOf(device.current ? deviceStrings.current : device.name)}
           onPress={onSignOut}
         />
       }
