@@ -3,7 +3,8 @@
 import { DrizzleQueryError } from 'drizzle-orm'
 import pino from 'pino'
 
-export function createLog ({ level, destination }) {
+// Pino's own writer would end the process when its disk is full.
+export function createLog ({ level, destination = process.stdout }) {
   return pino({ level, serializers: { error: describeError, err: describeError } }, destination)
 }
 

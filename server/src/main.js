@@ -1,5 +1,6 @@
 // The production entry: `npm start`.
 
+import { releaseMemoryWhenQuiet } from './release-memory.js'
 import { readSettings, SettingError } from './settings.js'
 import { startServer } from './start-server.js'
 
@@ -8,8 +9,12 @@ const stopAsked = new Promise((resolve) => {
   process.on('SIGINT', resolve)
 })
 
+// The log may lie on the disk that is full. Losing lines of it must not stop the server.
+process.stdout.on('error', () => {})
+
 try {
   const { services, stop } = await startServer({ settings: readSettings(process.env) })
+  releaseMemoryWhenQuiet(services.log)
 
   services.log.info({ signal: await stopAsked }, 'stopping')
   await stop()

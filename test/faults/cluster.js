@@ -11,17 +11,18 @@ import { startRelay } from './relay.js'
 
 const ROLES = ['api', 'api', 'worker']
 
-export async function startCluster ({ usesBucket, env: overrides }) {
+export async function startCluster ({ usesBucket }) {
   const settings = await createTestSettings()
   const smtp = await startSmtpSink()
   const database = await startRelay(settings.env.DATABASE_URL)
   const bucket = usesBucket ? await startRelay(S3_ENV.S3_URL) : null
   const env = {
     ...settings.env,
+    // Node warns of a file that was left for the garbage collector to close. This makes it a crash.
+    NODE_OPTIONS: '--throw-deprecation',
     SMTP_URL: smtp.url,
     DATABASE_URL: database.url,
-    ...(bucket && { ...S3_ENV, S3_URL: bucket.url }),
-    ...overrides
+    ...(bucket && { ...S3_ENV, S3_URL: bucket.url })
   }
   const crashes = []
 

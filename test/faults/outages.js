@@ -51,7 +51,7 @@ function outage ({ begin, end, readsGoOn }) {
       const refusedBefore = workload.tally.unavailable
 
       await begin(cluster)
-      await workload.until('a client was answered 503', () => workload.tally.unavailable > refusedBefore)
+      await workload.until(() => expect(workload.tally.unavailable).toBeGreaterThan(refusedBefore))
 
       for (const { url } of cluster.apis()) {
         const direct = createHttpClient({ url, token: witness.token })

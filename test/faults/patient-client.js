@@ -1,10 +1,13 @@
 // A client that does what the app does: it sends each request to either server, and sends it again
 // after a broken connection or a 503.
 
+import { setTimeout as pause } from 'node:timers/promises'
+
 import { createHttpClient } from '#test/support/http-client.js'
-import { eventually } from './eventually.js'
 
 const CONNECTION_ERRORS = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE']
+const RETRY_AFTER_MS = 50
+const MAX_TRIES = 2000
 
 /** Counts into `tally`. A response also says whether it `wasRepeated`. */
 export function createPatientClient ({ cluster, person, chance, tally, signal }) {
@@ -22,14 +25,16 @@ export function createPatientClient ({ cluster, person, chance, tally, signal })
   }
 
   async function send (...request) {
-    let tries = 0
-    const response = await eventually(`${request[0]} ${request[1]} was answered`, () => {
-      signal.throwIfAborted()
-      tries += 1
-      return tryOnce(request)
-    })
+    for (let tries = 1; tries <= MAX_TRIES; tries++) {
+      const response = await tryOnce(request)
+      if (response) return { ...response, wasRepeated: tries > 1 }
 
-    return { ...response, wasRepeated: tries > 1 }
+      await pause(RETRY_AFTER_MS)
+      signal.throwIfAborted()
+    }
+
+    const [method, path] = request
+    throw new Error(`${method} ${path} was never answered`)
   }
 
   return {

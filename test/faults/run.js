@@ -16,7 +16,7 @@ import { bucketAway, databaseAway, diskAway, diskFull } from './outages.js'
 import { stalledClients } from './stalled-clients.js'
 import { startWorkload } from './workload.js'
 
-// A fault is `{ cause({ cluster, workload, chance, short }), usesBucket?, env?, skip? }`. `cause` gives a
+// A fault is `{ cause({ cluster, workload, chance, short }), usesBucket?, skip? }`. `cause` gives a
 // sentence on what it did.
 const FAULTS = {
   kills,
@@ -51,9 +51,9 @@ for (const name of positionals.length > 0 ? positionals : Object.keys(FAULTS)) {
   }
 }
 
-async function play ({ cause, usesBucket, env }) {
+async function play ({ cause, usesBucket }) {
   const chance = createChance(values.seed)
-  const cluster = await startCluster({ usesBucket, env })
+  const cluster = await startCluster({ usesBucket })
   let workload
 
   try {

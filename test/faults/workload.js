@@ -1,11 +1,15 @@
 // Keeps several desks busy at once. Each account has two, so that its quota is contended.
 
+import { MINUTE_MS } from '@khizana/common/time.js'
+import { expect } from 'expect'
+
+import { eventually } from '#test/support/eventually.js'
 import { createDesk } from './desk.js'
-import { eventually } from './eventually.js'
 import { createPatientClient } from './patient-client.js'
 
 const PEOPLE = 4
 const DESKS = 8
+const WAITING = { patienceMs: 3 * MINUTE_MS, pollMs: 50 }
 
 export async function startWorkload ({ cluster, chance }) {
   const tally = { steps: 0, cut: 0, unavailable: 0 }
@@ -21,13 +25,14 @@ export async function startWorkload ({ cluster, chance }) {
     chance
   })))
 
-  let state = 'running'
+  let pausing = null
+  let isFinished = false
   let failure = null
 
   async function work (desk) {
     while (true) {
-      await eventually('work resumed', () => state !== 'paused')
-      if (state === 'finished') return
+      await pausing
+      if (isFinished) return
 
       await desk.step()
       tally.steps += 1
@@ -38,11 +43,10 @@ export async function startWorkload ({ cluster, chance }) {
     failure = error
   })
 
-  function until (what, isSo) {
-    return eventually(what, () => {
-      if (failure) throw failure
-      return isSo()
-    })
+  /** Waits until `check` passes, unless a step fails first. */
+  async function until (check) {
+    await eventually(() => failure ?? check(), WAITING)
+    if (failure) throw failure
   }
 
   return {
@@ -53,26 +57,23 @@ export async function startWorkload ({ cluster, chance }) {
 
     steps (count) {
       const goal = tally.steps + count
-      return until(`${count} more steps were done`, () => tally.steps >= goal)
+      return until(() => expect(tally.steps).toBeGreaterThanOrEqual(goal))
     },
 
     /** Steps that have begun go on, and no new one starts until `task` is done. */
-    async pausedFor (task) {
-      state = 'paused'
-      const result = await task()
-      state = 'running'
-
-      return result
+    pausedFor (task) {
+      pausing = task()
+      return pausing
     },
 
     async finish () {
-      state = 'finished'
+      isFinished = true
       await working
       if (failure) throw failure
     },
 
     abandon () {
-      state = 'finished'
+      isFinished = true
       abandoning.abort()
     }
   }

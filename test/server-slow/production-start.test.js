@@ -1,7 +1,9 @@
 // The server as `npm start` runs it: its refusals at start, its mail, its roles and its stop.
 
+import { spawn } from 'node:child_process'
 import { randomBytes } from 'node:crypto'
 import { EventEmitter, once } from 'node:events'
+import { open } from 'node:fs/promises'
 import { request } from 'node:http'
 import { after, test } from 'node:test'
 
@@ -10,10 +12,12 @@ import pg from 'pg'
 
 import { migrateDatabase } from '#server/db/migrate.js'
 import { createTestDatabase } from '#test/support/database.js'
+import { eventually } from '#test/support/eventually.js'
 import { freePort } from '#test/support/free-port.js'
 import { createHttpClient } from '#test/support/http-client.js'
+import { NEEDS_LINUX } from '#test/support/linux.js'
 import { photo } from '#test/support/pictures.js'
-import { startProductionServer } from '#test/support/production-server.js'
+import { MAIN, startProductionServer } from '#test/support/production-server.js'
 import { addFile } from '#test/support/sharing.js'
 
 const logged = new EventEmitter()
@@ -79,6 +83,19 @@ test('SIGTERM lets a request in flight finish, and then the process exits with 0
   const [response] = await once(inFlight.end('{"email":"late@example.com"}'), 'response')
 
   expect([response.resume().statusCode, await exited]).toEqual([200, 0])
+})
+
+test('a server whose log is on a full disk still answers', NEEDS_LINUX, async (context) => {
+  const fullDisk = await open('/dev/full', 'w')
+  context.after(() => fullDisk.close())
+  const env = { ...server.env, PORT: await freePort() }
+  const client = createHttpClient({ url: `http://127.0.0.1:${env.PORT}` })
+
+  const child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', fullDisk.fd, 'ignore'] })
+  context.after(() => child.kill('SIGKILL'))
+  await eventually(() => client.get('/me'))
+
+  expect((await client.get('/health')).status).toBe(204)
 })
 
 test('a database that cannot be migrated is named in one line, with the reason', async (context) => {

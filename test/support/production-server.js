@@ -10,7 +10,7 @@ import { signIn } from './http-client.js'
 import { startSmtpSink } from './smtp-sink.js'
 import { createTestSettings } from './test-settings.js'
 
-const MAIN = fileURLToPath(import.meta.resolve('#server/main.js'))
+export const MAIN = fileURLToPath(import.meta.resolve('#server/main.js'))
 
 /** A server process with a throw-away database, store and mail server. */
 export async function startProductionServer ({ env: overrides, onLog } = {}) {
