@@ -47,7 +47,7 @@ export function QrCode ({ plan, children }) {
           />
         </View>
         {children}
-        <Button kind='secondary' label={generateStrings.save} busy={save.busy} onPress={() => save.start()} />
+        <Button kind='secondary' label={generateStrings.save} busy={save.busy} onPress={save.start} />
       </Form>
       {save.error && <SaveFailure error={save.error} />}
     </>

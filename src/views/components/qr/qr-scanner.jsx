@@ -12,6 +12,7 @@ import { Form } from '#views/components/form.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useDevice } from '#views/hooks/use-core.js'
 import { useInFront } from '#views/hooks/use-in-front.js'
+
 import { useCameraPermission } from './use-camera-permission.js'
 
 export function QrScanner ({ onScan }) {
@@ -22,7 +23,7 @@ export function QrScanner ({ onScan }) {
   if (permission === 'denied') {
     return (
       <EmptyState icon='camera-off-outline' title={scanStrings.deniedTitle} hint={scanStrings.deniedHint}>
-        <Button label={common.openSettings} onPress={() => linking.openSettings()} />
+        <Button label={common.openSettings} onPress={linking.openSettings} />
       </EmptyState>
     )
   }

@@ -6,6 +6,7 @@ import { planQrCode } from '#core/links/qr-code.js'
 import { isolateLtr } from '#strings/format.js'
 import { Sheet } from '#views/components/sheet.jsx'
 import { Text } from '#views/components/text.jsx'
+
 import { QrCode } from './qr-code.jsx'
 
 export function QrSheet ({ title, text, onClose }) {

@@ -3,7 +3,6 @@
 import { MAX_QR_TEXT_LENGTH } from '@khizana/common/limits.js'
 import { characterCount } from '@khizana/common/text.js'
 import { useState } from 'react'
-import { Keyboard } from 'react-native'
 
 import { planQrCode } from '#core/links/qr-code.js'
 import { generateStrings } from '#strings/tools.js'
@@ -16,16 +15,15 @@ import { Page } from '#views/layouts/page.jsx'
 
 export function QrGeneratePage () {
   const [{ text, plan, problem }, setDraft] = useState({ text: '' })
+  const [showing, setShowing] = useState(false)
 
   function generate () {
-    const outcome = tryToPlan(text)
-    if (outcome.plan) Keyboard.dismiss()
-
-    setDraft({ text, ...outcome })
+    setDraft({ text, ...tryToPlan(text) })
+    setShowing(true)
   }
 
   return (
-    <Page title={generateStrings.title} back scroll>
+    <Page title={generateStrings.title} back scroll guarded={text.trim() !== '' && !plan}>
       <Form>
         <Field
           multiline
@@ -38,8 +36,8 @@ export function QrGeneratePage () {
         />
         <Button label={generateStrings.submit} onPress={generate} />
       </Form>
-      {plan && (
-        <Sheet title={generateStrings.result} onClose={() => setDraft({ text })}>
+      {plan && showing && (
+        <Sheet title={generateStrings.result} onClose={() => setShowing(false)}>
           <QrCode plan={plan} />
         </Sheet>
       )}

@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { scanStrings } from '#strings/tools.js'
 import { QrScanner } from '#views/components/qr/qr-scanner.jsx'
 import { Page } from '#views/layouts/page.jsx'
+
 import { ScanActions, ScannedText } from './scan-result.jsx'
 
 export function QrScanPage () {

@@ -43,7 +43,7 @@ export function ScanActions ({ text, onScanAgain }) {
 
   return (
     <Form>
-      {address && <Button label={scanStrings.open} onPress={() => open.start()} />}
+      {address && <Button label={scanStrings.open} onPress={open.start} />}
       <Button kind={address ? 'secondary' : 'primary'} label={common.copy} onPress={() => copy(text)} />
       <Button kind='text' label={scanStrings.again} onPress={onScanAgain} />
     </Form>

@@ -18,7 +18,7 @@ export function ShortenPage () {
   const { api } = useAccount()
   const [shortened, setShortened] = useState(null)
 
-  const { fieldProps, submit, busy } = useFieldForm({
+  const { fieldProps, submit, busy, changed } = useFieldForm({
     tidy: tidyWebAddress,
     problemWith: (address) => shortenStrings.problems[webAddressProblem(address)],
     run: (address) => api.links.shorten({ url: address }),
@@ -32,7 +32,7 @@ export function ShortenPage () {
   const isCurrent = shortened?.address === tidyWebAddress(fieldProps.value)
 
   return (
-    <Page title={shortenStrings.title} back scroll>
+    <Page title={shortenStrings.title} back scroll guarded={changed && !isCurrent}>
       <Form>
         <Field
           {...fieldProps}
