@@ -4,12 +4,12 @@ import { plural } from './plural.js'
 
 export const filesStrings = {
   myFiles: 'ملفاتي',
-  foldersAbove: 'المجلدات الأعلى',
+  foldersAbove: 'مسار المجلد',
   usedSpace: 'المساحة المستخدمة',
 
   emptyTitle: 'لا توجد ملفات بعد',
   emptyHint: 'ارفع ملفًا أو أنشئ مجلدًا',
-  emptyReadOnlyHint: 'سيظهر هنا ما يُضاف إلى هذا المجلد',
+  emptyReadOnlyHint: 'سيظهر هنا ما يُضاف إلى هذا المجلد.',
 
   add: 'إضافة',
   upload: 'رفع ملفات',

@@ -24,7 +24,13 @@ export const actionStrings = {
 
   stop: 'إيقاف',
   progress: ({ count, total }) => `${formatNumber(count)} من ${formatNumber(total)}`,
-  andMore: (count) => `غير المعروض هنا: ${formatNumber(count)}`
+  andMore: (count) => plural(count, {
+    one: 'وعنصر آخر',
+    two: 'وعنصران آخران',
+    few: 'و# عناصر أخرى',
+    many: 'و# عنصرًا آخر',
+    other: 'و# عنصر آخر'
+  })
 }
 
 export const nameStrings = {
@@ -59,8 +65,8 @@ export const deleteStrings = {
   question: (items) => `حذف ${named(items)}؟`,
   endsShares: 'ستنتهي المشاركة فورًا، ولن تعود إذا استعدت ما حذفته.',
   endsLinks: 'ستتعطّل الروابط العامة لما تحذفه فورًا، ولن تعود إذا استعدته.',
-  endsBoth: 'ستنتهي المشاركة وتتعطّل الروابط العامة فورًا، ولن تعود إذا استعدت ما حذفته.',
-  notYours: 'ينتقل ما تحذفه إلى سلة محذوفات المالك، وهو وحده من يستطيع استعادته.',
+  endsBoth: 'ستنتهي المشاركة وتتعطّل الروابط العامة فورًا، ولن يعود شيء منها إذا استعدت ما حذفته.',
+  notYours: 'سينتقل ما تحذفه إلى سلة محذوفات المالك، وهو وحده من يستطيع استعادته.',
   running: 'جارٍ الحذف',
   done: (items) => `تم حذف ${named(items)}`,
   failed: (items) => `تعذّر حذف ${named(items)}`

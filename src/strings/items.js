@@ -5,6 +5,7 @@ import { plural } from './plural.js'
 
 export const itemStrings = {
   locked: 'محمي بكلمة مرور',
+  underLock: { file: 'ملف محمي بكلمة مرور', folder: 'مجلد محمي بكلمة مرور' },
   actionsOf: (name) => `خيارات ${quoted(name)}`,
   uploadedBy: (name) => `بواسطة ${isolate(name)}`,
   fileCount: (count) => plural(count, {

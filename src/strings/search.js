@@ -9,7 +9,8 @@ export const searchStrings = {
   recents: 'أحدث الملفات',
   results: 'النتائج',
   noRecents: 'لا توجد ملفات حديثة',
-  noRecentsHint: 'تظهر هنا آخر الملفات التي أضفتها.',
+  noRecentsHint: 'تظهر هنا آخر الملفات المضافة إلى حسابك.',
   noResults: 'لا توجد نتائج',
-  noResultsHint: (text) => `لم نجد اسمًا يحتوي على ${quoted(text)}. لا يشمل البحث محتوى المجلدات المحمية.`
+  noResultsHint: (text) =>
+    `لم نجد اسمًا يحتوي على ${quoted(text)}. لا يشمل البحث ما شاركه معك غيرك، ولا ما في المجلدات المحمية.`
 }

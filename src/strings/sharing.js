@@ -17,58 +17,67 @@ export const shareStrings = {
   title: (name) => `مشاركة ${quoted(name)}`,
   recipientId: 'معرّف المستلم',
   recipientHint: 'سبع خانات يجدها المستلم في الإعدادات',
-  incompleteId: 'المعرّف سبع خانات من حروف لاتينية وأرقام',
+  incompleteId: 'يتكوّن المعرّف من سبع خانات: حروف لاتينية وأرقام',
   lookingUp: 'جارٍ البحث',
   scanId: 'مسح رمز المعرّف',
   notAnId: 'هذا الرمز ليس معرّف مستخدم',
   permissions: { upload: 'رفع الملفات', delete: 'الحذف', rename: 'إعادة التسمية', reshare: 'إعادة المشاركة' },
   foldersOnly: 'للمجلدات فقط',
   notYours: 'لا تملك هذه الصلاحية',
+  notTheirs: (name) => `ليست من صلاحيات ${isolate(name)}`,
   shared: (name) => `تمت المشاركة مع ${isolate(name)}`,
 
   participants: 'المشاركون',
   noParticipants: 'لم تشاركه مع أحد بعد. العرض والتنزيل متاحان لكل مشارك.',
   more: 'عرض المزيد',
   addedBy: (name) => `بدعوة من ${isolate(name)}`,
-  inherited: 'عبر مجلد يحتويه',
+  throughFolder: (name) => `عبر المجلد ${quoted(name)}`,
+  coversFolder: (name) => `تشمل هذه المشاركة المجلد ${quoted(name)} كله.`,
   edit: 'تعديل',
   editOf: (name) => `تعديل صلاحيات ${isolate(name)}`,
-  edited: 'حُفظت الصلاحيات',
+  savePermissions: 'حفظ الصلاحيات',
+  edited: 'تم حفظ الصلاحيات',
   revoke: 'إلغاء الوصول',
   revokeOf: (name) => `إلغاء وصول ${isolate(name)}`,
   revokeQuestion: (name) => `إلغاء وصول ${isolate(name)}؟`,
-  revokeWarning: 'تنتهي هذه المشاركة، وكل مشاركة تفرّعت عنها.',
+  revokeWarning: 'ستنتهي المشاركة وكل ما تفرّع عنها.',
+  holdsAnother: 'لهذا الشخص مشاركة أخرى في القائمة، فألغِها أيضًا لتمنع وصوله.',
   keepAccess: 'إبقاء المشاركة',
-  revoked: 'أُلغي الوصول'
+  revoked: 'تم إلغاء الوصول'
 }
 
 export const sharedStrings = {
   withMe: 'مشارَك معي',
   publicLinks: 'روابطي العامة',
   emptyTitle: 'لم يشارك أحد معك شيئًا بعد',
-  emptyHint: 'أعطِ معرّفك لمن يريد أن يشارك معك ملفًا أو مجلدًا',
+  emptyHint: 'أعطِ معرّفك لمن يريد أن يشارك معك ملفًا أو مجلدًا.',
   copyMyId: 'نسخ معرّفي',
-  lockedItem: 'عنصر محمي بكلمة مرور',
   ownedBy: (name) => `من ${isolate(name)}`,
-  myPermissions: 'صلاحياتك',
-  itemActions: { file: 'خيارات الملف', folder: 'خيارات المجلد' },
-  leave: 'مغادرة المشاركة',
-  leaveQuestion: 'مغادرة هذه المشاركة؟',
-  leaveWarning: 'لن تصل إليها إلا بمشاركة جديدة. ما رفعته فيها يبقى عند مالكها.',
-  confirmLeave: 'مغادرة',
-  left: 'غادرت المشاركة',
-  block: (name) => `المغادرة وحظر ${isolate(name)}`,
-  blockQuestion: (name) => `حظر ${isolate(name)}؟`,
-  blockWarning: 'تنتهي كل مشاركات هذا الشخص معك ولا يصلك منه جديد. يمكنك إلغاء الحظر من الإعدادات.',
-  confirmBlock: 'حظر',
-  blocked: (name) => `تم حظر ${isolate(name)}`
+  myPermissions: 'صلاحياتك'
 }
+
+export const leaveStrings = {
+  action: 'مغادرة المشاركة',
+  question: 'مغادرة هذه المشاركة؟',
+  warning: 'لن تعود إليها إلا بدعوة جديدة، وسيبقى ما رفعته فيها عند مالكها.',
+  endsReshares: 'سينتهي أيضًا وصول كل من دعوته.',
+  confirm: 'مغادرة',
+  done: 'تمت مغادرة المشاركة'
+}
+
+export const blockStrings = (senderName) => ({
+  action: `المغادرة وحظر ${isolate(senderName)}`,
+  question: `حظر ${isolate(senderName)}؟`,
+  warning: 'ستنتهي كل مشاركات هذا الشخص معك، ولن يصلك منه جديد حتى تلغي الحظر من الإعدادات.',
+  confirm: 'حظر',
+  done: `تم حظر ${isolate(senderName)}`
+})
 
 export const blockedStrings = {
   title: 'المحظورون',
   emptyTitle: 'لم تحظر أحدًا',
-  emptyHint: 'إن وصلتك مشاركة لا تريدها، فافتح خياراتها واحظر مرسلها',
+  emptyHint: 'إن وصلتك مشاركة لا تريدها، فافتح خياراتها واحظر مرسلها.',
   unblock: 'إلغاء الحظر',
   unblockOf: (name) => `إلغاء حظر ${isolate(name)}`,
-  unblocked: 'أُلغي الحظر'
+  unblocked: 'تم إلغاء الحظر'
 }

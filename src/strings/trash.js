@@ -8,8 +8,9 @@ import { isolate, quoted } from './format.js'
 
 export const trashStrings = {
   title: 'سلة المحذوفات',
-  keptFor: `يمكنك استعادة ما تحذفه خلال ${formatTimeSpan(TRASH_DAYS * DAY_MS)}`,
+  keptFor: `يمكنك استعادة ما تحذفه خلال ${formatTimeSpan(TRASH_DAYS * DAY_MS)}.`,
   emptyTitle: 'السلة فارغة',
+  lockedFoldersNote: 'ما حُذف من مجلد محمي لا يظهر هنا إلا بعد فتح ذلك المجلد.',
 
   deletedBy: (name) => `حُذف بواسطة ${isolate(name)}`,
   goesIn: (ms) => `يُحذف نهائيًا بعد ${formatTimeSpan(ms)}`,

@@ -1,8 +1,8 @@
 // Making a public link from Files, and managing it from the list of links.
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { eventually } from '#test/support/eventually.js'
 import { publish } from '#test/support/links.js'
-import { eventually } from '#test/support/phone.js'
 import { photo } from '#test/support/pictures.js'
 import { upload } from '#test/support/uploads.js'
 

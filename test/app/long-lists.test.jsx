@@ -7,7 +7,7 @@ import { itemsQuery } from '#core/files/queries.js'
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { eventually } from '#test/support/phone.js'
 import { addFile } from '#test/support/sharing.js'
-import * as itemDetail from '#views/components/items/use-item-detail.js'
+import * as itemDetail from '#views/components/items/item-detail.js'
 
 const ROW_HEIGHT = 64
 const SCREENFUL = 15
@@ -86,7 +86,7 @@ describe('a folder of 100,000 files', () => {
   })
 
   test('draws none of its rows again while an upload makes progress', async () => {
-    const drawRow = jest.spyOn(itemDetail, 'useItemDetail')
+    const drawRow = jest.spyOn(itemDetail, 'itemDetail')
     const app = await openHugeFolder()
     const uploads = []
     app.controls.network.intercept((request, send) => {

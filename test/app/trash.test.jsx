@@ -1,7 +1,7 @@
 // Restoring from Trash, and deleting for good.
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
-import { addFile, listed, sharedFolder } from '#test/support/sharing.js'
+import { addFile, listed, lock, sharedFolder } from '#test/support/sharing.js'
 
 const server = serverForThisFile()
 
@@ -73,4 +73,16 @@ test('what a recipient deleted carries their name', async () => {
   const app = await openTrashOf(owner)
 
   expect(await app.see('حُذف بواسطة عمر · يُحذف نهائيًا بعد 30 يومًا')).toBeVisible()
+})
+
+test('Trash says why a file deleted from a locked folder is not in it', async () => {
+  const owner = await server.signUp()
+  const folder = await owner.createFolder('خاص')
+  const file = await addFile(owner, folder)
+  await owner.delete(`/files/${file.id}`)
+  await lock(owner, folder)
+
+  const app = await openTrashOf(owner)
+
+  expect(await app.see(/ما حُذف من مجلد محمي لا يظهر هنا/)).toBeOnTheScreen()
 })

@@ -45,8 +45,8 @@ export function fileCalls ({ request }) {
     recents: ({ cursor, signal }) => request({ path: '/recents', query: { cursor }, signal }),
 
     trash: ({ cursor, signal }) => request({ path: '/trash', query: { cursor }, signal }),
-    restore: (itemId) => request({ method: 'POST', path: `/trash/${itemId}/restore` }),
-    purge: (itemId) => request({ method: 'DELETE', path: `/trash/${itemId}` }),
+    restore: (item) => request({ method: 'POST', path: `/trash/${item.id}/restore` }),
+    purge: (item) => request({ method: 'DELETE', path: `/trash/${item.id}` }),
     emptyTrash: () => request({ method: 'DELETE', path: '/trash' })
   }
 }

@@ -2,10 +2,17 @@
 
 import { pagedQuery } from '#core/queries/paged-query.js'
 
-// What is stale once an item has been made, renamed, moved, deleted or restored.
-export const TREE_KEYS = [
-  'items', 'folder', 'file', 'photos', 'search', 'recents', 'trash', 'shares', 'links', 'lockedFolders', 'me'
+// What a change in any folder makes stale, besides that folder's own listing.
+export const ACROSS_FOLDERS_KEYS = [
+  'folder', 'file', 'photos', 'search', 'recents', 'trash', 'shares', 'links', 'lockedFolders', 'me'
 ].map((name) => [name])
+
+// What is stale once an item has been renamed, moved, deleted or restored.
+export const TREE_KEYS = [['items'], ...ACROSS_FOLDERS_KEYS]
+
+export function markTreeStale (queryClient) {
+  for (const queryKey of TREE_KEYS) queryClient.invalidateQueries({ queryKey })
+}
 
 export function folderQuery ({ api, folderId }) {
   return { queryKey: ['folder', folderId], queryFn: () => api.files.folder(folderId) }

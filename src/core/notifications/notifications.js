@@ -1,8 +1,10 @@
-// Shows each new share once in the system's notifications, and passes on the taps.
+// Shows each new share once in the system's notifications, and marks it read when it is tapped.
 
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { createTurns } from '#core/turns.js'
-import { notificationStrings } from '#strings/notifications.js'
+import { notificationStrings, sharedItemText } from '#strings/notifications.js'
+
+import { createTaps } from './taps.js'
 
 export function createNotifications (account) {
   const { api, device, live, openStorage, queryClient, store } = account
@@ -10,10 +12,8 @@ export function createNotifications (account) {
   const push = device.createPushService(account)
   const report = reportUnexpected(device)
   const inTurn = createTurns()
-  const tappedIds = new Set()
+  const taps = createTaps({ onTapped: (id) => markRead([id]).catch(report) })
   let subscriptions = []
-  let tapListener = null
-  let waitingTap = null
 
   const isStopped = () => subscriptions.length === 0
 
@@ -21,10 +21,10 @@ export function createNotifications (account) {
     subscriptions = [
       push.onMessage(() => inTurn(showNew).catch(report)),
       live.subscribe(({ kind }) => kind === 'ready' && registerOnce()),
-      device.notifications.onPress(onTap)
+      device.notifications.onPress(taps.take)
     ]
 
-    device.notifications.initialPress().then(onTap).catch(report)
+    device.notifications.initialPress().then(taps.take).catch(report)
     if (account.justSignedIn) device.notifications.requestPermission().catch(report)
   }
 
@@ -43,50 +43,24 @@ export function createNotifications (account) {
   async function showNew () {
     const shownIds = await storage.get('shown') ?? []
     const { items } = await api.notifications.list()
-    const fresh = items.filter(({ id, read }) => !read && !shownIds.includes(id))
+    const fresh = items.filter(({ id, read, shareEnded }) => !read && !shareEnded && !shownIds.includes(id))
     if (fresh.length === 0 || isStopped()) return
 
     await storage.set('shown', items.map(({ id }) => id))
     await Promise.all(fresh.reverse().map(show))
   }
 
-  function show ({ id, fromName, itemType, itemId, itemName }) {
+  function show (notification) {
+    const { id, fromName, itemType, itemId } = notification
     // Notifications can be read without passing the app lock.
     const mayName = !store.getState().appLock.enabled
 
     return device.notifications.show({
       id,
       title: notificationStrings.newShareFrom(fromName),
-      body: notificationStrings.sharedItem({ itemType, itemName: mayName ? itemName : null }),
+      body: mayName ? sharedItemText(notification) : notificationStrings.unnamed[itemType],
       data: { itemType, itemId }
     })
-  }
-
-  // iOS reports the tap that launched the app twice.
-  function onTap (tap) {
-    if (!tap?.data?.itemId || tappedIds.has(tap.id)) return
-
-    tappedIds.add(tap.id)
-    waitingTap = { type: tap.data.itemType, id: tap.data.itemId }
-    passTapOn()
-    markRead([tap.id]).catch(report)
-  }
-
-  function passTapOn () {
-    if (!tapListener || !waitingTap) return
-
-    tapListener(waitingTap)
-    waitingTap = null
-  }
-
-  /** The listener gets the item's `{ type, id }`. A tap waits while no screen listens. */
-  function onOpenItem (listener) {
-    tapListener = listener
-    passTapOn()
-
-    return () => {
-      tapListener = null
-    }
   }
 
   /** With no ids, all of them. */
@@ -95,5 +69,7 @@ export function createNotifications (account) {
     await queryClient.invalidateQueries({ queryKey: ['notifications'] })
   }
 
-  return { start, stop, wipe: () => device.notifications.clearAll(), onOpenItem, markRead }
+  const wipe = () => device.notifications.clearAll()
+
+  return { start, stop, wipe, onOpenItem: taps.listen, markRead }
 }

@@ -5,15 +5,16 @@ import { SECOND_MS } from '@khizana/common/time.js'
 import { partialMatchKey } from '@tanstack/react-query'
 
 import { watchConnection } from '#core/connection/watch-connection.js'
+import { ACROSS_FOLDERS_KEYS } from '#core/files/queries.js'
+import { ROOT_ID } from '#core/files/root-id.js'
 
 const EVERYTHING = []
 const REST_MS = SECOND_MS
-const LISTS_OF_FILES = ['file', 'folder', 'photos', 'search', 'recents', 'trash', 'links', 'lockedFolders', 'shares']
 
 function staleKeys (event) {
   switch (event.kind) {
     case 'folderChanged':
-      return [['me'], ['items', event.folderId ?? 'root'], ...LISTS_OF_FILES.map((name) => [name])]
+      return [['items', event.folderId ?? ROOT_ID], ...ACROSS_FOLDERS_KEYS]
     case 'shareReceived':
       return [['shares'], ['notifications']]
     case 'linksChanged':

@@ -3,6 +3,7 @@
 
 import { partialMatchKey } from '@tanstack/react-query'
 
+import { ROOT_ID } from '#core/files/root-id.js'
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { createTurns } from '#core/turns.js'
 
@@ -115,7 +116,7 @@ function firstPages (data) {
 }
 
 function idsToldAbout ({ queryKey: [kind, id], records }) {
-  if (KEYED_BY_ITEM.includes(kind)) return id === 'root' ? [] : [id]
+  if (KEYED_BY_ITEM.includes(kind)) return id === ROOT_ID ? [] : [id]
 
   const ids = records.map((record) => record.folderId ?? record.fileId ?? record.itemId)
 

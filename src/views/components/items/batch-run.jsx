@@ -1,18 +1,33 @@
 // Does one thing to some items as soon as it is mounted. It shows progress that can be stopped,
-// asks for the password of a lock in the way, and ends with an account of any that failed.
+// asks for the password of a lock in the way, and ends with a toast for those that were done and
+// an account of any that failed.
 
+import { common } from '#strings/common.js'
 import { actionStrings } from '#strings/item-actions.js'
 import { Dialog } from '#views/components/dialog.jsx'
 import { UnlockSheet } from '#views/components/locks/unlock-sheet.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
+import { useSlow } from '#views/hooks/use-slow.js'
+import { useToast } from '#views/hooks/use-toast.js'
 
 import { FailuresDialog } from './failures-dialog.jsx'
 import { useBatch } from './use-batch.js'
 
-/** `strings` has `running` and `failed(items)`. The other props are `useBatch`'s. */
-export function BatchRun ({ strings, ...batchOptions }) {
-  const { items, onClose } = batchOptions
-  const { count, slow, lock, failed, stop } = useBatch(batchOptions)
+/**
+ * `strings` has `running`, `done(items, results)` and `failed(items)`. Where there is an
+ * `undo(items)`, the toast offers it.
+ */
+export function BatchRun ({ items, run, undo, strings, asksToUnlock = true, onDone, onClose }) {
+  const toast = useToast()
+  const slow = useSlow()
+  const { count, lock, failed, stopped, stop } = useBatch({
+    items, run, asksToUnlock, onDone: announce, onClose
+  })
+
+  function announce ({ done, results }) {
+    toast(strings.done(done, results), undo && { label: common.undo, onPress: () => undo(done) })
+    onDone?.()
+  }
 
   if (failed.length > 0) {
     const title = strings.failed(failed.map(({ item }) => item))
@@ -31,7 +46,8 @@ export function BatchRun ({ strings, ...batchOptions }) {
     )
   }
 
-  if (!slow) return null
+  // After Stop one call may still be on its way, and nobody should have to watch it.
+  if (!slow || stopped) return null
 
   return (
     <Dialog

@@ -2,10 +2,8 @@
 
 import { useState } from 'react'
 
-import { common } from '#strings/common.js'
 import { deleteStrings } from '#strings/item-actions.js'
 import { useAccount } from '#views/hooks/use-core.js'
-import { useToast } from '#views/hooks/use-toast.js'
 
 import { BatchRun } from './batch-run.jsx'
 import { DeleteQuestion } from './delete-question.jsx'
@@ -13,18 +11,10 @@ import { useUndoDeletion } from './use-undo-deletion.js'
 
 export function DeleteItems ({ items: selected, onDone, onUndone, onClose }) {
   const { api } = useAccount()
-  const toast = useToast()
   const undoDeletion = useUndoDeletion(onUndone)
   const [confirmed, setConfirmed] = useState(false)
   // What is ticked while the server is being asked was not part of the question.
   const [items] = useState(selected)
-
-  function announce ({ items: deleted }) {
-    const undo = { label: common.undo, onPress: () => undoDeletion(deleted) }
-
-    toast(deleteStrings.done(deleted), deleted[0].can.own ? undo : null)
-    onDone?.()
-  }
 
   if (!confirmed) {
     return <DeleteQuestion items={items} onConfirm={() => setConfirmed(true)} onClose={onClose} />
@@ -34,8 +24,9 @@ export function DeleteItems ({ items: selected, onDone, onUndone, onClose }) {
     <BatchRun
       items={items}
       run={api.files.remove}
+      undo={items[0].can.own ? undoDeletion : null}
       strings={deleteStrings}
-      onDone={announce}
+      onDone={onDone}
       onClose={onClose}
     />
   )

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { subfoldersQuery } from '#core/files/queries.js'
 import { ROOT_ID } from '#core/files/root-id.js'
 import { recordsOf } from '#core/queries/paged-query.js'
+import { isRefusal } from '#core/queries/query-client.js'
 import { moveStrings, nameStrings } from '#strings/item-actions.js'
 import { Button } from '#views/components/button.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
@@ -14,6 +15,7 @@ import { Form } from '#views/components/form.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
+import { useStandingError } from '#views/hooks/use-standing-error.js'
 
 import { FolderBar } from './folder-bar.jsx'
 import { FolderList } from './folder-list.jsx'
@@ -27,6 +29,7 @@ export function DestinationSheet ({ items, onChoose, onClose }) {
   const [naming, setNaming] = useState(false)
   const query = useInfiniteQuery(subfoldersQuery({ api, folderId }))
   const folder = useFolder({ folderId, listedAt: query.dataUpdatedAt })
+  const refused = isRefusal(useStandingError(query))
 
   const choices = useMemo(() => {
     const movedIds = new Set(items.map((item) => item.id))
@@ -57,13 +60,15 @@ export function DestinationSheet ({ items, onChoose, onClose }) {
             empty={<EmptyState icon='folder-open-outline' title={moveStrings.noFolders} />}
           />
         </View>
-        <Form>
-          <Button
-            label={moveStrings.here}
-            disabled={alreadyHere || !query.data}
-            onPress={() => onChoose(folderId)}
-          />
-        </Form>
+        {!refused && (
+          <Form>
+            <Button
+              label={moveStrings.here}
+              disabled={alreadyHere || !query.data}
+              onPress={() => onChoose(folderId)}
+            />
+          </Form>
+        )}
       </Sheet>
       {naming && <NewFolderSheet parentId={folderId} onMade={enter} onClose={() => setNaming(false)} />}
     </>

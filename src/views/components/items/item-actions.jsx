@@ -17,8 +17,8 @@ import { KeepItems } from './keep-items.jsx'
 import { MoveItems } from './move-items.jsx'
 import { RenameSheet } from './name-sheets.jsx'
 
-/** The menu offers Select only where there is an `onSelect`. */
-export function ItemActions ({ item, onSelect, onDeleted, onUndone, onClose }) {
+/** The menu offers Select only where there is an `onSelect`. Children are further rows for it. */
+export function ItemActions ({ item, onSelect, onDeleted, onUndone, onClose, children }) {
   const { offline } = useAccount()
   const [chosen, setChosen] = useState(null)
   const stopKeeping = useAction({ run: offline.remove, done: keepStrings.removed(item), onDone: onClose })
@@ -44,6 +44,10 @@ export function ItemActions ({ item, onSelect, onDeleted, onUndone, onClose }) {
     case 'delete':
       return <DeleteItems items={[item]} onDone={onDeleted} onUndone={onUndone} onClose={onClose} />
     default:
-      return <ItemMenu item={item} selectable={Boolean(onSelect)} onChoose={choose} onClose={onClose} />
+      return (
+        <ItemMenu item={item} selectable={Boolean(onSelect)} onChoose={choose} onClose={onClose}>
+          {children}
+        </ItemMenu>
+      )
   }
 }

@@ -11,7 +11,9 @@ import { MenuRow } from '#views/components/menu-row.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { useOnline } from '#views/hooks/use-online.js'
 
-export function ItemMenu ({ item, selectable, onChoose, onClose }) {
+import { hasSelectionActions } from './selection-frame.jsx'
+
+export function ItemMenu ({ item, selectable, onChoose, onClose, children }) {
   const online = useOnline()
   const kept = useSelector((state) => selectIsKept(state, item.id))
 
@@ -27,6 +29,7 @@ export function ItemMenu ({ item, selectable, onChoose, onClose }) {
           onPress={() => onChoose(name)}
         />
       ))}
+      {children}
     </Sheet>
   )
 }
@@ -47,7 +50,7 @@ function actionsFor ({ item, kept, selectable }) {
     { name: 'move', icon: 'folder-arrow-left-outline', offered: can.own },
     { name: 'setPassword', icon: 'lock-outline', offered: can.own && isFolder && !locked },
     { name: 'managePassword', icon: 'lock-outline', offered: can.own && locked },
-    { name: 'select', icon: 'checkbox-multiple-marked-outline', offered: selectable },
+    { name: 'select', icon: 'checkbox-multiple-marked-outline', offered: selectable && hasSelectionActions(item) },
     { name: 'delete', icon: 'trash-can-outline', tone: 'error', offered: can.delete }
   ].filter((action) => action.offered)
 }

@@ -10,12 +10,13 @@ import { CheckMark } from '#views/components/check-mark.jsx'
 import { Thumbnail } from '#views/components/content/thumbnail.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
+import { useAccount } from '#views/hooks/use-core.js'
 
 import { ItemBadges } from './item-badges.jsx'
-import { useItemDetail } from './use-item-detail.js'
+import { itemDetail } from './item-detail.js'
 
 export const ItemRow = memo(function ItemRow ({ item, detail, selected, onPress, onActions }) {
-  const usualDetail = useItemDetail(item)
+  const account = useAccount()
   const selecting = selected !== undefined
   const showActions = onActions && !selecting ? () => onActions(item) : undefined
   const actionsLabel = itemStrings.actionsOf(item.name)
@@ -25,7 +26,7 @@ export const ItemRow = memo(function ItemRow ({ item, detail, selected, onPress,
       title={isolate(item.name)}
       titleLines={1}
       label={item.name}
-      detail={detail ?? usualDetail}
+      detail={detail ?? itemDetail(item, account)}
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
       start={<Thumbnail item={item} size={sizes.thumbnail} />}

@@ -11,12 +11,13 @@ import { Thumbnail } from '#views/components/content/thumbnail.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useAccount } from '#views/hooks/use-core.js'
 
 import { ItemBadges } from './item-badges.jsx'
-import { useItemDetail } from './use-item-detail.js'
+import { itemDetail } from './item-detail.js'
 
 export const ItemTile = memo(function ItemTile ({ item, width, selected, onPress, onActions }) {
-  const detail = useItemDetail(item)
+  const detail = itemDetail(item, useAccount())
   const selecting = selected !== undefined
   const showActions = selecting ? undefined : () => onActions(item)
   const actionsLabel = itemStrings.actionsOf(item.name)

@@ -2,18 +2,11 @@
 
 import { keepStrings } from '#strings/item-actions.js'
 import { useAccount } from '#views/hooks/use-core.js'
-import { useToast } from '#views/hooks/use-toast.js'
 
 import { BatchRun } from './batch-run.jsx'
 
 export function KeepItems ({ items, onDone, onClose }) {
   const { offline } = useAccount()
-  const toast = useToast()
-
-  function announce ({ items: kept }) {
-    toast(keepStrings.done(kept))
-    onDone?.()
-  }
 
   // Nothing under a lock is kept offline, so its password would not help.
   return (
@@ -22,7 +15,7 @@ export function KeepItems ({ items, onDone, onClose }) {
       run={offline.keep}
       asksToUnlock={false}
       strings={keepStrings}
-      onDone={announce}
+      onDone={onDone}
       onClose={onClose}
     />
   )

@@ -19,6 +19,10 @@ const ACTIONS = [
   { name: 'delete', kind: 'dangerText', Flow: DeleteItems, allows: (item) => item.can.delete }
 ]
 
+export function hasSelectionActions (item) {
+  return ACTIONS.some(({ allows }) => allows(item))
+}
+
 /** Gives Page's props for what `useSelection` gives. */
 export function selectionFrame ({ items, clear }) {
   return {

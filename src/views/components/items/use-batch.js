@@ -2,17 +2,16 @@
 
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
-import { TREE_KEYS } from '#core/files/queries.js'
+import { markTreeStale } from '#core/files/queries.js'
 import { runForEach } from '#core/files/run-for-each.js'
 import { useAccount } from '#views/hooks/use-core.js'
-import { useSlow } from '#views/hooks/use-slow.js'
 
-/** `onDone({ items, results })` is told of those that succeeded, if any did. */
-export function useBatch ({ items, run, onDone, onClose, asksToUnlock = true }) {
+/** `onDone({ done, results })` is told of those that succeeded, if any did. */
+export function useBatch ({ items, run, asksToUnlock, onDone, onClose }) {
   const { queryClient } = useAccount()
   const [controller] = useState(() => new AbortController())
   const [count, setCount] = useState(0)
-  const slow = useSlow()
+  const [stopped, setStopped] = useState(false)
   const [lock, setLock] = useState(null)
   const [failed, setFailed] = useState([])
   const mounted = useRef(true)
@@ -28,8 +27,8 @@ export function useBatch ({ items, run, onDone, onClose, asksToUnlock = true }) 
     const unlock = asksToUnlock ? askToUnlock : null
     const outcome = await runForEach({ items, run, unlock, onProgress: setCount, signal: controller.signal })
 
-    for (const queryKey of TREE_KEYS) queryClient.invalidateQueries({ queryKey })
-    if (outcome.done.length > 0) onDone({ items: outcome.done, results: outcome.results })
+    markTreeStale(queryClient)
+    if (outcome.done.length > 0) onDone(outcome)
 
     setFailed(outcome.failed)
     if (outcome.failed.length === 0 && mounted.current) onClose()
@@ -44,5 +43,10 @@ export function useBatch ({ items, run, onDone, onClose, asksToUnlock = true }) 
     }
   }, [controller])
 
-  return { count, slow, lock, failed, stop: () => controller.abort() }
+  function stop () {
+    controller.abort()
+    setStopped(true)
+  }
+
+  return { count, lock, failed, stopped, stop }
 }

@@ -1,6 +1,6 @@
 // Brings back what was just deleted. It reports in toasts, since its page may have closed by now.
 
-import { TREE_KEYS } from '#core/files/queries.js'
+import { markTreeStale } from '#core/files/queries.js'
 import { runForEach } from '#core/files/run-for-each.js'
 import { errorText } from '#strings/errors.js'
 import { restoreStrings } from '#strings/item-actions.js'
@@ -14,8 +14,8 @@ export function useUndoDeletion (onUndone) {
   return async function undoDeletion (items) {
     toast(restoreStrings.running)
 
-    const { done, failed } = await runForEach({ items, run: (item) => api.files.restore(item.id) })
-    for (const queryKey of TREE_KEYS) queryClient.invalidateQueries({ queryKey })
+    const { done, failed } = await runForEach({ items, run: api.files.restore })
+    markTreeStale(queryClient)
 
     if (failed.length > 0) return toast(failureText(failed))
 

@@ -6,8 +6,10 @@ import { useState } from 'react'
 import { formatDateTime } from '#strings/dates.js'
 import { linkStrings } from '#strings/links.js'
 import { ListRow } from '#views/components/list-row.jsx'
+import { MenuRow } from '#views/components/menu-row.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { useDevice } from '#views/hooks/use-core.js'
+import { useOnline } from '#views/hooks/use-online.js'
 
 const CHOICES = [
   { title: linkStrings.oneDay, days: 1 },
@@ -17,8 +19,9 @@ const CHOICES = [
 ]
 
 /** `expiresAt` is ISO text, or null for never. */
-export function ExpiryRow ({ expiresAt, onChange }) {
+export function ExpiryRow ({ expiresAt, busy, onChange }) {
   const { clock } = useDevice()
+  const online = useOnline()
   const [choosing, setChoosing] = useState(false)
 
   const detail = expiresAt
@@ -37,12 +40,13 @@ export function ExpiryRow ({ expiresAt, onChange }) {
         title={linkStrings.expiry}
         detail={detail}
         chevron
+        disabled={busy || !online}
         onPress={() => setChoosing(true)}
       />
       {choosing && (
         <Sheet title={linkStrings.expiry} onClose={() => setChoosing(false)}>
           {CHOICES.map(({ title, days }) => (
-            <ListRow key={title} title={title} onPress={() => choose(days)} />
+            <MenuRow key={title} title={title} onPress={() => choose(days)} />
           ))}
         </Sheet>
       )}

@@ -9,6 +9,8 @@ import { ListRow } from '#views/components/list-row.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
+import { useOnline } from '#views/hooks/use-online.js'
+
 import { ExpiryRow } from './expiry-row.jsx'
 import { LinkAddress } from './link-address.jsx'
 import { useSaveLink } from './use-save-link.js'
@@ -32,7 +34,7 @@ export function LinkDetails ({ link, onDisabled }) {
   return (
     <>
       <LinkAddress url={link.url} caption={caption} />
-      <ExpiryRow expiresAt={link.expiresAt} onChange={save} />
+      <ExpiryRow expiresAt={link.expiresAt} busy={busy} onChange={save} />
       <DisableRow link={link} onDisabled={onDisabled} />
     </>
   )
@@ -40,6 +42,7 @@ export function LinkDetails ({ link, onDisabled }) {
 
 function DisableRow ({ link, onDisabled }) {
   const { api } = useAccount()
+  const online = useOnline()
   const [asking, setAsking] = useState(false)
   const disable = useAction({
     run: () => api.links.disable(link),
@@ -55,6 +58,7 @@ function DisableRow ({ link, onDisabled }) {
         tone='error'
         title={linkStrings.disable}
         divider={false}
+        disabled={!online}
         onPress={() => setAsking(true)}
       />
       {asking && (
@@ -64,7 +68,7 @@ function DisableRow ({ link, onDisabled }) {
           message={linkStrings.disableMessage}
           confirmLabel={linkStrings.disableConfirm}
           busy={disable.busy}
-          onConfirm={() => disable.start()}
+          onConfirm={disable.start}
           onClose={() => setAsking(false)}
         />
       )}

@@ -11,6 +11,7 @@ import { QueryState } from '#views/components/query-state.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
+
 import { ExpiryRow } from './expiry-row.jsx'
 import { LinkDetails } from './link-details.jsx'
 import { useSaveLink } from './use-save-link.js'

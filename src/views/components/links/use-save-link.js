@@ -1,14 +1,11 @@
 // Makes a file's public link, changes its expiry or tries it again: one call does all three.
 
-import { useQueryClient } from '@tanstack/react-query'
-
 import { linkOfFileQuery } from '#core/links/queries.js'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 
 export function useSaveLink (fileId) {
-  const { api } = useAccount()
-  const queryClient = useQueryClient()
+  const { api, queryClient } = useAccount()
   const { queryKey } = linkOfFileQuery({ api, fileId })
 
   return useAction({

@@ -3,20 +3,19 @@
 import { useState } from 'react'
 
 import { SHARE_KEYS } from '#core/sharing/queries.js'
-import { common } from '#strings/common.js'
 import { shareStrings } from '#strings/sharing.js'
 import { Button } from '#views/components/button.jsx'
 import { Form } from '#views/components/form.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
+import { Text } from '#views/components/text.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 
 import { PermissionSwitches } from './permission-switches.jsx'
 
 export function EditShareSheet ({ share, onClose }) {
-  const { api } = useAccount()
+  const { api, uid } = useAccount()
   const [perms, setPerms] = useState(share.perms)
-  const { itemType, grantable } = share
 
   const save = useAction({
     run: () => api.sharing.edit({ shareId: share.id, perms }),
@@ -27,9 +26,18 @@ export function EditShareSheet ({ share, onClose }) {
 
   return (
     <Sheet title={shareStrings.editOf(share.granteeName)} onClose={onClose}>
-      <PermissionSwitches itemType={itemType} perms={perms} grantable={grantable} onChange={setPerms} />
+      {share.inherited && (
+        <Form><Text variant='label' tone='secondary'>{shareStrings.coversFolder(share.itemName)}</Text></Form>
+      )}
+      <PermissionSwitches
+        itemType={share.itemType}
+        perms={perms}
+        grantable={share.grantable}
+        granterName={share.grantedByUid === uid ? null : share.grantedByName}
+        onChange={(change) => setPerms({ ...perms, ...change })}
+      />
       <Form>
-        <Button label={common.save} busy={save.busy} onPress={save.start} />
+        <Button label={shareStrings.savePermissions} busy={save.busy} onPress={save.start} />
       </Form>
     </Sheet>
   )

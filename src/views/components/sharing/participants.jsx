@@ -2,21 +2,19 @@
 
 import { useState } from 'react'
 
-import { SHARE_KEYS } from '#core/sharing/queries.js'
 import { isolate, joinDetails } from '#strings/format.js'
 import { permissionsText, shareStrings } from '#strings/sharing.js'
 import { Avatar } from '#views/components/avatar.jsx'
 import { Button } from '#views/components/button.jsx'
-import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
 import { Form } from '#views/components/form.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
 import { QueryState } from '#views/components/query-state.jsx'
 import { SectionTitle } from '#views/components/section-title.jsx'
 import { Text } from '#views/components/text.jsx'
-import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 
 import { EditShareSheet } from './edit-share-sheet.jsx'
+import { RevokeDialog } from './revoke-dialog.jsx'
 
 export function Participants ({ query, shares }) {
   if (!query.data) return <QueryState query={query} />
@@ -24,7 +22,7 @@ export function Participants ({ query, shares }) {
   return (
     <>
       <SectionTitle>{shareStrings.participants}</SectionTitle>
-      {shares.map((share) => <Participant key={share.id} share={share} />)}
+      {shares.map((share) => <Participant key={share.id} share={share} shares={shares} />)}
       {shares.length === 0 && (
         <Form><Text variant='label' tone='secondary'>{shareStrings.noParticipants}</Text></Form>
       )}
@@ -35,7 +33,7 @@ export function Participants ({ query, shares }) {
   )
 }
 
-function Participant ({ share }) {
+function Participant ({ share, shares }) {
   const { uid } = useAccount()
   const [step, setStep] = useState(null)
   const close = () => setStep(null)
@@ -44,7 +42,7 @@ function Participant ({ share }) {
   const detail = joinDetails([
     permissionsText(share.perms),
     share.grantedByUid !== uid && shareStrings.addedBy(share.grantedByName),
-    share.inherited && shareStrings.inherited
+    share.inherited && shareStrings.throughFolder(share.itemName)
   ])
 
   const buttons = (
@@ -73,30 +71,7 @@ function Participant ({ share }) {
         end={share.canEdit && buttons}
       />
       {step === 'edit' && <EditShareSheet share={share} onClose={close} />}
-      {step === 'revoke' && <RevokeDialog share={share} onClose={close} />}
+      {step === 'revoke' && <RevokeDialog share={share} shares={shares} onClose={close} />}
     </>
-  )
-}
-
-function RevokeDialog ({ share, onClose }) {
-  const { api } = useAccount()
-  const revoke = useAction({
-    run: () => api.sharing.revoke(share.id),
-    stale: SHARE_KEYS,
-    done: shareStrings.revoked,
-    onDone: onClose
-  })
-
-  return (
-    <ConfirmDialog
-      danger
-      title={shareStrings.revokeQuestion(share.granteeName)}
-      message={shareStrings.revokeWarning}
-      confirmLabel={shareStrings.revoke}
-      cancelLabel={shareStrings.keepAccess}
-      busy={revoke.busy}
-      onConfirm={revoke.start}
-      onClose={onClose}
-    />
   )
 }

@@ -19,11 +19,18 @@ export function useRecipient () {
 
   const tidy = tidyPublicId(typed)
   const publicId = isPublicId(tidy) ? tidy : null
-  const lookUp = useQuery({ ...personQuery({ api, publicId }), enabled: publicId !== null })
+  const isAnothers = publicId !== null && publicId !== me.publicId
+  const lookUp = useQuery({ ...personQuery({ api, publicId }), enabled: isAnothers })
 
   function type (text) {
     setTyped(text)
     setInsisted(false)
+  }
+
+  // For a press of Share before a name is known: it says what is missing, or looks again.
+  function insist () {
+    setInsisted(true)
+    if (lookUp.isError) lookUp.refetch()
   }
 
   // An ID that is still being typed is not wrong yet.
@@ -42,6 +49,6 @@ export function useRecipient () {
     lookingUp: lookUp.isFetching,
     problem: problem(),
     type,
-    insist: () => setInsisted(true)
+    insist
   }
 }

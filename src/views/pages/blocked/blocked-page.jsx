@@ -12,6 +12,7 @@ import { ListRow } from '#views/components/list-row.jsx'
 import { PagedList } from '#views/components/paged-list.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
+import { useOnline } from '#views/hooks/use-online.js'
 import { Page } from '#views/layouts/page.jsx'
 
 export function BlockedPage () {
@@ -33,6 +34,7 @@ export function BlockedPage () {
 
 function BlockedPerson ({ person: { publicId, displayName } }) {
   const { api } = useAccount()
+  const online = useOnline()
   const unblock = useAction({
     run: () => api.sharing.unblock(publicId),
     stale: [['blocks']],
@@ -44,6 +46,7 @@ function BlockedPerson ({ person: { publicId, displayName } }) {
       kind='text'
       label={blockedStrings.unblock}
       accessibilityLabel={blockedStrings.unblockOf(displayName)}
+      disabled={!online}
       busy={unblock.busy}
       onPress={unblock.start}
     />

@@ -44,6 +44,8 @@ export function FilesPage () {
   const selecting = loaded && selection.items.size > 0
   const closeSheet = () => setSheet(null)
 
+  if (sheet === 'add' && !canAdd) closeSheet()
+
   const frame = selecting
     ? { ...selectionFrame(selection), actions: <SelectAllButton folderId={folderId} selection={selection} /> }
     : { title: tabNames.files, back: !isTop, actions: <TitleActions /> }

@@ -1,23 +1,21 @@
 // The shares that this person has received, newest first. A tap opens the shared item.
 
-import { useInfiniteQuery } from '@tanstack/react-query'
-import { StyleSheet, View } from 'react-native'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 
-import { notificationsQuery } from '#core/notifications/queries.js'
-import { formatDateTime } from '#strings/dates.js'
-import { joinDetails } from '#strings/format.js'
+import { notificationsAllowedQuery, notificationsQuery } from '#core/notifications/queries.js'
+import { common } from '#strings/common.js'
 import { notificationStrings } from '#strings/notifications.js'
-import { colors, space } from '#styles/tokens.js'
-import { Avatar } from '#views/components/avatar.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
-import { ListRow } from '#views/components/list-row.jsx'
+import { Notice } from '#views/components/notice.jsx'
 import { PagedList } from '#views/components/paged-list.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount, useDevice } from '#views/hooks/use-core.js'
 import { useOnline } from '#views/hooks/use-online.js'
 import { useOpenItem } from '#views/hooks/use-open-item.js'
 import { Page } from '#views/layouts/page.jsx'
+
+import { NotificationRow } from './notification-row.jsx'
 
 export function NotificationsPage () {
   const { api, notifications } = useAccount()
@@ -38,6 +36,7 @@ export function NotificationsPage () {
 
   return (
     <Page back title={title} actions={markAllButton}>
+      <TurnedOffNotice />
       <PagedList
         query={query}
         renderItem={({ item }) => <NotificationRow notification={item} onPress={() => open(item)} />}
@@ -47,28 +46,11 @@ export function NotificationsPage () {
   )
 }
 
-function NotificationRow ({ notification, onPress }) {
-  const { clock } = useDevice()
-  const { fromName, read, createdAt } = notification
+function TurnedOffNotice () {
+  const device = useDevice()
+  const { data: isAllowed = true } = useQuery(notificationsAllowedQuery({ device }))
+  if (isAllowed) return null
 
-  const detail = joinDetails([
-    !read && notificationStrings.unread,
-    notificationStrings.shareFrom(fromName),
-    formatDateTime({ date: createdAt, now: clock.now() })
-  ])
-
-  return (
-    <ListRow
-      title={notificationStrings.sharedItem(notification)}
-      tone={read ? 'secondary' : 'text'}
-      detail={detail}
-      start={<Avatar name={fromName} />}
-      mark={!read && <View style={styles.unread} />}
-      onPress={onPress}
-    />
-  )
+  const action = { label: common.openSettings, onPress: device.linking.openSettings }
+  return <Notice icon='bell-off-outline' text={notificationStrings.turnedOff} action={action} />
 }
-
-const styles = StyleSheet.create({
-  unread: { width: space.sm, height: space.sm, borderRadius: space.xs, backgroundColor: colors.accent }
-})

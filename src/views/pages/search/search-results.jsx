@@ -1,7 +1,7 @@
 // The items whose names hold `text`, or the most recent files when it is empty.
 
 import { useInfiniteQuery } from '@tanstack/react-query'
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 
 import { recentsQuery, searchQuery } from '#core/files/queries.js'
 import { searchStrings } from '#strings/search.js'
@@ -10,6 +10,7 @@ import { ItemActions } from '#views/components/items/item-actions.jsx'
 import { ItemRow } from '#views/components/items/item-row.jsx'
 import { PagedList } from '#views/components/paged-list.jsx'
 import { SectionTitle } from '#views/components/section-title.jsx'
+import { useChosen } from '#views/hooks/use-chosen.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { useOpenItem } from '#views/hooks/use-open-item.js'
 
@@ -18,7 +19,7 @@ export function SearchResults ({ text }) {
   const queryOptions = useMemo(() => (text ? searchQuery({ api, text }) : recentsQuery({ api })), [api, text])
   const query = useInfiniteQuery(queryOptions)
   const openItem = useOpenItem({ query: queryOptions })
-  const [actedOn, setActedOn] = useState(null)
+  const { chosen, choose, letGo } = useChosen(query)
 
   const title = text ? searchStrings.results : searchStrings.recents
   const empty = text
@@ -30,11 +31,11 @@ export function SearchResults ({ text }) {
       <PagedList
         key={text}
         query={query}
-        renderItem={({ item }) => <ItemRow item={item} onPress={openItem} onActions={setActedOn} />}
+        renderItem={({ item }) => <ItemRow item={item} onPress={openItem} onActions={choose} />}
         ListHeaderComponent={<SectionTitle>{title}</SectionTitle>}
         empty={empty}
       />
-      {actedOn && <ItemActions key={actedOn.id} item={actedOn} onClose={() => setActedOn(null)} />}
+      {chosen && <ItemActions key={chosen.id} item={chosen} onClose={letGo} />}
     </>
   )
 }

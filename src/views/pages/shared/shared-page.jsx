@@ -4,12 +4,12 @@ import { useState } from 'react'
 
 import { sharedStrings } from '#strings/sharing.js'
 import { tabNames } from '#strings/tabs.js'
-import { PublicLinksList } from '#views/components/links/public-links-list.jsx'
 import { NotificationBell } from '#views/components/notification-bell.jsx'
 import { Segments } from '#views/components/segments.jsx'
 import { Page } from '#views/layouts/page.jsx'
 
 import { IncomingShares } from './incoming-shares.jsx'
+import { PublicLinks } from './public-links.jsx'
 
 const PARTS = [
   { value: 'incoming', label: sharedStrings.withMe },
@@ -22,7 +22,7 @@ export function SharedPage () {
   return (
     <Page title={tabNames.shared} actions={<NotificationBell />}>
       <Segments options={PARTS} value={part} onChange={setPart} />
-      {part === 'incoming' ? <IncomingShares /> : <PublicLinksList />}
+      {part === 'incoming' ? <IncomingShares /> : <PublicLinks />}
     </Page>
   )
 }

@@ -12,7 +12,6 @@ import { Sheet } from '#views/components/sheet.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { useOnline } from '#views/hooks/use-online.js'
-import { useToast } from '#views/hooks/use-toast.js'
 
 export function TrashedItemActions ({ item, onClose }) {
   const online = useOnline()
@@ -42,24 +41,15 @@ export function TrashedItemActions ({ item, onClose }) {
 
 function Restore ({ item, onClose }) {
   const { api } = useAccount()
-  const toast = useToast()
 
-  return (
-    <BatchRun
-      items={[item]}
-      run={({ id }) => api.files.restore(id)}
-      strings={restoreStrings}
-      onDone={({ items }) => toast(restoreStrings.done(items))}
-      onClose={onClose}
-    />
-  )
+  return <BatchRun items={[item]} run={api.files.restore} strings={restoreStrings} onClose={onClose} />
 }
 
 function Purge ({ item, onClose }) {
   const { api } = useAccount()
 
   const { start, busy } = useAction({
-    run: () => api.files.purge(item.id),
+    run: () => api.files.purge(item),
     stale: [['trash']],
     done: trashStrings.purged,
     onDone: onClose

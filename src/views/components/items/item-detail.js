@@ -3,10 +3,8 @@
 import { formatDate } from '#strings/dates.js'
 import { formatSize, joinDetails } from '#strings/format.js'
 import { itemStrings } from '#strings/items.js'
-import { useAccount } from '#views/hooks/use-core.js'
 
-export function useItemDetail (item) {
-  const { uid, device } = useAccount()
+export function itemDetail (item, { uid, device }) {
   if (item.locked) return itemStrings.locked
 
   const ownWork = item.ownerUid === uid && item.uploaderUid === uid
