@@ -22,6 +22,7 @@ export const archiveStrings = {
   titleOf: (name) => `تنزيل ${quoted(name)}`,
   summary: 'ملف مضغوط واحد',
   nothing: 'لا توجد ملفات لتنزيلها.',
+  tooManyItems: 'العناصر هنا أكثر من أن يجمعها ملف مضغوط واحد. وزّعها على مجلدات أصغر، ونزّل كل مجلد على حدة.',
   unlock: (name) => `فتح ${quoted(name)} لتضمينه`,
   lockedLeftOut: (folders) => plural(folders.length, {
     one: 'لن يشمل التنزيل مجلدًا محميًا بكلمة مرور',

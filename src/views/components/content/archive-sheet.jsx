@@ -48,9 +48,15 @@ export function ArchiveSheet ({ folder, onClose }) {
       title={isAll ? archiveStrings.titleOfAll : archiveStrings.titleOf(folder.name)}
       onClose={handOut.dismiss}
     >
-      {plan ? <Plan plan={plan} handOut={handOut} onUnlock={setLockId} /> : <QueryState query={query} />}
+      {plan ? <Plan plan={plan} handOut={handOut} onUnlock={setLockId} /> : <NoPlan query={query} />}
     </Sheet>
   )
+}
+
+function NoPlan ({ query }) {
+  if (query.error?.reason !== 'tooManyItems') return <QueryState query={query} />
+
+  return <Notice icon='alert-circle-outline' tone='error' text={archiveStrings.tooManyItems} />
 }
 
 function Plan ({ plan, handOut, onUnlock }) {

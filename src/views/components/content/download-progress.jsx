@@ -11,6 +11,7 @@ import { useOnline } from '#views/hooks/use-online.js'
 
 export function DownloadProgress ({ label, part, whole }) {
   const online = useOnline()
+  // A large download outlasts a lost network. One at zero may be a copy from the phone's own disk.
   const isWaiting = !online && part > 0 && part < whole
 
   return (
