@@ -20,7 +20,7 @@ export const viewerStrings = {
   retryOrDownloadHint: 'أعد المحاولة، أو نزّله لتفتحه بتطبيق آخر.',
   notKept: 'هذا الملف غير متاح دون اتصال',
   notKeptHint: 'سيُفتح حين يعود الاتصال.',
-  loadingPreview: 'جارٍ تحميل صورة أوضح',
+  sharpening: 'جارٍ تحميل صورة أوضح',
   lowQuality: 'دقة منخفضة إلى أن يعود الاتصال',
 
   protectedPdf: 'هذا الملف محمي بكلمة مرور وضعها من أنشأه.',

@@ -2,6 +2,7 @@
 
 import { fireEvent, waitFor } from '@testing-library/react-native'
 
+import { forever } from '#dev/stand-ins/app-run.js'
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { photo } from '#test/support/pictures.js'
 import '#test/support/still-gallery.jsx'
@@ -116,6 +117,36 @@ test('the Viewer goes on from one month into the next', async () => {
   await app.see('2026-11-0.jpg')
 })
 
+test('with no connection, the Viewer goes on into a month that the timeline has loaded', async () => {
+  const { app } = await openMadeUpPhotos([{ month: '2026-12', count: 1 }, { month: '2026-11', count: 1 }])
+  await app.control('2026-11-0.jpg')
+  app.controls.network.set('offline')
+  await app.press('2026-12-0.jpg')
+
+  await app.press('التالي')
+
+  expect(await app.see('2026-11-0.jpg')).toBeVisible()
+})
+
+test('the Viewer reaches a month that it could not list, once the connection returns', async () => {
+  const owner = await server.signUp()
+  await addPhoto(owner, { name: 'جديدة.jpg', takenAt: '2024-12-10T11:00:00' })
+  await addPhoto(owner, { name: 'قديمة.jpg', takenAt: '2019-03-21T11:00:00' })
+  const app = await openApp({ server, email: owner.email })
+  const mend = app.controls.network.intercept(({ url }, send) => url.includes('2019-03') ? forever() : send())
+  await app.press('الصور')
+  await app.control('جديدة.jpg')
+  app.controls.network.set('offline')
+  await app.press('جديدة.jpg')
+  await app.see(/يعود الاتصال/)
+
+  mend()
+  app.controls.network.set('wifi')
+  await app.press('التالي')
+
+  expect(await app.see('قديمة.jpg')).toBeVisible()
+})
+
 test('a whole month is selected at once, beyond the photos that were loaded', async () => {
   const { app } = await openMadeUpPhotos([{ month: '2026-12', count: 1 }, { month: '2026-11', count: 1500 }])
   await app.longPress('2026-12-0.jpg')
@@ -132,7 +163,7 @@ function startEndlessUpload (app) {
       if (!request.path.startsWith('/uploads/')) return send()
 
       resolve(request)
-      return new Promise(() => {})
+      return forever()
     })
     app.controls.gallery.add({ content: 'x'.repeat(1000) })
     app.account().backup.turnOn()

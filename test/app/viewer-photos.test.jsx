@@ -57,6 +57,16 @@ test('a zoom sharpens the photo from its original', async () => {
   expect(pictureUris(app)).toContainEqual(expect.stringContaining('content'))
 })
 
+test('a zoom with no connection says why the photo is not sharp', async () => {
+  const app = await openFirstOfTwo()
+  const preview = await app.screen.findByRole('img', { name: '1.jpg' })
+  app.controls.network.set('offline')
+
+  fireEvent(preview, 'zoomBegin', 0)
+
+  expect(await app.see('دقة منخفضة إلى أن يعود الاتصال')).toBeVisible()
+})
+
 test('an original with more pixels than Android can draw is left out', async () => {
   const app = await zoomIntoPhotoOf({ width: 8000, height: 6000 })
 
@@ -72,6 +82,17 @@ test('the next photo of a folder is one step away, past files of other kinds', a
 
   await app.see('3.jpg')
   expect(await app.control('التالي')).toBeDisabled()
+})
+
+test('photos that are looked at take no room among the listings saved for offline use', async () => {
+  const app = await openFirstOfTwo()
+
+  await app.press('التالي')
+  await app.screen.findByRole('img', { name: '2.jpg' })
+
+  const savedKeys = Object.values(app.controls.storage.dump()).flatMap(Object.keys)
+  expect(savedKeys).toContainEqual(expect.stringContaining('["items"'))
+  expect(savedKeys).not.toContainEqual(expect.stringContaining('["file"'))
 })
 
 test('deleting a photo goes on to the next, and deletes no other', async () => {

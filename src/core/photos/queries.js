@@ -33,17 +33,20 @@ export function monthPhotosQuery ({ api, month }) {
 }
 
 /**
- * One list that runs on through the months, for the Viewer. It opens with the photos already loaded
- * up to and in `month`.
+ * One list that runs on through the months, for the Viewer. It opens with the unbroken run of
+ * loaded photos around `month`.
  */
 export function timelineQuery ({ api, queryClient, month }) {
   const months = queryClient.getQueryData(MONTHS_KEY).items.map((counted) => counted.month)
   const loadedPages = (name) => queryClient.getQueryData(monthKey(name))?.pages ?? []
   const isWhole = (name) => loadedPages(name).at(-1)?.nextCursor === null
+  // A month off screen is not fetched again after a change, and may still list a deleted photo.
+  const isOnScreen = (name) => queryClient.getQueryCache().find({ queryKey: monthKey(name) })?.isActive()
 
-  const last = months.indexOf(month)
-  let first = last
+  let first = months.indexOf(month)
+  let last = first
   while (first > 0 && isWhole(months[first - 1])) first -= 1
+  while (isWhole(months[last]) && isOnScreen(months[last + 1])) last += 1
 
   const pages = months.slice(first, last + 1).flatMap((name) => {
     return loadedPages(name).map((page) => ({ ...page, month: name }))

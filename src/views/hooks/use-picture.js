@@ -13,7 +13,7 @@ import { useOnline } from './use-online.js'
 const RETRY_MS = 10 * SECOND_MS
 const LOADING = { uri: null, error: null }
 
-export function usePicture ({ file: { id, mime, underLock }, part }) {
+export function usePicture ({ file: { id, mime, underLock }, part, enabled = true }) {
   const account = useAccount()
   const online = useOnline()
   const [outcome, setOutcome] = useState(null)
@@ -23,7 +23,7 @@ export function usePicture ({ file: { id, mime, underLock }, part }) {
   const isLoaded = picture.uri !== null
 
   useEffect(() => {
-    if (isLoaded) return
+    if (isLoaded || !enabled) return
 
     const controller = new AbortController()
     const { signal } = controller
@@ -46,7 +46,7 @@ export function usePicture ({ file: { id, mime, underLock }, part }) {
       controller.abort()
       cancelRetry?.()
     }
-  }, [account, id, mime, underLock, part, online, isLoaded])
+  }, [account, id, mime, underLock, part, enabled, online, isLoaded])
 
   return picture
 }

@@ -8,7 +8,9 @@ import { Gallery } from 'react-native-zoom-toolkit'
 import { space } from '#styles/tokens.js'
 
 import { Slide } from './slide.jsx'
+import { useOriginal } from './use-original.js'
 import { usePullToLeave } from './use-pull-to-leave.js'
+import { WhyBlurred } from './why-blurred.jsx'
 
 // The one in view and one on each side, whose previews are then there before the swipe.
 const SLIDES_MOUNTED = 3
@@ -20,6 +22,7 @@ export function MediaPager ({ files, index, onShow }) {
   const indexInView = useRef(index)
   const [stage, setStage] = useState(null)
   const [zoomedIndex, setZoomedIndex] = useState(null)
+  const original = useOriginal({ file: files[index], wasZoomed: zoomedIndex === index })
   const onVerticalPull = usePullToLeave()
 
   if (zoomedIndex !== null && zoomedIndex !== index) setZoomedIndex(null)
@@ -40,8 +43,8 @@ export function MediaPager ({ files, index, onShow }) {
   // The library copies all of its data to the UI thread, so it is given ids and not whole files.
   const ids = useMemo(() => files.map((file) => file.id), [files])
   const renderItem = useCallback((_id, place) => {
-    return <Slide file={files[place]} stage={stage} wasZoomed={place === zoomedIndex} />
-  }, [files, stage, zoomedIndex])
+    return <Slide file={files[place]} stage={stage} originalUri={place === zoomedIndex && original.uri} />
+  }, [files, stage, zoomedIndex, original.uri])
 
   return (
     <GestureHandlerRootView
@@ -63,6 +66,7 @@ export function MediaPager ({ files, index, onShow }) {
         onZoomBegin={setZoomedIndex}
         onVerticalPull={onVerticalPull}
       />
+      {original.isAwaited && <WhyBlurred error={original.error} />}
     </GestureHandlerRootView>
   )
 }

@@ -1,11 +1,10 @@
 // One picture of the pager. Its thumbnail is already on the phone, and shows until the preview
-// arrives. The original is fetched only for someone who zooms.
+// arrives. After a zoom, the original is laid over both.
 
 import { useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { fitContainer } from 'react-native-zoom-toolkit'
 
-import { isPassingFailure } from '#core/api/api-error.js'
 import { errorText } from '#strings/errors.js'
 import { viewerStrings } from '#strings/viewer.js'
 import { itemIcon } from '#views/components/content/item-icon.js'
@@ -13,21 +12,15 @@ import { EmptyState } from '#views/components/empty-state.jsx'
 import { LoadingState } from '#views/components/loading-state.jsx'
 import { useOnline } from '#views/hooks/use-online.js'
 import { usePicture } from '#views/hooks/use-picture.js'
-import { useSlow } from '#views/hooks/use-slow.js'
 
 import { NotKept } from './not-shown.jsx'
-import { Original } from './original.jsx'
-import { StageLabel } from './stage-label.jsx'
-
-const MAX_ORIGINAL_BYTES = 20 * 1024 * 1024
-const STILLS_THAT_PHONES_DRAW = ['image/jpeg', 'image/png', 'image/webp', 'image/heic', 'image/heif']
+import { MAX_ORIGINAL_BYTES } from './use-original.js'
+import { WhyBlurred } from './why-blurred.jsx'
 
 /** `stage` is the pager's size, or null before it is measured. */
-export function Slide ({ file, stage, wasZoomed }) {
-  const isSmallEnough = file.sizeBytes <= MAX_ORIGINAL_BYTES
-  const sharpens = wasZoomed && isSmallEnough && STILLS_THAT_PHONES_DRAW.includes(file.mime)
+export function Slide ({ file, stage, originalUri }) {
   // A preview stands still, so a GIF is its own preview.
-  const moves = isSmallEnough && file.mime === 'image/gif'
+  const moves = file.mime === 'image/gif' && file.sizeBytes <= MAX_ORIGINAL_BYTES
 
   const thumbnail = usePicture({ file, part: 'thumbnail' })
   const preview = usePicture({ file, part: moves ? 'content' : 'preview' })
@@ -49,7 +42,7 @@ export function Slide ({ file, stage, wasZoomed }) {
           onLoad={({ nativeEvent }) => setDrawn(nativeEvent)}
         />
       )}
-      {sharpens && <Original file={file} />}
+      {originalUri && <Original uri={originalUri} />}
       {thumbnail.uri && !preview.uri && <WhyBlurred error={preview.error} />}
     </View>
   )
@@ -69,11 +62,9 @@ function Picture ({ uri, ...imageProps }) {
   )
 }
 
-function WhyBlurred ({ error }) {
-  const isSlow = useSlow()
-  if (error) return isPassingFailure(error) && <StageLabel text={viewerStrings.lowQuality} />
-
-  return isSlow && <StageLabel text={viewerStrings.loadingPreview} />
+// With any other `resizeMethod`, Android halves a picture until it fits 2,048 pixels.
+function Original ({ uri }) {
+  return <Image aria-hidden source={{ uri }} resizeMode='contain' resizeMethod='none' style={styles.original} />
 }
 
 function NoPicture ({ file, error }) {
@@ -85,3 +76,15 @@ function NoPicture ({ file, error }) {
   const hint = error.code === 'no_thumbnail' && viewerStrings.downloadHint
   return <EmptyState icon={itemIcon(file)} title={errorText(error)} hint={hint} />
 }
+
+const styles = StyleSheet.create({
+  // iOS decodes only as many pixels as a view has, so this one is laid out large and scaled back.
+  original: {
+    position: 'absolute',
+    top: '-100%',
+    start: '-100%',
+    width: '300%',
+    height: '300%',
+    transform: [{ scale: 1 / 3 }]
+  }
+})

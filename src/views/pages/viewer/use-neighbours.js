@@ -2,13 +2,16 @@
 // so that a photo which arrives meanwhile cannot shift the one being looked at.
 
 import { mediaKind } from '@khizana/common/media-kind.js'
+import { SECOND_MS } from '@khizana/common/time.js'
 import { skipToken, useInfiniteQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { useLocation } from 'react-router-native'
 
+import { isPassingFailure } from '#core/api/api-error.js'
 import { recordsOf } from '#core/queries/paged-query.js'
 
 const LOAD_MORE_WITHIN = 5
+const RETRY_MS = 2 * SECOND_MS
 const NO_LIST = { queryKey: [], queryFn: skipToken, getNextPageParam: () => null }
 
 export function useNeighbours ({ file, deletedIds }) {
@@ -22,6 +25,9 @@ export function useNeighbours ({ file, deletedIds }) {
     queryKey: ['neighbours', location.key],
     staleTime: 'static',
     gcTime: 0,
+    // A page that was given up would look like the end of the list.
+    retry: (_failures, error) => isPassingFailure(error),
+    retryDelay: RETRY_MS,
     meta: { persist: false }
   })
   const media = useMemo(() => {

@@ -16,7 +16,8 @@ export function useViewedFile () {
   const [listed, show] = useState(useLocation().state?.file)
   const fileId = listed?.id ?? params.fileId
 
-  const query = useQuery(fileQuery({ api, fileId }))
+  // A listed file is saved with its list. Saved alone too, a long swipe would push every listing out.
+  const query = useQuery({ ...fileQuery({ api, fileId }), meta: { persist: !listed } })
   const refusal = useLastRefusal(query)
   const offlineIsLoaded = useSelector((state) => state.offline.loaded)
   const someLockIsOpen = useSelector((state) => Object.keys(state.folderLocks.grants).length > 0)
