@@ -6,6 +6,8 @@ import { errorText } from './errors.js'
 import { formatNumber } from './format.js'
 import { plural } from './plural.js'
 
+const WIFI_ONLY = `عبر ${WIFI} فقط`
+
 const paused = (reason) => `متوقف مؤقتًا: ${reason}`
 
 export const backupStrings = {
@@ -28,9 +30,9 @@ export const backupStrings = {
     scanFailed: 'لم يكتمل الفحص، وقد تكون في المعرض صور لم تُنسخ بعد.',
     offline: 'يُستأنف النسخ تلقائيًا عند عودة الاتصال.',
     serverDown: 'الخادم لا يستجيب الآن. يُستأنف النسخ تلقائيًا حين يعود.',
-    needsWifi: `اتصالك الآن عبر بيانات الهاتف أو شبكة محدودة. لتنسخ عبره، أوقف خيار «عبر ${WIFI} فقط».`,
+    needsWifi: `اتصالك الآن عبر بيانات الهاتف أو شبكة محدودة البيانات. لتنسخ عبره، أوقف خيار «${WIFI_ONLY}».`,
     storageFull: 'احذف ما لا تحتاج إليه من ملفاتك، فيُستأنف النسخ تلقائيًا.',
-    incomplete: 'تجد السبب في القائمة أدناه.'
+    incomplete: 'تجد الأسباب في القائمة أدناه.'
   },
   doneWithSelected: 'نُسخت الصور المحددة فقط',
   nothingToCopy: 'لا توجد صور لنسخها',
@@ -45,7 +47,7 @@ export const backupStrings = {
   automatic: 'النسخ الاحتياطي التلقائي',
   everything: 'كل الصور ومقاطع الفيديو',
   chosenAlbumsOnly: 'الألبومات المختارة فقط',
-  wifiOnly: 'عبر Wi-Fi فقط',
+  wifiOnly: WIFI_ONLY,
   noMobileData: 'لا تُستخدم بيانات الهاتف',
   usesMobileData: 'قد تُستخدم بيانات الهاتف',
   recheck: 'التحقق من النسخ الاحتياطي',
@@ -55,7 +57,6 @@ export const backupStrings = {
 
   limited: 'الإذن مقصور على صور محددة، فلن يُنسخ غيرها ولا ما تلتقطه لاحقًا.',
   allowAll: 'السماح بكل الصور',
-  chooseMore: 'تحديد صور أخرى',
   iosLimits: 'تُنسخ الصورة الحية دون حركتها، وتُنسخ الصورة المعدّلة بشكلها الحالي دون أصلها.',
   deleted: (count) => plural(count, {
     one: 'في الهاتف ملف واحد حذفته من خِزانة، ولن يُنسخ من جديد تلقائيًا.',

@@ -4,8 +4,8 @@ import { uploadOf } from './transfers.js'
 
 export const pickerStrings = {
   title: 'اختيار من المعرض',
-  empty: 'المعرض فارغ',
-  emptyHint: 'التقط صورة أو مقطع فيديو ثم عُد إلى هنا.',
+  empty: 'لا توجد صور لتختار منها',
+  emptyHint: 'يظهر هنا ما تسمح به من صور المعرض ومقاطع الفيديو.',
   noPermission: 'لا يمكن فتح المعرض',
   noPermissionHint: 'اسمح بالوصول إلى الصور ومقاطع الفيديو من إعدادات الهاتف.',
   limited: 'تظهر هنا الصور التي سمحت بها فقط.',

@@ -38,6 +38,29 @@ test('on mobile data it says that it waits for Wi-Fi, until that switch is turne
   expect(await app.see('اكتمل النسخ الاحتياطي')).toBeVisible()
 })
 
+test('a full account shows one pause, and no failures', async () => {
+  const app = await openBackupApp({ server })
+  app.addPhotos(3)
+  await server.setQuota({ user: app.user }, 1)
+
+  await turnBackupOn(app)
+
+  await app.see('مساحة التخزين ممتلئة (50 GB)')
+  expect(app.hasControl(/إعادة/)).toBe(false)
+})
+
+test('a cause that all failures share stands at the top of the screen', async () => {
+  const app = await openBackupApp({ server })
+  for (const id of app.addPhotos(2)) app.controls.gallery.setTrouble(id, 'unreadable')
+  await app.backup().turnOn()
+  await app.runToTheEnd()
+
+  await goToBackup(app)
+
+  await app.control('إعادة المحاولة للكل')
+  expect(app.texts().join('|')).toMatch(/تعذّرت قراءة الملف.*إعادة المحاولة للكل/)
+})
+
 test('a failure is listed with its cause, and Retry stores it', async () => {
   const app = await openBackupApp({ server })
   const [id] = app.addPhotos(1, { name: 'IMG_1902.JPG' })
@@ -80,6 +103,20 @@ test('an album that is unticked stays out of the backup', async () => {
 
   await app.see('اكتمل النسخ الاحتياطي')
   expect(await app.backedUpFiles()).toMatchObject([{ name: 'عيد.jpg' }])
+})
+
+test("with no connection, albums that cannot be read blame the phone's gallery and offer Retry", async () => {
+  const app = await openBackupApp({ server })
+  app.addPhotos(1, { album: 'Camera' })
+  jest.spyOn(app.account().device.gallery, 'albums').mockRejectedValueOnce(new Error('The media store is busy'))
+  await goToBackup(app)
+  app.controls.network.set('offline')
+  await app.press('الألبومات')
+  await app.see('تعذّرت قراءة المعرض')
+
+  await app.press('إعادة المحاولة')
+
+  expect(await app.control('Camera')).toBeChecked()
 })
 
 test('leaving the albums with an unsaved choice asks whether to save it', async () => {

@@ -8,6 +8,7 @@ import { transferStrings } from '#strings/transfers.js'
 import { space } from '#styles/tokens.js'
 import { Dialog } from '#views/components/dialog.jsx'
 import { SwitchRow } from '#views/components/switch-row.jsx'
+import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { useUploadFace } from '#views/hooks/use-upload-face.js'
 
@@ -22,8 +23,9 @@ function Question ({ duplicates }) {
   const { uploads } = useAccount()
   const { name } = useUploadFace(duplicates[0])
   const [isForAll, setIsForAll] = useState(false)
-  const answer = (keepBoth) => uploads.answerDuplicate({ key: duplicates[0].key, keepBoth, isForAll })
   const hasOthers = useSelector((state) => state.uploads.transfers.length > 1)
+  const answering = useAction({ run: uploads.answerDuplicate })
+  const answer = (keepBoth) => answering.start({ key: duplicates[0].key, keepBoth, isForAll })
 
   return (
     <Dialog

@@ -8,6 +8,8 @@ import { formatPercent } from '#strings/format.js'
 import { transferStrings } from '#strings/transfers.js'
 import { ProgressStrip } from '#views/components/progress-strip.jsx'
 
+import { sharedCause } from './shared-cause.js'
+
 export function TransferStrip () {
   const navigate = useNavigate()
   const { openCount, failedCount, fraction, waitReason } = useSelector(selectUploadSummary)
@@ -28,15 +30,12 @@ export function TransferStrip () {
 }
 
 function FailureStrip ({ failedCount, onPress }) {
-  const sharedCause = useSelector(({ uploads: { transfers } }) => {
-    const causes = new Set(transfers.map((transfer) => transfer.lastError))
-    return causes.size === 1 ? transfers[0].lastError : null
-  })
+  const cause = useSelector((state) => sharedCause(state.uploads.transfers))
 
   return (
     <ProgressStrip
       title={transferStrings.failed(failedCount)}
-      detail={sharedCause ? transferStrings.failure(sharedCause) : transferStrings.showCauses}
+      detail={cause ?? transferStrings.showCauses}
       tone='error'
       onPress={onPress}
     />

@@ -7,10 +7,10 @@ import { albumsQuery } from '#core/backup/queries.js'
 import { albumStrings } from '#strings/albums.js'
 import { isolate } from '#strings/format.js'
 import { itemStrings } from '#strings/items.js'
+import { GalleryList } from '#views/components/backup/gallery-list.jsx'
 import { CheckMark } from '#views/components/check-mark.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
-import { PagedList } from '#views/components/paged-list.jsx'
 import { SwitchRow } from '#views/components/switch-row.jsx'
 import { useDevice } from '#views/hooks/use-core.js'
 
@@ -48,7 +48,7 @@ export function AlbumList ({ titles, savedTitles, onChange }) {
   )
 
   return (
-    <PagedList
+    <GalleryList
       query={query}
       items={rows}
       keyExtractor={titleOf}

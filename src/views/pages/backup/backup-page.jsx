@@ -26,9 +26,9 @@ export function BackupPage () {
       <BackupChoices />
       {backupIsSetUp && (
         <>
-          <RecheckRow />
-          <FailureList />
           <DeletedNotice />
+          <FailureList />
+          <RecheckRow />
         </>
       )}
       {platform === 'ios' && (

@@ -11,6 +11,7 @@ import { backupTone, isSetUp } from '#views/components/backup/phases.js'
 import { Card } from '#views/components/card.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { Framed, Text } from '#views/components/text.jsx'
+import { sharedCause } from '#views/components/uploads/shared-cause.js'
 import { useBackupStatusText } from '#views/hooks/use-backup-status-text.js'
 import { useDevice } from '#views/hooks/use-core.js'
 
@@ -20,7 +21,7 @@ export function ProgressCard () {
   const progress = useSelector((state) => state.backup)
   const { phase, totalCount, current } = progress
   const status = useBackupStatusText()
-  const hint = backupStrings.hints[phase]
+  const hint = hintOf(progress)
 
   return (
     <Card>
@@ -35,6 +36,12 @@ export function ProgressCard () {
       <NextStep />
     </Card>
   )
+}
+
+function hintOf ({ phase, failures }) {
+  const cause = phase === 'incomplete' && sharedCause(failures)
+
+  return cause || backupStrings.hints[phase]
 }
 
 function Counts ({ phase, isLimited, doneCount, totalCount }) {

@@ -8,12 +8,12 @@ import { assetsQuery } from '#core/backup/queries.js'
 import { recordsOf } from '#core/queries/paged-query.js'
 import { pickerStrings } from '#strings/media-picker.js'
 import { GalleryAccess } from '#views/components/backup/gallery-access.jsx'
+import { GalleryList } from '#views/components/backup/gallery-list.jsx'
 import { Button } from '#views/components/button.jsx'
 import { useGrid } from '#views/components/content/use-grid.js'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
 import { withToggled } from '#views/components/items/use-selection.js'
-import { PagedList } from '#views/components/paged-list.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount, useDevice } from '#views/hooks/use-core.js'
 import { useGoBack } from '#views/hooks/use-go-back.js'
@@ -55,7 +55,7 @@ function AssetGrid ({ destination }) {
 
   return (
     <>
-      <PagedList
+      <GalleryList
         query={query}
         items={assets}
         numColumns={columns}

@@ -1,6 +1,5 @@
 // Everything that was chosen to be kept offline, with the room it takes and a way to clear it.
 
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -12,17 +11,13 @@ import { colors } from '#styles/tokens.js'
 import { Button } from '#views/components/button.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
+import { List } from '#views/components/list.jsx'
 import { LoadingState } from '#views/components/loading-state.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
 import { Page } from '#views/layouts/page.jsx'
 
 import { KeptRow } from './kept-row.jsx'
 import { RemoveDialog } from './remove-dialog.jsx'
-
-// Left on, the list would hide a row that is added above its first.
-const NO_ANCHOR = { disabled: true }
-
-const idOf = (item) => item.id
 
 export function OfflineFilesPage () {
   const { offline } = useAccount()
@@ -44,12 +39,7 @@ export function OfflineFilesPage () {
       {items.length > 0 && (
         <>
           <Total bytes={totalBytes} />
-          <FlashList
-            data={items}
-            keyExtractor={idOf}
-            renderItem={renderRow}
-            maintainVisibleContentPosition={NO_ANCHOR}
-          />
+          <List data={items} renderItem={renderRow} />
         </>
       )}
       {itemToRemove && (

@@ -1,6 +1,5 @@
 // The files that are being uploaded by hand, and those that failed.
 
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
@@ -9,15 +8,13 @@ import { Button } from '#views/components/button.jsx'
 import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
+import { List } from '#views/components/list.jsx'
 import { UnlockForm } from '#views/components/locks/unlock-form.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { UploadRow } from '#views/components/uploads/upload-row.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { Page } from '#views/layouts/page.jsx'
-
-// Left on, the list would scroll after a failed row as it moves to the end.
-const NO_ANCHOR = { disabled: true }
 
 const keyOf = (transfer) => transfer.key
 
@@ -65,12 +62,7 @@ export function TransfersPage () {
         <Form><Button kind='secondary' label={transferStrings.retryAll} onPress={() => retry(failed)} /></Form>
       )}
     >
-      <FlashList
-        data={transfers}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        maintainVisibleContentPosition={NO_ANCHOR}
-      />
+      <List data={transfers} keyExtractor={keyOf} renderItem={renderRow} />
       {isCancelling && (
         <ConfirmDialog
           danger
