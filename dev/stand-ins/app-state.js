@@ -26,7 +26,7 @@ export function createAppStateStandIn ({ platform, changed }) {
 
     // On Android the system's pickers, sheets and permission prompts put the app in the background.
     async showSystemScreen () {
-      if (platform === 'ios') return
+      if (platform === 'ios' || state !== 'active') return
 
       set('background')
       await Promise.resolve()

@@ -37,7 +37,7 @@ function mapValues (object, change) {
 function createParts ({ platform, clock, disk, fetch, changed }) {
   const appState = createAppStateStandIn({ platform, changed })
   const network = createNetworkStandIn({ fetch, changed })
-  const gallery = createGalleryStandIn({ platform, clock, disk, networkKind: network.controls.kind })
+  const gallery = createGalleryStandIn({ platform, clock, disk, appState, network })
 
   return {
     appState,

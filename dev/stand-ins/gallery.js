@@ -1,6 +1,8 @@
 // Stands in for src/device/gallery.js, with the camera roll's habits: cursors that skip or end
 // early, copies on iOS, and Android's hidden locations.
 
+import { deniedError } from '#device/device-errors.js'
+
 import { forever } from './app-run.js'
 import { createChannel } from './channel.js'
 import { allBytes, hashContent, toContent } from './content.js'
@@ -11,7 +13,7 @@ const LOCATION_BYTES = 4
 const PHOTO_NAME = /\.(jpe?g|png|webp|gif|tiff?|dng|hei[cf]|avif)$/i
 const VIDEO_NAME = /\.(mp4|mov|m4v|3gp|3g2|webm|mkv|avi)$/i
 
-export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
+export function createGalleryStandIn ({ platform, clock, disk, appState, network }) {
   const library = createPhotoLibrary({ platform, clock })
   const pageRead = createChannel()
   const opened = []
@@ -24,7 +26,11 @@ export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
 
   function listVisible (album) {
     if (access.status === 'granted') return library.list(album)
+    // iOS shows its albums only with full access.
+    if (platform === 'ios' && album) return []
     if (access.status === 'limited') return library.list(album).filter((entry) => canSee(entry.id))
+    // Android shows an app with no permission an empty gallery.
+    if (platform === 'android') return []
 
     throw new Error('Access to the photo library was denied')
   }
@@ -60,14 +66,16 @@ export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
   const calls = {
     permission: () => platform === 'android' && access.status === 'denied' ? 'undetermined' : access.status,
 
-    requestPermission () {
+    async requestPermission () {
+      if (access.status === 'undetermined' || access.status === 'denied') await appState.showSystemScreen()
       if (access.status === 'undetermined') access.status = promptAnswer
       access.seesLocation = true
 
       return access.status
     },
 
-    chooseMore () {
+    async chooseMore () {
+      await appState.showSystemScreen()
       access.selected = new Set(library.ids())
     },
 
@@ -85,13 +93,14 @@ export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
     },
 
     albums () {
-      const titles = new Set(listVisible().map((entry) => entry.album))
+      const titles = new Set(library.list().map((entry) => entry.album))
+      const albums = [...titles].map((title) => ({ title, count: listVisible(title).length }))
 
-      return [...titles].map((title) => ({ title, count: listVisible(title).length }))
+      return albums.filter((album) => album.count > 0)
     },
 
     openOriginal ({ asset, copyTo }) {
-      opened.push({ id: asset.id, network: networkKind() })
+      opened.push({ id: asset.id, network: network.controls.kind() })
 
       const entry = findVisible(asset.id)
       if (!entry) return null
@@ -104,9 +113,7 @@ export function createGalleryStandIn ({ platform, clock, disk, networkKind }) {
     },
 
     saveToGallery ({ path, isVideo }) {
-      if (access.status === 'denied') {
-        throw Object.assign(new Error('Saving to the gallery was denied'), { code: 'denied' })
-      }
+      if (access.status === 'denied') throw deniedError()
       if (!(isVideo ? VIDEO_NAME : PHOTO_NAME).test(path)) throw new Error('The extension does not fit')
 
       saved.push({ name: nameOf(path), bytes: allBytes(disk.read(path)) })

@@ -27,7 +27,8 @@ export function createNotificationsStandIn ({ platform, appState, changed }) {
   const calls = {
     isAllowed: () => allowed,
 
-    requestPermission () {
+    async requestPermission () {
+      await appState.showSystemScreen()
       allowed = promptAnswer
 
       return allowed

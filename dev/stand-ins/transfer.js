@@ -69,8 +69,9 @@ export function openTransferStandIn ({ platform, disk, network, run }) {
       ...options,
       run,
 
-      async read (response) {
+      async read (response, request) {
         const bytes = new Uint8Array(await response.arrayBuffer())
+        request.onProgress(bytes.length)
 
         return { ...outcomeOf(response), base64: toBase64(bytes) }
       }
