@@ -2,6 +2,7 @@
 
 import { MINUTE_MS } from '@khizana/common/time.js'
 
+import { createMovableClock } from '#dev/stand-ins/clock.js'
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { deleteAccount } from '#test/support/http-client.js'
 import { answerPrompt, clientOf, leaveFor, makePrivateFolder, turnLockOn } from '#test/support/locks.js'
@@ -123,4 +124,19 @@ test('a code that was asked for to delete a folder is not offered for the accoun
   await app.press('حذف الحساب')
 
   expect(await app.control('إرسال رمز التأكيد')).toBeVisible()
+})
+
+test('a failure to mail the code is no longer shown once a retry has mailed it', async () => {
+  const app = await openApp({ server, clock: createMovableClock({ frozen: true }) })
+  await app.press('الإعدادات')
+  await app.press('حذف الحساب')
+  app.controls.network.set('offline')
+  await app.press('إرسال رمز التأكيد')
+  await app.see(/تعذّر الوصول إلى الخادم/)
+  app.controls.network.set('wifi')
+
+  await app.press('إرسال رمز التأكيد')
+
+  await app.see(/أرسلنا رمزًا/)
+  expect(app.texts()).not.toContain('تعذّر الوصول إلى الخادم. تحقّق من اتصالك.')
 })

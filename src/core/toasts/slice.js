@@ -8,7 +8,7 @@ export const toastsSlice = createSlice({
   reducers: {
     /** `action` is `{ label, onPress }`, for Undo and the like. */
     showToast: {
-      prepare: ({ text, action = null }) => ({ payload: { id: nanoid(), text, action } }),
+      prepare: ({ id = nanoid(), text, action = null }) => ({ payload: { id, text, action } }),
       reducer: (state, { payload: toast }) => {
         state.current = toast
       }

@@ -2,11 +2,12 @@
 // it changed are fetched again.
 
 import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useId } from 'react'
+import { useDispatch } from 'react-redux'
 
 import { isPassingFailure } from '#core/api/api-error.js'
+import { dismissToast, showToast } from '#core/toasts/slice.js'
 import { errorText } from '#strings/errors.js'
-
-import { useToast } from './use-toast.js'
 
 /**
  * `stale` lists the query keys that it changes. `done` is the toast for a success, or a function
@@ -14,7 +15,8 @@ import { useToast } from './use-toast.js'
  */
 export function useAction ({ run, stale = [], done, onDone, inlineError }) {
   const queryClient = useQueryClient()
-  const toast = useToast()
+  const dispatch = useDispatch()
+  const failureToastId = useId()
 
   function markStale () {
     for (const queryKey of stale) queryClient.invalidateQueries({ queryKey })
@@ -22,18 +24,21 @@ export function useAction ({ run, stale = [], done, onDone, inlineError }) {
 
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input) => run(input),
+    onMutate () {
+      dispatch(dismissToast(failureToastId))
+    },
     onSuccess (result, input) {
       markStale()
 
       const text = typeof done === 'function' ? done(result, input) : done
-      if (text) toast(text)
+      if (text) dispatch(showToast({ text }))
 
       onDone?.(result, input)
     },
     onError (failure) {
       // The server may have done it, with only its answer lost.
       if (isPassingFailure(failure)) markStale()
-      if (!inlineError) toast(errorText(failure))
+      if (!inlineError) dispatch(showToast({ id: failureToastId, text: errorText(failure) }))
     }
   })
 
