@@ -5,6 +5,7 @@ import { Component } from 'react'
 import { common } from '#strings/common.js'
 import { phoneStrings } from '#strings/phone.js'
 import { CoreContext } from '#views/hooks/use-core.js'
+import { Bare } from '#views/layouts/bare.jsx'
 
 import { Button } from './button.jsx'
 import { EmptyState } from './empty-state.jsx'
@@ -27,9 +28,11 @@ export class ErrorBoundary extends Component {
     if (!this.state.failed) return this.props.children
 
     return (
-      <EmptyState icon='alert-circle-outline' title={phoneStrings.crashTitle} hint={phoneStrings.crashHint}>
-        <Button label={common.retry} onPress={() => this.setState({ failed: false })} />
-      </EmptyState>
+      <Bare>
+        <EmptyState icon='alert-circle-outline' title={phoneStrings.crashTitle} hint={phoneStrings.crashHint}>
+          <Button label={common.retry} onPress={() => this.setState({ failed: false })} />
+        </EmptyState>
+      </Bare>
     )
   }
 }

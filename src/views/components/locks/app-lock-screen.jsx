@@ -1,7 +1,6 @@
 // What stands behind the system's biometric prompt, and stays when it fails.
 
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { appLockStrings } from '#strings/app-lock.js'
@@ -12,15 +11,14 @@ import { Form } from '#views/components/form.jsx'
 import { Mark } from '#views/components/mark.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useAccount } from '#views/hooks/use-core.js'
+import { Bare } from '#views/layouts/bare.jsx'
 
 export function AppLockScreen () {
   const { appLock } = useAccount()
-  const insets = useSafeAreaInsets()
   const failed = useSelector((state) => state.appLock.failed)
-  const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm }
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.screen, safeArea]}>
+    <Bare>
       <View style={styles.message}>
         <Mark />
         <Text role='heading' variant='title' align='center'>{appLockStrings.title}</Text>
@@ -37,11 +35,10 @@ export function AppLockScreen () {
           </>
         )}
       </Form>
-    </ScrollView>
+    </Bare>
   )
 }
 
 const styles = StyleSheet.create({
-  screen: { flexGrow: 1 },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.md }
 })

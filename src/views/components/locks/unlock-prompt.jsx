@@ -11,7 +11,7 @@ import { useInFront } from '#views/hooks/use-in-front.js'
 
 import { UnlockForm } from './unlock-form.jsx'
 
-export function UnlockPrompt ({ folderId, onUnlocked }) {
+export function UnlockPrompt ({ folderId }) {
   const goBack = useGoBack()
   const inFront = useInFront()
 
@@ -21,13 +21,7 @@ export function UnlockPrompt ({ folderId, onUnlocked }) {
         <Icon name='lock' tone='accent' />
         <Text role='heading' variant='heading'>{folderLockStrings.unlockTitle}</Text>
       </View>
-      <UnlockForm
-        key={folderId}
-        folderId={folderId}
-        autoFocus={inFront}
-        onUnlocked={onUnlocked}
-        onDeleted={goBack}
-      />
+      <UnlockForm key={folderId} folderId={folderId} autoFocus={inFront} onDeleted={goBack} />
     </View>
   )
 }
