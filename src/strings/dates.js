@@ -33,7 +33,7 @@ export function formatDateTime ({ date, now }) {
   const hour = time.getHours() % NOON || NOON
   const half = time.getHours() < NOON ? 'ص' : 'م'
 
-  return `${formatDate({ date, now })} ${hour}:${twoDigits(time.getMinutes())} ${half}`
+  return `${formatDate({ date, now })}، ${hour}:${twoDigits(time.getMinutes())} ${half}`
 }
 
 /** @param {string} yearAndMonth Such as '2027-01'. */

@@ -68,7 +68,7 @@ test('a date names its year only when that is not this one', () => {
 test('the hours after midnight and after noon are both 12', () => {
   const times = [now, now + 12 * HOUR_MS].map((date) => formatDateTime({ date, now }))
 
-  expect(times).toEqual(['اليوم 12:30 ص', 'اليوم 12:30 م'])
+  expect(times).toEqual(['اليوم، 12:30 ص', 'اليوم، 12:30 م'])
 })
 
 test('a month is written by its name', () => {

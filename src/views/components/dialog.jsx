@@ -13,7 +13,7 @@ export function Dialog ({ title, message, children, actions, onClose }) {
   return (
     <Overlay onDismiss={onClose} style={styles.overlay}>
       <View style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView persistentScrollbar alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role='heading' variant='heading'>{title}</Text>
           {Boolean(message) && <Text tone='secondary'>{message}</Text>}
           {children}

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm + space.xs,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm - sizes.hairline,
     paddingStart: space.md,
     paddingEnd: space.md
   },

@@ -1,7 +1,6 @@
-// A list of a query's items that mounts only what is on screen. It loads the next page near the
-// end, pulls to refresh, and has a loading, an empty, an error and an offline state.
+// A list of a query's items. It loads the next page near the end, pulls to refresh, and has a
+// loading, an empty, an error and an offline state.
 
-import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
@@ -10,14 +9,10 @@ import { common } from '#strings/common.js'
 import { errorText } from '#strings/errors.js'
 import { useRefreshControl } from '#views/hooks/use-refresh-control.jsx'
 
+import { List } from './list.jsx'
 import { LoadingState } from './loading-state.jsx'
 import { Notice } from './notice.jsx'
 import { QueryState } from './query-state.jsx'
-
-// Left on, the list would hold its first row in place and hide new rows above the top.
-const NO_ANCHOR = { disabled: true }
-
-const idOf = (item) => item.id
 
 export function PagedList ({ query, items, empty, ...listProps }) {
   const rows = useMemo(() => items ?? recordsOf(query.data), [items, query.data])
@@ -42,13 +37,11 @@ export function PagedList ({ query, items, empty, ...listProps }) {
   }
 
   return (
-    <FlashList
+    <List
       data={rows}
-      keyExtractor={idOf}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
       ListFooterComponent={<NextPageState query={query} onRetry={loadMore} />}
