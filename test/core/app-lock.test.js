@@ -159,6 +159,17 @@ test('a prompt answered after a sign-out does not open the next lock', async (co
   expect(isLocked(phone)).toBe(true)
 })
 
+test('a new phone asks for notifications only after its lock has been opened', async (context) => {
+  const { email } = await phoneWithLock(context)
+  const phone = await newPhone(context)
+  await phone.signIn(email)
+  const allowedWhileLocked = await phone.device.notifications.isAllowed()
+
+  await answerPrompt(phone, 'face')
+
+  expect([allowedWhileLocked, await phone.device.notifications.isAllowed()]).toEqual([false, true])
+})
+
 test('the app switcher shows no content while the lock is on', async (context) => {
   const phone = await phoneWithLock(context)
 
