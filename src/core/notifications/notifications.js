@@ -7,7 +7,7 @@ import { notificationStrings, sharedItemText } from '#strings/notifications.js'
 import { createTaps } from './taps.js'
 
 export function createNotifications (account) {
-  const { api, device, live, openStorage, queryClient, store } = account
+  const { api, appLock, device, live, openStorage, queryClient, store } = account
   const storage = openStorage('notifications')
   const push = device.createPushService(account)
   const report = reportUnexpected(device)
@@ -25,11 +25,17 @@ export function createNotifications (account) {
     ]
 
     device.notifications.initialPress().then(taps.take).catch(report)
-    if (account.justSignedIn) device.notifications.requestPermission().catch(report)
+    if (account.justSignedIn) askPermission().catch(report)
   }
 
   function stop () {
     for (const unsubscribe of subscriptions.splice(0)) unsubscribe()
+  }
+
+  // Asked at once, the system's question would open on top of the app lock's prompt.
+  async function askPermission () {
+    await appLock.firstOpening
+    await device.notifications.requestPermission()
   }
 
   async function registerOnce () {
