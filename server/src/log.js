@@ -3,7 +3,7 @@
 import { DrizzleQueryError } from 'drizzle-orm'
 import pino from 'pino'
 
-// Pino's own writer would end the process when its disk is full.
+// Pino's own writer would hang the process when its disk is full.
 export function createLog ({ level, destination = process.stdout }) {
   return pino({ level, serializers: { error: describeError, err: describeError } }, destination)
 }

@@ -2,13 +2,14 @@
 // server must let go of everything that they held.
 
 import { randomBytes } from 'node:crypto'
-import { readFileSync, readdirSync } from 'node:fs'
+import { readdirSync } from 'node:fs'
 import { get } from 'node:http'
 
 import { PART_BYTES } from '@khizana/common/limits.js'
 import { expect } from 'expect'
 
 import { sendHalf } from '#test/support/half-request.js'
+import { memoryOf } from '#test/support/peak-memory.js'
 import { sendWhole, upload } from '#test/support/uploads.js'
 
 const HANG_UPS = 200
@@ -19,7 +20,6 @@ const STALLED_DOWNLOADS = 50
 const SPARE_FILES = 30
 const SPARE_MEGABYTES = 20
 const MAX_RESIDENT_MEGABYTES = 512
-const KIB_PER_MEGABYTE = 1_000_000 / 1024
 
 export const stalledClients = {
   async cause ({ cluster, workload, short }) {
@@ -89,7 +89,5 @@ function startDownload ({ url, token }, file) {
 }
 
 function usageOf ({ pid }) {
-  const [, kib] = readFileSync(`/proc/${pid}/status`, 'utf8').match(/VmRSS:\s+(\d+)/)
-
-  return { files: readdirSync(`/proc/${pid}/fd`).length, resident: Math.round(kib / KIB_PER_MEGABYTE) }
+  return { files: readdirSync(`/proc/${pid}/fd`).length, resident: Math.round(memoryOf(pid).residentMb) }
 }

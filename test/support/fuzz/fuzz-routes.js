@@ -14,9 +14,6 @@ import { foreignCursor, inside, mostly, outside } from './values.js'
 const BYTES = Buffer.from('محتوى الملف')
 const BROKEN_BODIES = ['', '{', 'null', '[]', '"text"', '{"__proto__":{"name":1}}', '['.repeat(50_000)]
 
-// Node refuses an address this long before any route sees it, so the answer has no error code.
-const HEADERS_TOO_LARGE = 431
-
 /**
  * Each round gives a fresh account `perRoute` requests to every route.
  * @returns {Promise<{ failures: object[], counts: object }>} `counts` are by status
@@ -52,7 +49,7 @@ function signsOut (route) {
 }
 
 function isOrderly ({ status, code }) {
-  return status < 400 || status === HEADERS_TOO_LARGE || (status < 500 && ERRORS[code]?.status === status)
+  return status < 400 || (status < 500 && ERRORS[code]?.status === status)
 }
 
 function requestsFor (route, known) {
