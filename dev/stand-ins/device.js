@@ -5,26 +5,26 @@ import { createSocketPush } from '#core/notifications/socket-push.js'
 
 import { startAppRun } from './app-run.js'
 import { createAppStateStandIn } from './app-state.js'
+import { createBackgroundStandIn } from './background.js'
 import { createBillingStandIn } from './billing.js'
+import { createBiometricsStandIn } from './biometrics.js'
+import { createCameraStandIn } from './camera.js'
 import { createChannel } from './channel.js'
+import { createClipboardStandIn } from './clipboard.js'
 import { clockForRun, createMovableClock } from './clock.js'
+import { createCrashReportsStandIn } from './crash-reports.js'
 import { createDisk } from './disk.js'
 import { createFileSystemStandIn } from './file-system.js'
 import { createGalleryStandIn } from './gallery.js'
-import { createBiometricsStandIn, createSecretsStandIn } from './keychain.js'
+import { createLinkingStandIn } from './linking.js'
 import { createNetworkStandIn } from './network.js'
 import { createNotificationsStandIn } from './notifications.js'
-import { createPickerStandIn, createShareSheetStandIn } from './picker.js'
+import { createPickerStandIn } from './picker.js'
+import { createScreenPrivacyStandIn } from './screen-privacy.js'
+import { createSecretsStandIn } from './secrets.js'
+import { createShareSheetStandIn } from './share-sheet.js'
 import { openStandInSocket } from './socket.js'
 import { createStorageStandIn } from './storage.js'
-import {
-  createBackgroundStandIn,
-  createCameraStandIn,
-  createClipboardStandIn,
-  createCrashReportsStandIn,
-  createLinkingStandIn,
-  createScreenPrivacyStandIn
-} from './system-services.js'
 import { openTransferStandIn } from './transfer.js'
 
 const PHONE_NAMES = { ios: 'iPhone', android: 'Google Pixel 8' }

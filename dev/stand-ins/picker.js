@@ -1,5 +1,4 @@
-// Stands in for src/device/picker.js and src/device/share-sheet.js: the system screens that take
-// files in and hand them out.
+// Stands in for src/device/picker.js.
 
 import { allBytes, toContent } from './content.js'
 import { nameOf } from './disk.js'
@@ -47,29 +46,5 @@ export function createPickerStandIn ({ platform, disk, appState }) {
       willPick (files) { nextPick = files },
       willCancelSave () { cancelsSave = true }
     }
-  }
-}
-
-export function createShareSheetStandIn ({ disk, appState }) {
-  const shared = []
-
-  function share (item) {
-    shared.push(item)
-
-    return appState.showSystemScreen()
-  }
-
-  return {
-    open: (run) => run.nativeCalls({
-      file ({ path, mime }) {
-        if (!path.startsWith(`${disk.cacheDir()}/`)) throw new Error('Only the cache folder is open to other apps')
-
-        return share({ name: nameOf(path), mime, bytes: allBytes(disk.read(path)) })
-      },
-
-      text: (text) => share({ text })
-    }),
-
-    controls: { shared }
   }
 }

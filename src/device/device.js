@@ -18,7 +18,7 @@ import { fileSystem } from './file-system.js'
 import { gallery } from './gallery.js'
 import { fetchText } from './http.js'
 import { Scanner, Video, WebView } from './lazy-components.jsx'
-import { linking } from './linking.js'
+import { createLinking } from './linking.js'
 import { createNetwork } from './network.js'
 import { createNotifications } from './notifications.js'
 import { picker } from './picker.js'
@@ -46,6 +46,7 @@ export function createDevice ({ serverUrl }) {
     fetch: fetchText,
     openSocket: (url) => new WebSocket(url),
     clipboard: { copy: (text) => Clipboard.setString(text) },
+    linking: createLinking(),
     network: createNetwork(),
     notifications: createNotifications(),
     background: createBackground({ crashReports }),
@@ -58,7 +59,6 @@ export function createDevice ({ serverUrl }) {
     crashReports,
     fileSystem,
     gallery,
-    linking,
     picker,
     screenPrivacy,
     secrets,

@@ -2,14 +2,17 @@
 
 import { Linking } from 'react-native'
 
-export const linking = {
-  initialUrl: () => Linking.getInitialURL(),
-  open: (url) => Linking.openURL(url),
-  openSettings: () => Linking.openSettings(),
+import { createKeptEvents } from './kept-events.js'
 
-  subscribe (listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url))
+export function createLinking () {
+  // An app that iOS started for a wake has drawn no screen yet when a link opens it.
+  const links = createKeptEvents()
+  Linking.addEventListener('url', ({ url }) => links.emit(url))
 
-    return () => subscription.remove()
+  return {
+    initialUrl: () => Linking.getInitialURL(),
+    open: (url) => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
+    subscribe: links.subscribe
   }
 }

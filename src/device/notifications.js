@@ -5,6 +5,7 @@ import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@not
 import { phoneStrings } from '#strings/phone.js'
 
 import { displayNotification } from './display-notification.js'
+import { createKeptEvents } from './kept-events.js'
 import { createProgressService, PROGRESS_ID } from './progress-service.js'
 
 // Unless it is told otherwise, the library makes no sound on either platform.
@@ -25,27 +26,15 @@ function pressOf ({ id, data }) {
 }
 
 function watchPresses () {
-  const listeners = new Set()
-  // The tap that launched the app can come before an account is open to hear it.
-  const unheard = []
+  const presses = createKeptEvents()
   let launchIsTold = false
 
   async function onEvent ({ type, detail }) {
     const press = type === EventType.PRESS && pressOf(detail.notification)
-    if (!press) return
-
-    if (listeners.size === 0) unheard.push(press)
-    listeners.forEach((listener) => listener(press))
+    if (press) presses.emit(press)
   }
   notifee.onForegroundEvent(onEvent)
   notifee.onBackgroundEvent(onEvent)
-
-  function onPress (listener) {
-    listeners.add(listener)
-    for (const press of unheard.splice(0)) listener(press)
-
-    return () => { listeners.delete(listener) }
-  }
 
   // Android repeats the launching tap whenever it is asked, even to the next account that signs in.
   async function initialPress () {
@@ -57,7 +46,7 @@ function watchPresses () {
     return initial ? pressOf(initial.notification) : null
   }
 
-  return { onPress, initialPress }
+  return { onPress: presses.subscribe, initialPress }
 }
 
 export function createNotifications () {

@@ -1,24 +1,5 @@
-// Stands in for src/device/secrets.js and src/device/biometrics.js. A biometric prompt stays open
-// until a test, or the preview's panel, answers it.
-
-export function createSecretsStandIn ({ platform }) {
-  let token = null
-
-  return {
-    open: (run) => run.nativeCalls({
-      readToken: () => token,
-      saveToken (newToken) { token = newToken },
-      clear () { token = null }
-    }),
-
-    // The iOS keychain outlives the app.
-    reinstall () {
-      if (platform === 'android') token = null
-    },
-
-    controls: { token: () => token }
-  }
-}
+// Stands in for src/device/biometrics.js. A prompt stays open until a test, or the preview's panel,
+// answers it.
 
 export function createBiometricsStandIn ({ platform, appState, changed }) {
   let enrolled = true
