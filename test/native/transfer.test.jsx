@@ -6,6 +6,8 @@ import { createServer } from 'node:http'
 
 import { Platform } from 'react-native'
 
+import { createApi } from '#core/api/api.js'
+
 import { nativeError } from './support/native-files.js'
 import { mockNativeModules } from './support/native-modules.js'
 
@@ -83,21 +85,28 @@ test('an answer waits for no timer, since Android stops them in the background',
 })
 
 if (Platform.OS === 'ios') {
-  test("a small download reaches its file without one of the library's sessions", async () => {
-    const path = `${fileSystem.cacheDir}/small`
+  function downloadThumbnail ({ serverUrl, file }) {
+    const api = createApi({ device: { serverUrl, transfer } })
 
-    await askServerThatSays({ text: 'a picture' }, (url) => download({ url, headers: {}, path, isSmall: true }))
+    return api.content.download({ fileId: 'photo', part: 'thumbnail', file })
+  }
 
-    expect(readFileSync(path, 'utf8')).toBe('a picture')
+  test("a thumbnail reaches its file without one of the library's sessions", async () => {
+    const file = `${fileSystem.cacheDir}/thumbnail`
+
+    await askServerThatSays({ text: 'a picture' }, (serverUrl) => downloadThumbnail({ serverUrl, file }))
+
+    expect(readFileSync(file, 'utf8')).toBe('a picture')
     expect(native.ReactNativeFs.downloadFile).not.toHaveBeenCalled()
   })
 
-  test('a small download that is refused writes nothing', async () => {
-    const path = `${fileSystem.cacheDir}/refused`
+  test('a thumbnail that is refused writes nothing', async () => {
+    const file = `${fileSystem.cacheDir}/refused`
     const refusal = { status: 403, text: 'no access' }
 
-    await askServerThatSays(refusal, (url) => download({ url, headers: {}, path, isSmall: true }))
+    const downloading = askServerThatSays(refusal, (serverUrl) => downloadThumbnail({ serverUrl, file }))
 
-    expect(existsSync(path)).toBe(false)
+    await expect(downloading).rejects.toMatchObject({ status: 403 })
+    expect(existsSync(file)).toBe(false)
   })
 }

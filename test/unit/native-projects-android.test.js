@@ -36,6 +36,14 @@ test('the classes that the manifest names exist', () => {
   expect(missing(sources)).toEqual([])
 })
 
+test('the manifest declares every permission that the gallery asks for', () => {
+  const asked = read('src/device/android-gallery.js').match(/\b(READ|WRITE|ACCESS)_\w+/g)
+  const declared = [...readXml(`${ANDROID}/AndroidManifest.xml`).getElementsByTagName('uses-permission')]
+    .map((permission) => permission.getAttribute('android:name').replace('android.permission.', ''))
+
+  expect(declared).toEqual(expect.arrayContaining(asked))
+})
+
 test("Android's GIF support has the version of React Native's Fresco", () => {
   const [, version] = read('node_modules/react-native/gradle/libs.versions.toml').match(/^fresco = "(.+)"/m)
 

@@ -53,6 +53,13 @@ test('Info.plist names a scene delegate that exists', () => {
   expect(missing([`ios/Khizana/${UISceneDelegateClassName.split('.').pop()}.swift`])).toEqual([])
 })
 
+test('the launch screen that Info.plist names exists, and is what covers the app', () => {
+  const { UILaunchStoryboardName: name } = parsePlist(read('ios/Khizana/Info.plist'))
+
+  expect(missing([`ios/Khizana/${name}.storyboard`])).toEqual([])
+  expect(read('ios/Khizana/ScreenPrivacy.m')).toContain(`storyboardWithName:@"${name}"`)
+})
+
 test('every object that the Xcode project refers to is defined', () => {
   const objects = xcodeObjects()
 
