@@ -61,10 +61,10 @@ export function createClient ({ device, token, readGrants = () => [], onSignedOu
   }
 
   // Gives the bytes in base64, for what must not touch the phone's disk.
-  async function read ({ signal, ...call }) {
+  async function read ({ onProgress, signal, ...call }) {
     const { uri, headers } = source(call)
 
-    const reading = device.transfer.read({ url: uri, headers, signal })
+    const reading = device.transfer.read({ url: uri, headers, onProgress, signal })
 
     return requireSuccess(await answerOf(reading)).base64
   }
