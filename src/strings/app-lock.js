@@ -13,5 +13,6 @@ export const appLockStrings = {
 
   row: 'قفل التطبيق',
   rowHint: 'يطلب بصمة الوجه أو الإصبع عند الفتح',
+  needsConnection: 'يحتاج تغييره إلى اتصال',
   notEnrolled: 'سجّل بصمة الوجه أو الإصبع في إعدادات الهاتف أولًا'
 }

@@ -20,6 +20,16 @@ test('the switch is disabled, with a hint, on a phone with no biometrics', async
   expect(await app.control('قفل التطبيق')).toBeDisabled()
 })
 
+test('the switch says that it needs a connection, and asks for no fingerprint in vain', async () => {
+  const app = await openApp({ server })
+  await app.press('الإعدادات')
+
+  app.controls.network.set('offline')
+
+  await app.see('يحتاج تغييره إلى اتصال')
+  expect(await app.control('قفل التطبيق')).toBeDisabled()
+})
+
 test('a failed prompt offers to sign out', async () => {
   const app = await openApp({ server, prepare: turnLockOn })
   await app.restart()

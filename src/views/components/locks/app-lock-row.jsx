@@ -6,20 +6,29 @@ import { appLockStrings } from '#strings/app-lock.js'
 import { SwitchRow } from '#views/components/switch-row.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
+import { useOnline } from '#views/hooks/use-online.js'
 
 export function AppLockRow () {
   const { appLock } = useAccount()
   const { enabled, enrolled } = useSelector((state) => state.appLock)
   const change = useAction({ run: appLock.setEnabled })
-  const available = enabled || enrolled
+  const online = useOnline()
+  const obstacle = obstacleToChange({ available: enabled || enrolled, online })
 
   return (
     <SwitchRow
       title={appLockStrings.row}
-      detail={available ? appLockStrings.rowHint : appLockStrings.notEnrolled}
+      detail={obstacle ?? appLockStrings.rowHint}
       value={enabled}
-      disabled={!available || change.busy}
+      disabled={Boolean(obstacle) || change.busy}
       onChange={change.start}
     />
   )
+}
+
+function obstacleToChange ({ available, online }) {
+  if (!available) return appLockStrings.notEnrolled
+  if (!online) return appLockStrings.needsConnection
+
+  return null
 }
