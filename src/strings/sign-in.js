@@ -28,5 +28,6 @@ export const codeStrings = {
   sent: (email) => `أرسلنا رمزًا من ${SIGN_IN_CODE_LENGTH} أرقام إلى ${isolateLtr(email)}`,
   incomplete: `يتكوّن الرمز من ${SIGN_IN_CODE_LENGTH} أرقام`,
   resend: 'إرسال رمز جديد',
-  resent: (email) => `أرسلنا رمزًا جديدًا يحلّ محلّ السابق إلى ${isolateLtr(email)}`
+  resent: (email) =>
+    `أرسلنا رمزًا جديدًا بدل السابق إلى ${isolateLtr(email)}\nإن لم تجده فابحث في الرسائل غير المرغوب فيها.`
 }

@@ -16,7 +16,7 @@ test('a new display name is saved and shown', async () => {
   const app = await openSettings({ email: owner.email })
 
   await app.press('تعديل الاسم')
-  await app.type('الاسم الذي يراه من تشاركهم', ' ليلى ')
+  await app.type('الاسم الذي يراه من تشارك معهم', ' ليلى ')
   await app.press('حفظ')
 
   await app.see('ليلى')
