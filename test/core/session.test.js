@@ -5,8 +5,8 @@ import { after, test } from 'node:test'
 import { expect } from 'expect'
 
 import { itemsQuery } from '#core/files/queries.js'
+import { eventually } from '#test/support/eventually.js'
 import { phoneAndComputer } from '#test/support/owner-phone.js'
-import { eventually } from '#test/support/phone.js'
 import { startTestServer } from '#test/support/server.js'
 import { listed, sharedFolder } from '#test/support/sharing.js'
 
@@ -88,4 +88,14 @@ test('a lost phone that nobody opens erases the account at its next background r
   await phone.controls.background.wake()
 
   expect(heldBy(phone)).toEqual(NOTHING)
+})
+
+test('a lost phone that was offline erases the account when its connection returns', async (context) => {
+  const { phone, computer } = await usedPhone(context)
+  phone.controls.network.set('offline')
+  await signOutOtherDevice(computer)
+
+  phone.controls.network.set('mobile')
+
+  await eventually(() => expect(heldBy(phone)).toEqual(NOTHING))
 })
