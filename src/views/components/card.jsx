@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { colors, radius, sizes, space } from '#styles/tokens.js'
 
-export function Card ({ children, style }) {
-  return <View style={[styles.card, style]}>{children}</View>
+export function Card ({ children }) {
+  return <View style={styles.card}>{children}</View>
 }
 
 const styles = StyleSheet.create({

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { space } from '#styles/tokens.js'
 
-export function Form ({ children, style }) {
-  return <View style={[styles.form, style]}>{children}</View>
+export function Form ({ children }) {
+  return <View style={styles.form}>{children}</View>
 }
 
 const styles = StyleSheet.create({
