@@ -6,7 +6,6 @@ import { nameOf } from './disk.js'
 export function createPickerStandIn ({ platform, disk, appState }) {
   const saved = []
   let nextPick = []
-  let cancelsSave = false
   let copyCount = 0
 
   function keepCopy ({ name = null, content, intoDir }) {
@@ -31,20 +30,17 @@ export function createPickerStandIn ({ platform, disk, appState }) {
 
       async saveFile ({ path, name, mime }) {
         const bytes = allBytes(disk.read(path))
-        const accepted = !cancelsSave
-        cancelsSave = false
         await appState.showSystemScreen()
 
-        if (accepted) saved.push({ name: platform === 'ios' ? nameOf(path) : name, mime, bytes })
+        saved.push({ name: platform === 'ios' ? nameOf(path) : name, mime, bytes })
 
-        return accepted
+        return true
       }
     }),
 
     controls: {
       saved,
-      willPick (files) { nextPick = files },
-      willCancelSave () { cancelsSave = true }
+      willPick (files) { nextPick = files }
     }
   }
 }

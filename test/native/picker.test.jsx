@@ -23,6 +23,7 @@ function willPick ({ size, written, succeeds }) {
 }
 
 const pickDocuments = () => picker.pickDocuments({ intoDir: documentsDir })
+const saveFile = () => picker.saveFile({ path: '/عقد.pdf', name: 'عقد.pdf', mime: 'application/pdf' })
 
 test('a cancelled picker gives no files', async () => {
   native.RNDocumentPicker.pick.mockRejectedValue(nativeError('OPERATION_CANCELED'))
@@ -54,4 +55,16 @@ test('an empty file is picked, though the library refuses to copy it', async () 
   const [picked] = await pickDocuments()
 
   expect(await fileSystem.stat(picked.path)).toMatchObject({ sizeBytes: 0 })
+})
+
+test('a cancelled save gives false', async () => {
+  native.RNDocumentPicker.writeDocuments.mockRejectedValue(nativeError('OPERATION_CANCELED'))
+
+  expect(await saveFile()).toBe(false)
+})
+
+test("a failure inside the library's answer fails the save", async () => {
+  native.RNDocumentPicker.writeDocuments.mockResolvedValue([{ error: 'No output stream' }])
+
+  await expect(saveFile()).rejects.toThrow('No output stream')
 })

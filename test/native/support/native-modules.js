@@ -87,7 +87,12 @@ function createModules ({ files, hasFirebase }) {
       requestPermission: resolving({ authorizationStatus: 1 })
     },
     RNBackgroundFetch: { configure: resolving(2), finish: jest.fn() },
-    RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
+    RNDocumentPicker: {
+      pick: jest.fn(),
+      keepLocalCopy: jest.fn(),
+      saveDocument: resolving({}),
+      writeDocuments: jest.fn()
+    },
     RNShare: { getConstants: () => ({}), open: resolving({ success: false }) },
     RNCClipboard: { setString: jest.fn() },
     VideoManager: { setPlayerPauseStateCmd: jest.fn(), setFullScreenCmd: jest.fn() },
