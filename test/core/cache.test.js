@@ -2,6 +2,7 @@
 
 import { after, test } from 'node:test'
 
+import { SECOND_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
 import { entriesOverLimit, MAX_CACHE_BYTES, MAX_CACHE_ENTRIES } from '#core/cache/cache-limit.js'
@@ -107,6 +108,21 @@ test('what is under an open lock is shown without touching the disk', async (con
   expect(uri).toMatch(/^data:image\/jpeg;base64,\/9j\//)
   expect(await read({ start: 0, length: 3 })).toBe('/9j/')
   expect(phone.controls.files.paths()).toEqual([])
+})
+
+test('a locked photo that takes minutes to arrive is not cut while it moves', async (context) => {
+  const { phone, file } = await photoUnderOpenLock({ server, context })
+  phone.controls.network.intercept((request, send) => {
+    if (!request.path.endsWith('/preview')) return send()
+
+    for (let receivedBytes = 1; receivedBytes <= 4; receivedBytes++) {
+      phone.controls.clock.advance(30 * SECOND_MS)
+      request.onProgress(receivedBytes)
+    }
+    return send()
+  })
+
+  expect(await look(phone, file, 'preview')).toMatch(/^data:image\/jpeg/)
 })
 
 test('a listing from before the lock cannot bring a locked photo into the cache', async (context) => {

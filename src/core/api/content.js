@@ -18,12 +18,12 @@ export function contentCalls (client) {
       withGrants,
       ...transfer
     }),
-    read: ({ fileId, part, signal }) =>
-      client.read({ path: pathOf({ fileId, part }), headers: NO_STORE, signal }),
-    readRange: ({ fileId, start, length, signal }) => client.read({
+    read: ({ fileId, part, ...transfer }) =>
+      client.read({ path: pathOf({ fileId, part }), headers: NO_STORE, ...transfer }),
+    readRange: ({ fileId, start, length, ...transfer }) => client.read({
       path: pathOf({ fileId, part: 'content' }),
       headers: { ...NO_STORE, ...rangeHeader({ start, length }) },
-      signal
+      ...transfer
     }),
     stream: (fileId) => client.source({ path: pathOf({ fileId, part: 'content' }) }),
 

@@ -65,7 +65,13 @@ function nextRangeBytes ({ rangeBytes, tookMs }) {
 
 function pause ({ clock, signal }) {
   return new Promise((resolve) => {
-    clock.after(RETRY_MS, resolve)
-    signal.addEventListener('abort', resolve)
+    const cancelTimer = clock.after(RETRY_MS, end)
+    signal.addEventListener('abort', end)
+
+    function end () {
+      cancelTimer()
+      signal.removeEventListener('abort', end)
+      resolve()
+    }
   })
 }
