@@ -25,6 +25,7 @@ export const SIGN_IN_CODE_LENGTH = 8
 
 export const MIN_FOLDER_PASSWORD_LENGTH = 4
 export const MAX_FOLDER_PASSWORD_LENGTH = 32
+export const FOLDER_BLOCK_MINUTES = 5
 
 export const MAX_URL_LENGTH = 2048
 export const MAX_QR_TEXT_LENGTH = 1000

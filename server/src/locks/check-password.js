@@ -1,6 +1,7 @@
 // Checks a folder's password, and blocks a person from that folder after five wrong tries.
 
 import { tidyPassword } from '@khizana/common/folder-password.js'
+import { FOLDER_BLOCK_MINUTES } from '@khizana/common/limits.js'
 import { MINUTE_MS, SECOND_MS } from '@khizana/common/time.js'
 import { hash, verify } from '@node-rs/argon2'
 import { and, eq, lt, lte, or, sql } from 'drizzle-orm'
@@ -9,7 +10,7 @@ import { passwordTries } from '#server/db/schema/locks.js'
 import { ApiError } from '#server/http/api-error.js'
 
 const MAX_WRONG_TRIES = 5
-const BLOCK_MS = 5 * MINUTE_MS
+const BLOCK_MS = FOLDER_BLOCK_MINUTES * MINUTE_MS
 
 export function hashPassword (typed) {
   return hash(tidyPassword(typed))
