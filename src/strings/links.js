@@ -1,7 +1,12 @@
 // The texts of public links: their list, and the sheet that makes and manages one.
 
-import { quoted } from './format.js'
+import { isolateLtr, quoted } from './format.js'
 import { plural } from './plural.js'
+
+// Without its scheme, as a browser shows it, a link fits on one line of a small phone.
+export function linkText (url) {
+  return isolateLtr(url.replace(/^https?:\/\//, ''))
+}
 
 export const linkStrings = {
   title: (name) => `رابط عام للملف ${quoted(name)}`,
@@ -41,5 +46,5 @@ export const linkStrings = {
   disabled: 'تم تعطيل الرابط',
 
   emptyTitle: 'لا توجد روابط عامة',
-  emptyHint: 'اضغط مطوّلًا على صورة أو مقطع فيديو في الملفات لتنشئ رابطًا يفتحه أي شخص.'
+  emptyHint: 'اضغط مطوّلًا على صورة أو مقطع فيديو في «الملفات» لتنشئ رابطًا يفتحه أي شخص.'
 }

@@ -1,5 +1,6 @@
 // The QR reader.
 
+import { isolateLtr } from '#strings/format.js'
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { eventually } from '#test/support/eventually.js'
 
@@ -36,6 +37,14 @@ test('scanned text that is not a web address can be copied but not opened', asyn
 
   expect(app.controls.clipboard.text()).toBe('tel:+96812345678')
   expect(app.hasControl('فتح الرابط')).toBe(false)
+})
+
+test('each line of a scanned contact card keeps its own order', async () => {
+  const app = await scan('FN:سلمى\r\nTEL:+968 9123 4567')
+
+  const shown = await app.see(/TEL/)
+
+  expect(shown).toHaveTextContent(isolateLtr('TEL:+968 9123 4567'), { exact: false })
 })
 
 test('the camera stops after a scan, and starts again for the next', async () => {

@@ -2,8 +2,7 @@
 
 import { useState } from 'react'
 
-import { isolateLtr } from '#strings/format.js'
-import { linkStrings } from '#strings/links.js'
+import { linkStrings, linkText } from '#strings/links.js'
 import { Button } from '#views/components/button.jsx'
 import { Card } from '#views/components/card.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
@@ -22,7 +21,7 @@ export function LinkAddress ({ url, caption }) {
   return (
     <>
       <Card>
-        <Text strong align='center'>{isolateLtr(url)}</Text>
+        <Text strong align='center'>{linkText(url)}</Text>
         {Boolean(caption) && <Text variant='caption' tone='secondary' align='center'>{caption}</Text>}
         <Button label={linkStrings.copy} onPress={() => copy(url)} />
       </Card>

@@ -15,6 +15,9 @@ import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useCopy } from '#views/hooks/use-copy.js'
 import { useDevice } from '#views/hooks/use-core.js'
 
+// A line of a Wi-Fi code or a contact card, such as TEL:+968 9123 4567.
+const FIELD_LINE = /^[a-z]+[:;]/i
+
 export function ScannedText ({ text }) {
   const address = webAddressIn(text)
   useAnnouncement(address ?? text)
@@ -29,7 +32,7 @@ export function ScannedText ({ text }) {
       )}
       <Card>
         <Text variant='caption' tone='secondary'>{scanStrings.result}</Text>
-        <Text>{address ? isolateLtr(address) : isolate(text)}</Text>
+        <Text>{address ? isolateLtr(address) : isolateLines(text)}</Text>
       </Card>
     </>
   )
@@ -48,6 +51,13 @@ export function ScanActions ({ text, onScanAgain }) {
       <Button kind='text' label={scanStrings.again} onPress={onScanAgain} />
     </Form>
   )
+}
+
+// An isolate ends with its line, so each line needs its own.
+function isolateLines (text) {
+  const isolateLine = (line) => (FIELD_LINE.test(line) ? isolateLtr(line) : isolate(line))
+
+  return text.split(/\r?\n/).map(isolateLine).join('\n')
 }
 
 function webAddressIn (text) {

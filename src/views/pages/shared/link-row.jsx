@@ -3,8 +3,8 @@
 import { StyleSheet } from 'react-native'
 
 import { formatDate } from '#strings/dates.js'
-import { isolate, isolateLtr, joinDetails } from '#strings/format.js'
-import { linkStrings } from '#strings/links.js'
+import { isolate, joinDetails } from '#strings/format.js'
+import { linkStrings, linkText } from '#strings/links.js'
 import { sizes, space } from '#styles/tokens.js'
 import { Thumbnail } from '#views/components/content/thumbnail.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
@@ -17,26 +17,17 @@ export function LinkRow ({ link, onOpen }) {
   const copy = useCopy()
   const { file, status, url } = link
 
-  const [, address] = url.split('://')
   const state = status === 'ready' ? linkStrings.views(link.views) : linkStrings[status]
   const date = formatDate({ date: link.createdAt, now: clock.now() })
 
-  const buttons = (
-    <>
-      <IconButton
-        icon='content-copy'
-        tone='secondary'
-        label={linkStrings.copyOf(file.name)}
-        disabled={status === 'failed'}
-        onPress={() => copy(url)}
-      />
-      <IconButton
-        icon='dots-vertical'
-        tone='secondary'
-        label={linkStrings.actionsOf(file.name)}
-        onPress={onOpen}
-      />
-    </>
+  const copyButton = (
+    <IconButton
+      icon='content-copy'
+      tone='secondary'
+      label={linkStrings.copyOf(file.name)}
+      disabled={status === 'failed'}
+      onPress={() => copy(url)}
+    />
   )
 
   return (
@@ -44,9 +35,10 @@ export function LinkRow ({ link, onOpen }) {
       start={<Thumbnail item={file} size={sizes.thumbnail} />}
       title={isolate(file.name)}
       titleLines={1}
-      detail={`${isolateLtr(address)}\n${joinDetails([state, date])}`}
+      label={linkStrings.actionsOf(file.name)}
+      detail={`${linkText(url)}\n${joinDetails([state, date])}`}
       detailTone={status === 'failed' ? 'error' : 'secondary'}
-      end={buttons}
+      end={copyButton}
       style={styles.row}
       onPress={onOpen}
     />
