@@ -79,7 +79,7 @@ export const restoreStrings = {
 }
 
 export const keepStrings = {
-  running: 'جارٍ التحضير للتنزيل',
+  running: 'جارٍ التجهيز للتنزيل',
   done: (items) => `بدأ تنزيل ${named(items)}`,
   failed: (items) => `تعذّرت إتاحة ${named(items)} دون اتصال`,
   removed: (item) => `تمت إزالة ${quoted(item.name)} من الهاتف`

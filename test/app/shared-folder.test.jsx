@@ -1,7 +1,9 @@
 // What a recipient sees from inside a shared folder while its owner changes things.
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { choose } from '#test/support/files-app.jsx'
 import { officeFolder } from '#test/support/office.js'
+import { addFile } from '#test/support/sharing.js'
 
 const server = serverForThisFile()
 
@@ -42,4 +44,16 @@ test('a revoke closes the sheet for adding, and says why', async () => {
   await owner.delete(`/shares/${given.id}`)
 
   expect(await app.see('لا تملك صلاحية الوصول')).toBeOnTheScreen()
+})
+
+test('a selection lets go of a file that is deleted', async () => {
+  const { app, owner, folder, file } = await enterAsRecipient()
+  await addFile(owner, folder, { name: 'فاتورة.txt' })
+  await choose(app, 'فاتورة.txt', 'تحديد')
+  await app.press('عقد.txt')
+  await app.see('عنصران محدَّدان')
+
+  await owner.delete(`/files/${file.id}`)
+
+  expect(await app.see('عنصر محدَّد')).toBeOnTheScreen()
 })

@@ -3,14 +3,12 @@
 // an account of any that failed.
 
 import { common } from '#strings/common.js'
-import { actionStrings } from '#strings/item-actions.js'
-import { Dialog } from '#views/components/dialog.jsx'
 import { UnlockSheet } from '#views/components/locks/unlock-sheet.jsx'
-import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { useSlow } from '#views/hooks/use-slow.js'
 import { useToast } from '#views/hooks/use-toast.js'
 
 import { FailuresDialog } from './failures-dialog.jsx'
+import { RunningDialog } from './running-dialog.jsx'
 import { useBatch } from './use-batch.js'
 
 /**
@@ -20,7 +18,7 @@ import { useBatch } from './use-batch.js'
 export function BatchRun ({ items, run, undo, strings, asksToUnlock = true, onDone, onClose }) {
   const toast = useToast()
   const slow = useSlow()
-  const { count, lock, failed, stopped, stop } = useBatch({
+  const { count, total, lock, failed, stopped, stop } = useBatch({
     items, run, asksToUnlock, onDone: announce, onClose
   })
 
@@ -49,14 +47,5 @@ export function BatchRun ({ items, run, undo, strings, asksToUnlock = true, onDo
   // After Stop one call may still be on its way, and nobody should have to watch it.
   if (!slow || stopped) return null
 
-  return (
-    <Dialog
-      title={strings.running}
-      message={actionStrings.progress({ count, total: items.length })}
-      actions={[{ label: actionStrings.stop, kind: 'secondary', onPress: stop }]}
-      onClose={stop}
-    >
-      <ProgressBar fraction={count / items.length} label={strings.running} />
-    </Dialog>
-  )
+  return <RunningDialog title={strings.running} count={count} total={total} onStop={stop} />
 }

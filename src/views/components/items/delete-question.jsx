@@ -4,13 +4,13 @@ import { useEffect, useEffectEvent, useState } from 'react'
 
 import { common } from '#strings/common.js'
 import { errorText } from '#strings/errors.js'
-import { actionStrings, deleteStrings } from '#strings/item-actions.js'
+import { deleteStrings } from '#strings/item-actions.js'
 import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
-import { Dialog } from '#views/components/dialog.jsx'
-import { LoadingState } from '#views/components/loading-state.jsx'
 import { useAction } from '#views/hooks/use-action.js'
 import { useAccount } from '#views/hooks/use-core.js'
 import { useSlow } from '#views/hooks/use-slow.js'
+
+import { RunningDialog } from './running-dialog.jsx'
 
 export function DeleteQuestion ({ items, onConfirm, onClose }) {
   const { api } = useAccount()
@@ -50,10 +50,7 @@ export function DeleteQuestion ({ items, onConfirm, onClose }) {
     )
   }
 
-  if (!slow) return null
-
-  const stop = { label: actionStrings.stop, kind: 'secondary', onPress: onClose }
-  return <Dialog title={deleteStrings.running} actions={[stop]} onClose={onClose}><LoadingState /></Dialog>
+  return slow && <RunningDialog title={deleteStrings.running} onStop={onClose} />
 }
 
 async function warningFor ({ api, items }) {

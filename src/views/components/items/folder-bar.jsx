@@ -42,7 +42,7 @@ function Crumbs ({ folder, onOpen }) {
       {crumbs.length > 2 && (
         <Crumb name='…' label={filesStrings.foldersAbove} onPress={() => setListing(true)} />
       )}
-      {parent && <Crumb name={parent.name} label={parent.name} onPress={() => open(parent)} />}
+      {parent && <Crumb name={parent.name} onPress={() => open(parent)} style={styles.parent} />}
       <Text variant='label' numberOfLines={1} style={styles.name}>{isolate(crumbs.at(-1).name)}</Text>
 
       {listing && (
@@ -56,9 +56,9 @@ function Crumbs ({ folder, onOpen }) {
   )
 }
 
-function Crumb ({ name, label, onPress }) {
+function Crumb ({ name, label = name, onPress, style }) {
   return (
-    <Touchable role='link' label={label} onPress={onPress} style={styles.crumb}>
+    <Touchable role='link' label={label} onPress={onPress} style={[styles.crumb, style]}>
       <Text variant='label' tone='secondary' numberOfLines={1} style={styles.name}>{isolate(name)}</Text>
       <Icon name='forward' size={sizes.smallIcon} />
     </Touchable>
@@ -78,12 +78,13 @@ const styles = StyleSheet.create({
   crumbs: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   crumb: {
     minWidth: sizes.touch,
-    maxWidth: '40%',
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.xs
   },
+  // When both names are long, the parent's gives way first.
+  parent: { minWidth: sizes.row, flexShrink: 100 },
   name: { flexShrink: 1 }
 })

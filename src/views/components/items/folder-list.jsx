@@ -1,7 +1,8 @@
 // A PagedList of what is in a folder, or the prompt for the password that stands in its way.
 
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
+import { FormScroll } from '#views/components/form-scroll.jsx'
 import { UnlockPrompt } from '#views/components/locks/unlock-prompt.jsx'
 import { PagedList } from '#views/components/paged-list.jsx'
 import { useStandingError } from '#views/hooks/use-standing-error.js'
@@ -11,9 +12,9 @@ export function FolderList ({ query, ...listProps }) {
   if (error?.code !== 'folder_locked') return <PagedList query={query} {...listProps} />
 
   return (
-    <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.prompt}>
+    <FormScroll contentContainerStyle={styles.prompt}>
       <UnlockPrompt folderId={error.folderId} />
-    </ScrollView>
+    </FormScroll>
   )
 }
 

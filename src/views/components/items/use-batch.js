@@ -10,6 +10,7 @@ import { useAccount } from '#views/hooks/use-core.js'
 export function useBatch ({ items, run, asksToUnlock, onDone, onClose }) {
   const { queryClient } = useAccount()
   const [controller] = useState(() => new AbortController())
+  const [total] = useState(items.length)
   const [count, setCount] = useState(0)
   const [stopped, setStopped] = useState(false)
   const [lock, setLock] = useState(null)
@@ -48,5 +49,5 @@ export function useBatch ({ items, run, asksToUnlock, onDone, onClose }) {
     setStopped(true)
   }
 
-  return { count, lock, failed, stopped, stop }
+  return { count, total, lock, failed, stopped, stop }
 }

@@ -33,7 +33,7 @@ export function FilesPage () {
   const online = useOnline()
   const listing = useListing(folderId)
   const refused = isRefusal(useStandingError(listing.query))
-  const selection = useSelection({ refused })
+  const selection = useSelection({ query: listing.query, refused })
   const [sheet, setSheet] = useState(null)
 
   const { folder, items, loaded } = listing
