@@ -16,7 +16,7 @@ export function permissionsText (perms) {
 export const shareStrings = {
   title: (name) => `مشاركة ${quoted(name)}`,
   recipientId: 'معرّف المستلم',
-  recipientHint: 'سبع خانات يجدها المستلم في الإعدادات',
+  recipientHint: 'سبع خانات يجدها المستلم في «الإعدادات»',
   incompleteId: 'يتكوّن المعرّف من سبع خانات: حروف لاتينية وأرقام',
   lookingUp: 'جارٍ البحث',
   scanId: 'مسح رمز المعرّف',
@@ -30,7 +30,7 @@ export const shareStrings = {
   participants: 'المشاركون',
   noParticipants: 'لم تشاركه مع أحد بعد. العرض والتنزيل متاحان لكل مشارك.',
   more: 'عرض المزيد',
-  addedBy: (name) => `بدعوة من ${isolate(name)}`,
+  addedBy: (name) => `عن طريق ${isolate(name)}`,
   throughFolder: (name) => `عبر المجلد ${quoted(name)}`,
   coversFolder: (name) => `تشمل هذه المشاركة المجلد ${quoted(name)} كله.`,
   edit: 'تعديل',
@@ -49,8 +49,8 @@ export const shareStrings = {
 export const sharedStrings = {
   withMe: 'مشارَك معي',
   publicLinks: 'روابطي العامة',
-  emptyTitle: 'لم يشارك أحد معك شيئًا بعد',
-  emptyHint: 'أعطِ معرّفك لمن يريد أن يشارك معك ملفًا أو مجلدًا.',
+  emptyTitle: 'لا توجد عناصر مشارَكة معك',
+  emptyHint: 'أعطِ معرّفك لمن يريد المشاركة معك.',
   copyMyId: 'نسخ معرّفي',
   ownedBy: (name) => `من ${isolate(name)}`,
   myPermissions: 'صلاحياتك'
@@ -59,8 +59,8 @@ export const sharedStrings = {
 export const leaveStrings = {
   action: 'مغادرة المشاركة',
   question: 'مغادرة هذه المشاركة؟',
-  warning: 'لن تعود إليها إلا بدعوة جديدة، وسيبقى ما رفعته فيها عند مالكها.',
-  endsReshares: 'سينتهي أيضًا وصول كل من دعوته.',
+  warning: 'لن تصل إلى محتواها إلا بمشاركة جديدة، وسيبقى ما رفعته عند المالك.',
+  endsReshares: 'سينتهي أيضًا وصول كل من أعدت المشاركة معه.',
   confirm: 'مغادرة',
   done: 'تمت مغادرة المشاركة'
 }
@@ -68,7 +68,7 @@ export const leaveStrings = {
 export const blockStrings = (senderName) => ({
   action: `المغادرة وحظر ${isolate(senderName)}`,
   question: `حظر ${isolate(senderName)}؟`,
-  warning: 'ستنتهي كل مشاركات هذا الشخص معك، ولن يصلك منه جديد حتى تلغي الحظر من الإعدادات.',
+  warning: 'ستنتهي كل مشاركات هذا الشخص معك، ولن يصلك منه جديد حتى تلغي الحظر من «الإعدادات».',
   confirm: 'حظر',
   done: `تم حظر ${isolate(senderName)}`
 })

@@ -97,7 +97,7 @@ describe('check 7: a revoked share', () => {
   test('leaves Shared with me', async () => {
     const { recipientApp } = await revokeWhileListed()
 
-    expect(await recipientApp.see('لم يشارك أحد معك شيئًا بعد')).toBeOnTheScreen()
+    expect(await recipientApp.see('لا توجد عناصر مشارَكة معك')).toBeOnTheScreen()
   })
 
   test('gives "No access" at its old link', async () => {

@@ -25,6 +25,17 @@ test('an unread share is counted on the bell until it is opened', async () => {
   expect(await app.control('الإشعارات')).toBeOnTheScreen()
 })
 
+test('a share that is opened from Shared with me leaves the bell too', async () => {
+  const { recipient } = await officeFolder(server)
+  const app = await openApp({ server, email: recipient.email })
+  await app.control('الإشعارات: إشعار واحد جديد')
+
+  await app.press('المشاركات')
+  await app.press('عمل')
+
+  expect(await app.control('الإشعارات')).toBeOnTheScreen()
+})
+
 test('a notification leads to its item when the app was closed', async () => {
   const { recipient } = await officeFolder(server)
   const app = await openApp({ server, email: recipient.email })
@@ -52,7 +63,7 @@ test('a share whose name a lock hides says so', async () => {
 
   const app = await openNotifications(recipient)
 
-  expect(await app.see('ملف محمي بكلمة مرور')).toBeOnTheScreen()
+  expect(await app.see('ملف في مجلد محمي')).toBeOnTheScreen()
 })
 
 test('refused notifications lead to Settings, until they are allowed there', async () => {

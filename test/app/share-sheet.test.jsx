@@ -94,6 +94,20 @@ describe('giving a share', () => {
     expect(await rightsOver(recipient, file)).toMatchObject({ rename: true, delete: true })
   })
 
+  test('says beside the field that the item is that person\'s own', async () => {
+    const { owner, recipient } = await officeFolder(server, { reshare: true })
+    const app = await openApp({ server, email: recipient.email })
+    await app.press('المشاركات')
+    await choose(app, 'عمل', 'مشاركة')
+    await app.type('معرّف المستلم', owner.user.publicId)
+    await app.see('سلمى')
+
+    await app.press('مشاركة')
+
+    await app.see('هذا الشخص هو مالك العنصر')
+    expect(app.texts()).not.toContain('سلمى')
+  })
+
   test('lets a resharer pass on only what they hold', async () => {
     const { recipient } = await officeFolder(server, { reshare: true, upload: true })
     const app = await openApp({ server, email: recipient.email })
@@ -113,7 +127,7 @@ describe('the list of participants', () => {
 
     const app = await openShareSheet(owner)
 
-    expect(await app.see('عرض فقط · بدعوة من عمر')).toBeOnTheScreen()
+    expect(await app.see('عرض فقط · عن طريق عمر')).toBeOnTheScreen()
   })
 
   test('edits what a participant may do', async () => {

@@ -22,7 +22,7 @@ test('a reshared item names its owner and whoever passed it on', async () => {
 
   const app = await openSharedWith(colleague)
 
-  expect(await app.see('من سلمى · بدعوة من عمر · اليوم')).toBeVisible()
+  expect(await app.see('من سلمى · عن طريق عمر · اليوم')).toBeVisible()
 })
 
 test('a file under a lock is listed without its name, and opens with the password', async () => {
@@ -32,7 +32,7 @@ test('a file under a lock is listed without its name, and opens with the passwor
   await lock(owner, folder)
   const app = await openSharedWith(colleague)
 
-  await app.press('ملف محمي بكلمة مرور')
+  await app.press('ملف في مجلد محمي')
   await unlock(app)
 
   expect(await app.see('عقد.txt')).toBeOnTheScreen()
@@ -46,7 +46,7 @@ test('a revoke closes the menu of its share', async () => {
 
   await owner.delete(`/shares/${given.id}`)
 
-  expect(await app.see('لم يشارك أحد معك شيئًا بعد')).toBeVisible()
+  expect(await app.see('لا توجد عناصر مشارَكة معك')).toBeVisible()
 })
 
 test('leaving warns a resharer that those they invited lose the item too', async () => {
@@ -55,7 +55,7 @@ test('leaving warns a resharer that those they invited lose the item too', async
 
   await choose(app, 'عمل', 'مغادرة المشاركة')
 
-  expect(await app.see(/سينتهي أيضًا وصول كل من دعوته/)).toBeVisible()
+  expect(await app.see(/سينتهي أيضًا وصول كل من أعدت المشاركة معه/)).toBeVisible()
 })
 
 test('a share can be left and its sender blocked', async () => {
@@ -65,7 +65,7 @@ test('a share can be left and its sender blocked', async () => {
   await choose(app, 'عمل', 'المغادرة وحظر سلمى')
   await app.press('حظر')
 
-  await app.see('لم يشارك أحد معك شيئًا بعد')
+  await app.see('لا توجد عناصر مشارَكة معك')
   expect(await listed(recipient, '/blocks')).toMatchObject([{ displayName: 'سلمى' }])
 })
 

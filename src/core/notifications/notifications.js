@@ -1,5 +1,6 @@
 // Shows each new share once in the system's notifications, and marks it read when it is tapped.
 
+import { recordsOf } from '#core/queries/paged-query.js'
 import { reportUnexpected } from '#core/report-unexpected.js'
 import { createTurns } from '#core/turns.js'
 import { notificationStrings, sharedItemText } from '#strings/notifications.js'
@@ -75,7 +76,15 @@ export function createNotifications (account) {
     await queryClient.invalidateQueries({ queryKey: ['notifications'] })
   }
 
+  // For a share that was opened from somewhere other than its notification.
+  function markShareRead (share) {
+    const known = recordsOf(queryClient.getQueryData(['notifications']))
+    const unread = known.find(({ shareId, read }) => shareId === share.id && !read)
+
+    if (unread) markRead([unread.id]).catch(report)
+  }
+
   const wipe = () => device.notifications.clearAll()
 
-  return { start, stop, wipe, onOpenItem: taps.listen, markRead }
+  return { start, stop, wipe, onOpenItem: taps.listen, markRead, markShareRead }
 }

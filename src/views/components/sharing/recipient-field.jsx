@@ -12,7 +12,7 @@ import { QrScanner } from '#views/components/qr/qr-scanner.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
 import { useToast } from '#views/hooks/use-toast.js'
 
-export function RecipientField ({ recipient }) {
+export function RecipientField ({ recipient, error, onType }) {
   const toast = useToast()
   const [scanning, setScanning] = useState(false)
 
@@ -24,7 +24,7 @@ export function RecipientField ({ recipient }) {
   function takeScanned (text) {
     setScanning(false)
 
-    if (isPublicId(tidyPublicId(text))) recipient.type(text)
+    if (isPublicId(tidyPublicId(text))) onType(text)
     else toast(shareStrings.notAnId)
   }
 
@@ -34,8 +34,8 @@ export function RecipientField ({ recipient }) {
         code
         label={shareStrings.recipientId}
         value={recipient.typed}
-        onChangeText={recipient.type}
-        error={recipient.problem}
+        onChangeText={onType}
+        error={recipient.problem ?? error}
         success={recipient.name && isolate(recipient.name)}
         hint={recipient.lookingUp ? shareStrings.lookingUp : shareStrings.recipientHint}
         autoCapitalize='characters'

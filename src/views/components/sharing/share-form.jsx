@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native'
 
 import { SHARE_KEYS } from '#core/sharing/queries.js'
 import { common } from '#strings/common.js'
+import { errorText } from '#strings/errors.js'
 import { shareStrings } from '#strings/sharing.js'
 import { Button } from '#views/components/button.jsx'
 import { Form } from '#views/components/form.jsx'
@@ -31,13 +32,19 @@ export function ShareForm ({ item, recipient, shares, grantable }) {
     run: () => api.sharing.share({ item, publicId: recipient.publicId, perms }),
     stale: SHARE_KEYS,
     done: ({ granteeName }) => shareStrings.shared(granteeName),
-    onDone: startAfresh
+    onDone: startAfresh,
+    inlineError: true
   })
 
   function startAfresh () {
     Keyboard.dismiss()
     recipient.type('')
     setSwitched({})
+  }
+
+  function type (text) {
+    recipient.type(text)
+    if (share.error) share.reset()
   }
 
   // Nothing goes to an ID whose owner's name has not been shown: one wrong letter is a stranger.
@@ -49,7 +56,7 @@ export function ShareForm ({ item, recipient, shares, grantable }) {
   return (
     <>
       <Form>
-        <RecipientField recipient={recipient} />
+        <RecipientField recipient={recipient} error={share.error && errorText(share.error)} onType={type} />
       </Form>
       <PermissionSwitches
         itemType={item.type}
@@ -58,7 +65,7 @@ export function ShareForm ({ item, recipient, shares, grantable }) {
         onChange={(change) => setSwitched({ ...switched, ...change })}
       />
       <Form>
-        <Button label={submitLabel} busy={share.busy} onPress={submit} />
+        <Button label={submitLabel} busy={share.busy || recipient.lookingUp} onPress={submit} />
       </Form>
     </>
   )

@@ -20,11 +20,16 @@ import { useOpenItem } from '#views/hooks/use-open-item.js'
 import { IncomingShareActions } from './incoming-share-actions.jsx'
 
 export function IncomingShares () {
-  const { api } = useAccount()
+  const { api, notifications } = useAccount()
   const { clock } = useDevice()
   const openItem = useOpenItem()
   const query = useInfiniteQuery(incomingSharesQuery({ api }))
   const { chosen, choose, letGo } = useChosen(query)
+
+  function open (share) {
+    notifications.markShareRead(share)
+    openItem(share.item)
+  }
 
   function renderShare ({ item: share }) {
     // The server gives no name for an item beneath a lock.
@@ -35,14 +40,7 @@ export function IncomingShares () {
       formatDate({ date: share.createdAt, now: clock.now() })
     ])
 
-    return (
-      <ItemRow
-        item={item}
-        detail={detail}
-        onPress={() => openItem(share.item)}
-        onActions={() => choose(share)}
-      />
-    )
+    return <ItemRow item={item} detail={detail} onPress={() => open(share)} onActions={() => choose(share)} />
   }
 
   return (
