@@ -1,13 +1,17 @@
 // Folder passwords: the prompt, the sheet that manages one, and the list in Settings.
 
-import { MAX_FOLDER_PASSWORD_LENGTH, MIN_FOLDER_PASSWORD_LENGTH } from '@khizana/common/limits.js'
+import {
+  FOLDER_BLOCK_MINUTES, MAX_FOLDER_PASSWORD_LENGTH, MIN_FOLDER_PASSWORD_LENGTH
+} from '@khizana/common/limits.js'
+import { MINUTE_MS } from '@khizana/common/time.js'
 
+import { formatTimeSpan } from './dates.js'
 import { errorText } from './errors.js'
 import { quoted } from './format.js'
 import { plural } from './plural.js'
 
 const TRIES_LEFT = {
-  zero: 'أعد المحاولة بعد 5 دقائق.',
+  zero: `أعد المحاولة بعد ${formatTimeSpan(FOLDER_BLOCK_MINUTES * MINUTE_MS)}.`,
   one: 'بقيت محاولة واحدة.',
   two: 'بقيت محاولتان.',
   few: 'بقيت # محاولات.',
