@@ -1,5 +1,6 @@
 // One suite that the disk store and the S3 store both pass, and then what is particular to each.
 
+import { execFileSync } from 'node:child_process'
 import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises'
@@ -147,6 +148,18 @@ test("disk: an object can be read only by the server's user", async () => {
   const name = await put(await openDisk())
 
   expect((await stat(join(scratch, 'data', objectPath(name)))).mode & 0o077).toBe(0)
+})
+
+test('disk: an object is not taken for missing when its disk comes back during the read', async () => {
+  const store = await openDisk('remounted')
+  const name = await put(store)
+  execFileSync('mv', ['remounted', 'away'], { cwd: scratch })
+
+  // While this process waits for `mv`, the read fails to open the file and cannot yet look further.
+  const reading = read(store, name)
+  execFileSync('mv', ['away', 'remounted'], { cwd: scratch })
+
+  expect((await reading).equals(BYTES)).toBe(true)
 })
 
 test('disk: a folder that cannot be used is named as DATA_DIR', async () => {

@@ -55,15 +55,17 @@ export async function openDiskStore ({ dataDir }) {
   async function openObject (name) {
     const target = path.join(dataDir, objectPath(name))
 
-    try {
-      return await open(target)
-    } catch (error) {
-      if (error.code !== 'ENOENT') throw asStoreError(error)
+    const file = await openIfThere(target)
+    if (file) return file
 
-      // With its shard gone too, the disk has been unmounted and the object may be fine.
-      await access(path.dirname(target)).catch(throwStoreError)
-      throw new DamagedObject(`Object ${name} is missing`)
-    }
+    // With its shard gone too, the disk has been unmounted and the object may be fine.
+    await access(path.dirname(target)).catch(throwStoreError)
+
+    // The disk may have come back only just now.
+    const fileNow = await openIfThere(target)
+    if (fileNow) return fileNow
+
+    throw new DamagedObject(`Object ${name} is missing`)
   }
 
   async function remove (name) {
@@ -98,6 +100,15 @@ async function makeShards (dataDir) {
     await syncFolder(dataDir)
   } catch (error) {
     throw new SettingError('DATA_DIR', `cannot be used (${error.message})`)
+  }
+}
+
+async function openIfThere (target) {
+  try {
+    return await open(target)
+  } catch (error) {
+    if (error.code === 'ENOENT') return null
+    throw asStoreError(error)
   }
 }
 

@@ -1,7 +1,7 @@
 // Opens the store that the settings name. Every store has the same four calls:
 //
 //   put({ name, sizeBytes, source })  Resolves once the object is durable, and leaves nothing
-//                                     otherwise. `source` is a stream, whose error comes back as it is.
+//                                     otherwise. An error of the stream `source` comes back as it is.
 //   read({ name, start, end })        Yields that range (`end` inclusive), or as much of it as
 //                                     there is. A missing object throws DamagedObject.
 //   remove(name)                      A missing object is not an error.
