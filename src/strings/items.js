@@ -5,7 +5,7 @@ import { plural } from './plural.js'
 
 export const itemStrings = {
   locked: 'محمي بكلمة مرور',
-  underLock: { file: 'ملف في مجلد محمي', folder: 'مجلد في مجلد محمي' },
+  underLock: { file: 'ملف في مجلد محمي', folder: 'مجلد محمي' },
   actionsOf: (name) => `خيارات ${quoted(name)}`,
   uploadedBy: (name) => `بواسطة ${isolate(name)}`,
   fileCount: (count) => plural(count, {

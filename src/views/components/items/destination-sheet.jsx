@@ -8,7 +8,7 @@ import { subfoldersQuery } from '#core/files/queries.js'
 import { ROOT_ID } from '#core/files/root-id.js'
 import { recordsOf } from '#core/queries/paged-query.js'
 import { isRefusal } from '#core/queries/query-client.js'
-import { moveStrings, nameStrings } from '#strings/item-actions.js'
+import { actionStrings, moveStrings, nameStrings } from '#strings/item-actions.js'
 import { Button } from '#views/components/button.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { Form } from '#views/components/form.jsx'
@@ -40,9 +40,12 @@ export function DestinationSheet ({ items, onChoose, onClose }) {
   const alreadyHere = items.every((item) => (item.parentId ?? item.folderId ?? ROOT_ID) === folderId)
   const enter = ({ id }) => setFolderId(id)
 
+  // A long title would push a wrong password's message under the keyboard.
+  const title = refused ? actionStrings.move : moveStrings.title(items)
+
   return (
     <>
-      <Sheet tall title={moveStrings.title(items)} onClose={onClose}>
+      <Sheet tall title={title} onClose={onClose}>
         <FolderBar folder={folder} onOpen={enter}>
           <IconButton
             icon='folder-plus-outline'

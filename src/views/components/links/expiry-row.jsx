@@ -39,8 +39,9 @@ export function ExpiryRow ({ expiresAt, busy, onChange }) {
         icon='clock-outline'
         title={linkStrings.expiry}
         detail={detail}
-        chevron
+        chevron={online}
         disabled={busy || !online}
+        dimmed={Boolean(busy)}
         onPress={() => setChoosing(true)}
       />
       {choosing && (
