@@ -5,7 +5,7 @@ import { uploadOf } from './transfers.js'
 export const pickerStrings = {
   title: 'اختيار من المعرض',
   empty: 'لا توجد صور لتختار منها',
-  emptyHint: 'يظهر هنا ما تسمح به من صور المعرض ومقاطع الفيديو.',
+  emptyHint: 'تظهر هنا صور المعرض ومقاطع الفيديو.',
   noPermission: 'لا يمكن فتح المعرض',
   noPermissionHint: 'اسمح بالوصول إلى الصور ومقاطع الفيديو من إعدادات الهاتف.',
   limited: 'تظهر هنا الصور التي سمحت بها فقط.',

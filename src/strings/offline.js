@@ -16,7 +16,7 @@ export const offlineStrings = {
   clear: 'إزالة الكل',
   clearQuestion: 'إزالة كل الملفات المتاحة دون اتصال؟',
   removeQuestion: (name) => `إزالة ${quoted(name)} من الهاتف؟`,
-  removeMessage: 'ما تزيله من الهاتف يبقى محفوظًا في خِزانة، وتحتاج إلى اتصال لفتحه.',
+  removeMessage: 'ما تزيله من الهاتف يبقى محفوظًا في حسابك، وتحتاج إلى اتصال لفتحه.',
   confirmRemove: 'إزالة',
 
   statuses: {

@@ -1,7 +1,8 @@
 // The screens of the gallery backup.
 
-import { serverForThisFile } from '#test/support/app.jsx'
+import { openApp, serverForThisFile } from '#test/support/app.jsx'
 import { goToBackup, openBackupApp, turnBackupOn } from '#test/support/backup-app.jsx'
+import { backupVerbs } from '#test/support/backup-phone.js'
 
 const server = serverForThisFile()
 
@@ -59,6 +60,16 @@ test('a cause that all failures share stands at the top of the screen', async ()
 
   await app.control('إعادة المحاولة للكل')
   expect(app.texts().join('|')).toMatch(/تعذّرت قراءة الملف.*إعادة المحاولة للكل/)
+})
+
+test('an iPhone with no room for a temporary copy says that the phone needs space', async () => {
+  const app = await openApp({ server, platform: 'ios' })
+  backupVerbs({ phone: app, server }).addVideo()
+  app.controls.files.setFreeBytes(1000)
+
+  await turnBackupOn(app)
+
+  expect(await app.see('لا توجد مساحة كافية في الهاتف')).toBeVisible()
 })
 
 test('a failure is listed with its cause, and Retry stores it', async () => {
