@@ -52,6 +52,25 @@ describe('moving', () => {
     expect(app.hasControl('عمل')).toBe(false)
   })
 
+  test('deleting a destination whose password was forgotten returns the sheet to the top', async () => {
+    const { app } = await openFiles(server, {
+      folders: ['خاص', 'عمل'],
+      files: ['عقد.txt'],
+      arrange: ({ owner, made }) => lock(owner, made['خاص'])
+    })
+    await choose(app, 'عقد.txt', 'نقل')
+    await app.press('خاص')
+    await app.press('نسيت كلمة المرور')
+    await app.press('إرسال رمز التأكيد')
+    await app.see(/أرسلنا رمزًا/)
+    await app.type('رمز التأكيد', await server.codeFor(app.email))
+
+    await app.press('حذف المجلد')
+
+    await app.see('نقل «عقد.txt»')
+    expect(await app.control('عمل')).toBeVisible()
+  })
+
   test('Stop gives the screen back while the server is still silent', async () => {
     const { app } = await openFiles(server, { folders: ['عمل'], files: ['عقد.txt'] })
     app.controls.network.intercept(({ method }, send) => (method === 'PATCH' ? new Promise(() => {}) : send()))

@@ -61,6 +61,7 @@ export function DestinationSheet ({ items, onChoose, onClose }) {
             items={choices}
             renderItem={({ item }) => <ItemRow item={item} onPress={enter} />}
             empty={<EmptyState icon='folder-open-outline' title={moveStrings.noFolders} />}
+            onFolderDeleted={() => setFolderId(ROOT_ID)}
           />
         </View>
         {!refused && (

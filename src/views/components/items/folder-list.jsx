@@ -7,13 +7,13 @@ import { UnlockPrompt } from '#views/components/locks/unlock-prompt.jsx'
 import { PagedList } from '#views/components/paged-list.jsx'
 import { useStandingError } from '#views/hooks/use-standing-error.js'
 
-export function FolderList ({ query, ...listProps }) {
+export function FolderList ({ query, onFolderDeleted, ...listProps }) {
   const error = useStandingError(query)
   if (error?.code !== 'folder_locked') return <PagedList query={query} {...listProps} />
 
   return (
     <FormScroll contentContainerStyle={styles.prompt}>
-      <UnlockPrompt folderId={error.folderId} />
+      <UnlockPrompt folderId={error.folderId} onDeleted={onFolderDeleted} />
     </FormScroll>
   )
 }

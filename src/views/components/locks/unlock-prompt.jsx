@@ -11,7 +11,8 @@ import { useInFront } from '#views/hooks/use-in-front.js'
 
 import { UnlockForm } from './unlock-form.jsx'
 
-export function UnlockPrompt ({ folderId }) {
+/** Deleting the folder over a forgotten password leaves the page, unless there is an `onDeleted`. */
+export function UnlockPrompt ({ folderId, onDeleted }) {
   const goBack = useGoBack()
   const inFront = useInFront()
 
@@ -21,7 +22,7 @@ export function UnlockPrompt ({ folderId }) {
         <Icon name='lock' tone='accent' />
         <Text role='heading' variant='heading'>{folderLockStrings.unlockTitle}</Text>
       </View>
-      <UnlockForm key={folderId} folderId={folderId} autoFocus={inFront} onDeleted={goBack} />
+      <UnlockForm key={folderId} folderId={folderId} autoFocus={inFront} onDeleted={onDeleted ?? goBack} />
     </View>
   )
 }
