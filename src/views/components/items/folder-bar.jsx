@@ -11,7 +11,7 @@ import { colors, sizes, space } from '#styles/tokens.js'
 import { Icon } from '#views/components/icon.jsx'
 import { ListRow } from '#views/components/list-row.jsx'
 import { Sheet } from '#views/components/sheet.jsx'
-import { Text } from '#views/components/text.jsx'
+import { Framed, Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 
 const TOP_CRUMB = { id: ROOT_ID, name: filesStrings.myFiles }
@@ -19,10 +19,12 @@ const TOP_CRUMB = { id: ROOT_ID, name: filesStrings.myFiles }
 export function FolderBar ({ folder, onOpen, children }) {
   return (
     <View style={styles.bar}>
-      <View style={styles.crumbs}>
-        {folder && <Crumbs folder={folder} onOpen={onOpen} />}
-      </View>
-      {children}
+      <Framed value>
+        <View style={styles.crumbs}>
+          {folder && <Crumbs folder={folder} onOpen={onOpen} />}
+        </View>
+        {children}
+      </Framed>
     </View>
   )
 }

@@ -6,7 +6,7 @@ import { filesStrings } from '#strings/files.js'
 import { formatSizeOf } from '#strings/format.js'
 import { space } from '#styles/tokens.js'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
-import { Text } from '#views/components/text.jsx'
+import { Framed, Text } from '#views/components/text.jsx'
 import { useMe } from '#views/hooks/use-me.js'
 
 const NEARLY_FULL = 0.95
@@ -19,8 +19,10 @@ export function StorageBar () {
   return (
     <View style={styles.bar}>
       <View style={styles.texts}>
-        <Text variant='caption' tone='secondary'>{filesStrings.usedSpace}</Text>
-        <Text variant='caption' tone={tone}>{formatSizeOf({ part: usedBytes, whole: quotaBytes })}</Text>
+        <Framed value>
+          <Text variant='caption' tone='secondary'>{filesStrings.usedSpace}</Text>
+          <Text variant='caption' tone={tone}>{formatSizeOf({ part: usedBytes, whole: quotaBytes })}</Text>
+        </Framed>
       </View>
       <ProgressBar fraction={fraction} label={filesStrings.usedSpace} tone={tone} />
     </View>
