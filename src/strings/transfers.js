@@ -39,6 +39,7 @@ export const transferStrings = {
   failed: (count) => `تعذّر ${uploadOf(count)}`,
   showCauses: 'عرض الأسباب',
   failure: (code) => FAILURES[code] ?? errorText({ code }),
+  ownerIsFull: `${errorText({ code: 'storage_full' })} لدى مالك المجلد`,
   waiting: (waitReason) => WAITS[waitReason] ?? 'بانتظار دوره',
   preparing: 'جارٍ التجهيز',
   retrying: 'ستُعاد المحاولة بعد قليل',

@@ -3,6 +3,7 @@
 import { serverForThisFile } from '#test/support/app.jsx'
 import { openBackupApp } from '#test/support/backup-app.jsx'
 import { SOME_BYTES } from '#test/support/backup-phone.js'
+import { share } from '#test/support/sharing.js'
 
 const server = serverForThisFile()
 
@@ -45,6 +46,20 @@ test('a file that does not fit says that storage is full', async () => {
   await pickFromFiles(app, [{ name: 'تقرير.pdf', content: 'words' }])
 
   expect(await app.see('مساحة التخزين ممتلئة (50 GB)')).toBeVisible()
+})
+
+test("a file that does not fit in someone else's folder says whose storage is full", async () => {
+  const app = await openBackupApp({ server })
+  const owner = await server.signUp()
+  const folder = await owner.createFolder('المكتب')
+  await share(owner, folder, app, { upload: true })
+  await server.setQuota(owner, 1)
+
+  await app.pickDocuments([{ name: 'تقرير.pdf', content: 'words' }], folder)
+  await app.press('تعذّر رفع ملف واحد')
+
+  await app.see('تقرير.pdf')
+  expect(await app.see('مساحة التخزين ممتلئة (50 GB) لدى مالك المجلد')).toBeVisible()
 })
 
 test.each([

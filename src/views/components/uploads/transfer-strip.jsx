@@ -8,7 +8,7 @@ import { formatPercent } from '#strings/format.js'
 import { transferStrings } from '#strings/transfers.js'
 import { ProgressStrip } from '#views/components/progress-strip.jsx'
 
-import { sharedCause } from './shared-cause.js'
+import { useCause } from './use-cause.js'
 
 export function TransferStrip () {
   const navigate = useNavigate()
@@ -30,7 +30,7 @@ export function TransferStrip () {
 }
 
 function FailureStrip ({ failedCount, onPress }) {
-  const cause = useSelector((state) => sharedCause(state.uploads.transfers))
+  const cause = useCause(useSelector((state) => state.uploads.transfers))
 
   return (
     <ProgressStrip

@@ -14,10 +14,10 @@ import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { useUploadFace } from '#views/hooks/use-upload-face.js'
 
 import { AssetPicture } from './asset-picture.jsx'
+import { useCause } from './use-cause.js'
 
-function detailOf ({ upload, waitReason }) {
+function progressOf ({ upload, waitReason }) {
   const { status, lastError, sentBytes, sizeBytes } = upload
-  if (status === 'failed') return transferStrings.failure(lastError)
   if (status === 'duplicate') return transferStrings.awaitsAnswer
 
   const amount = sizeBytes > 0 && formatSizeOf({ part: sentBytes, whole: sizeBytes })
@@ -31,6 +31,7 @@ function detailOf ({ upload, waitReason }) {
 export function UploadRow ({ upload, waitReason, onRetry, onCancel }) {
   const { name, asset } = useUploadFace(upload)
   const hasFailed = upload.status === 'failed'
+  const cause = useCause(hasFailed ? [upload] : [])
   const canRetry = hasFailed && hasContent(upload)
 
   return (
@@ -38,7 +39,7 @@ export function UploadRow ({ upload, waitReason, onRetry, onCancel }) {
       <ListRow
         title={isolate(name)}
         titleLines={1}
-        detail={detailOf({ upload, waitReason })}
+        detail={cause ?? progressOf({ upload, waitReason })}
         detailTone={hasFailed ? 'error' : 'secondary'}
         start={<AssetPicture asset={asset} style={styles.picture} />}
         end={<Buttons name={name} onRetry={canRetry && onRetry} onCancel={onCancel} />}

@@ -11,7 +11,7 @@ import { backupTone, isSetUp } from '#views/components/backup/phases.js'
 import { Card } from '#views/components/card.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { Framed, Text } from '#views/components/text.jsx'
-import { sharedCause } from '#views/components/uploads/shared-cause.js'
+import { useCause } from '#views/components/uploads/use-cause.js'
 import { useBackupStatusText } from '#views/hooks/use-backup-status-text.js'
 import { useDevice } from '#views/hooks/use-core.js'
 
@@ -19,9 +19,10 @@ import { NextStep } from './next-step.jsx'
 
 export function ProgressCard () {
   const progress = useSelector((state) => state.backup)
-  const { phase, totalCount, current } = progress
+  const { phase, totalCount, current, failures } = progress
   const status = useBackupStatusText()
-  const hint = hintOf(progress)
+  const cause = useCause(failures)
+  const hint = phase === 'incomplete' && cause ? cause : backupStrings.hints[phase]
 
   return (
     <Card>
@@ -36,12 +37,6 @@ export function ProgressCard () {
       <NextStep />
     </Card>
   )
-}
-
-function hintOf ({ phase, failures }) {
-  const cause = phase === 'incomplete' && sharedCause(failures)
-
-  return cause || backupStrings.hints[phase]
 }
 
 function Counts ({ phase, isLimited, doneCount, totalCount }) {
