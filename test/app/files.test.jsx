@@ -3,6 +3,8 @@
 import { serverForThisFile } from '#test/support/app.jsx'
 import { openFiles } from '#test/support/files-app.jsx'
 
+const SERVER_FAILURE = { status: 500, headers: { 'Error-Code': 'internal_error' } }
+
 const server = serverForThisFile()
 
 test('the breadcrumb leads back up from a deep folder', async () => {
@@ -17,6 +19,17 @@ test('the breadcrumb leads back up from a deep folder', async () => {
   await app.press('ملفاتي')
 
   expect(await app.see('عمل')).toBeVisible()
+})
+
+test('a folder that could not be loaded still has its breadcrumb', async () => {
+  const { app } = await openFiles(server, { folders: ['عمل'] })
+  await app.control('عمل')
+  app.controls.network.intercept(() => new Response('{}', SERVER_FAILURE))
+
+  await app.press('عمل')
+
+  await app.see('تعذّر التحميل')
+  expect(app.hasControl('ملفاتي')).toBe(true)
 })
 
 test('the chosen sort orders the list, after a restart too', async () => {
@@ -44,8 +57,7 @@ test('a folder opens from the grid', async () => {
 test('Retry brings a folder that failed to load, with what may be done in it', async () => {
   const { app } = await openFiles(server, { folders: ['عمل'] })
   await app.control('عمل')
-  const failure = { status: 500, headers: { 'Error-Code': 'internal_error' } }
-  const mendServer = app.controls.network.intercept(() => new Response('{}', failure))
+  const mendServer = app.controls.network.intercept(() => new Response('{}', SERVER_FAILURE))
   await app.press('عمل')
   await app.see('تعذّر التحميل')
   mendServer()
