@@ -8,11 +8,11 @@ import { defineConfig } from 'vite'
 const extensions = ['.web.js', '.js', '.jsx', '.mjs', '.json']
 const moduleTypes = { '.js': 'jsx' }
 
-// The photo pager ships its gestures for the app's own Babel to turn into worklets.
+// The zoom library's gestures, and the pager's own, need Babel to turn them into worklets.
 const worklets = {
   name: 'worklets',
   transform: {
-    filter: { id: /react-native-zoom-toolkit\/.*\.js$/ },
+    filter: { id: /(react-native-zoom-toolkit\/.*|viewer\/use-page-drag)\.js$/ },
     async handler (source, filename) {
       const options = { filename, configFile: false, plugins: ['react-native-worklets/plugin'] }
 

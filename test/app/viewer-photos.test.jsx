@@ -26,7 +26,7 @@ async function zoomIntoPhotoOf ({ width, height }) {
   getSize.mockImplementation((_uri, onSize) => onSize(width, height))
   const app = await openFirstOfTwo()
 
-  fireEvent(await app.screen.findByRole('img', { name: '1.jpg' }), 'zoomBegin', 0)
+  fireEvent(await app.screen.findByRole('img', { name: '1.jpg' }), 'pinchStart')
   await waitFor(() => expect(getSize).toHaveBeenCalled())
 
   return app
@@ -62,7 +62,7 @@ test('a zoom with no connection says why the photo is not sharp', async () => {
   const preview = await app.screen.findByRole('img', { name: '1.jpg' })
   app.controls.network.set('offline')
 
-  fireEvent(preview, 'zoomBegin', 0)
+  fireEvent(preview, 'pinchStart')
 
   expect(await app.see('دقة منخفضة إلى أن يعود الاتصال')).toBeVisible()
 })

@@ -4,15 +4,21 @@
 import { useImperativeHandle, useState } from 'react'
 import { View } from 'react-native'
 
-const mockLibrary = { Gallery, GestureHandlerRootView: View }
+const mockLibrary = {
+  GestureHandlerRootView: View,
+  ResumableZoom,
+  View,
+  useAnimatedStyle: () => null,
+  useSharedValue: () => useState({ set () {} })[0],
+  withTiming: (value) => value
+}
 
 jest.mock('react-native-gesture-handler', () => mockLibrary)
-jest.mock('react-native-worklets', () => ({}))
+jest.mock('react-native-reanimated', () => mockLibrary)
 jest.mock('react-native-zoom-toolkit', () => mockLibrary)
 
-function Gallery ({ data, initialIndex, renderItem, ref }) {
-  const [index, setIndex] = useState(initialIndex)
-  useImperativeHandle(ref, () => ({ setIndex }), [])
+function ResumableZoom ({ children, ref }) {
+  useImperativeHandle(ref, () => ({ reset () {} }), [])
 
-  return renderItem(data[index], index)
+  return children
 }

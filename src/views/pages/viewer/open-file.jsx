@@ -54,14 +54,7 @@ export function OpenFile ({ file, deletions, onShow }) {
 
   return (
     <Page back title={isolate(file.name)} actions={actions} footer={bar}>
-      <FileContent
-        // The pager counts by place, and a deletion shifts the places.
-        key={deletions.ids.length}
-        file={file}
-        neighbours={neighbours}
-        onShow={onShow}
-        onDownload={() => choose('export')}
-      />
+      <FileContent file={file} neighbours={neighbours} onShow={onShow} onDownload={() => choose('export')} />
       {chosen === 'menu' && (
         <ItemActions key={file.id} item={file} onDeleted={moveOn} onUndone={comeBack} onClose={close} />
       )}

@@ -15,18 +15,17 @@ const ANDROID_MAX_PIXELS = 25_000_000
 
 export function useOriginal ({ file, wasZoomed }) {
   const { platform } = useDevice()
-  const [drawableUri, setDrawableUri] = useState(null)
+  const [pixels, setPixels] = useState(null)
 
   const maySharpen = file.sizeBytes <= MAX_ORIGINAL_BYTES && STILLS_THAT_PHONES_DRAW.includes(file.mime)
   const isWanted = wasZoomed && maySharpen
   const { uri, error } = usePicture({ file, part: 'content', enabled: isWanted })
 
   useEffect(() => {
-    function onSize (width, height) {
-      if (platform === 'ios' || width * height <= ANDROID_MAX_PIXELS) setDrawableUri(uri)
-    }
-    if (uri) Image.getSize(uri, onSize, () => setDrawableUri(null))
-  }, [uri, platform])
+    if (uri) Image.getSize(uri, (width, height) => setPixels(width * height), () => setPixels(null))
+  }, [uri])
 
-  return { uri: isWanted && uri === drawableUri ? uri : null, isAwaited: isWanted && !uri, error }
+  const canBeDrawn = pixels !== null && (platform === 'ios' || pixels <= ANDROID_MAX_PIXELS)
+
+  return { uri: isWanted && canBeDrawn ? uri : null, isAwaited: isWanted && !uri, error }
 }
