@@ -1,8 +1,8 @@
 // A QR code that the app draws is one that a reader can read.
 
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
+import { eventually } from '#test/support/eventually.js'
 import { createHttpClient } from '#test/support/http-client.js'
-import { eventually } from '#test/support/phone.js'
 import { decodeQrCode, paintQrCode } from '#test/support/read-qr.js'
 
 const server = serverForThisFile()

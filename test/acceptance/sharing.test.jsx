@@ -1,5 +1,5 @@
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 import { addFile, share } from '#test/support/sharing.js'
 
 const server = serverForThisFile()

@@ -5,7 +5,7 @@ import { fireEvent } from '@testing-library/react-native'
 
 import { itemsQuery } from '#core/files/queries.js'
 import { openApp, serverForThisFile } from '#test/support/app.jsx'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 import { addFile } from '#test/support/sharing.js'
 import * as itemDetail from '#views/components/items/item-detail.js'
 

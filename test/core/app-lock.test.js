@@ -6,8 +6,9 @@ import { MINUTE_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
 import { createMovableClock } from '#dev/stand-ins/clock.js'
+import { eventually } from '#test/support/eventually.js'
 import { answerPrompt, clientOf, leaveFor, turnLockOn } from '#test/support/locks.js'
-import { eventually, startPhone } from '#test/support/phone.js'
+import { startPhone } from '#test/support/phone.js'
 import { startTestServer } from '#test/support/server.js'
 
 let server

@@ -7,8 +7,8 @@ import { expect } from 'expect'
 
 import { itemsQuery } from '#core/files/queries.js'
 import { recordsOf } from '#core/queries/paged-query.js'
+import { eventually } from '#test/support/eventually.js'
 import { phoneAndComputer } from '#test/support/owner-phone.js'
-import { eventually } from '#test/support/phone.js'
 import { startTestServer } from '#test/support/server.js'
 import { addFile, lock, PASSWORD, sharedFolder } from '#test/support/sharing.js'
 

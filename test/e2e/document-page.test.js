@@ -10,7 +10,7 @@ import { expect } from 'expect'
 
 import { startDocumentPages } from '#test/support/document-page.js'
 import { pdf, scannedPdf } from '#test/support/documents.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 
 const { SAMPLES_DIR } = process.env
 const pages = await startDocumentPages()

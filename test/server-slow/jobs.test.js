@@ -12,7 +12,7 @@ import { findJob, finishJob, hurryJob, LEASE_MS, leaseJob } from '#server/jobs/q
 import { runJob } from '#server/jobs/run-job.js'
 import { findContent } from '#server/storage/content.js'
 import { StoreUnavailable } from '#server/storage/errors.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 import { browse, publish } from '#test/support/links.js'
 import { clip, photo } from '#test/support/pictures.js'
 import { startTestServer } from '#test/support/server.js'

@@ -7,7 +7,7 @@ import { expect } from 'expect'
 
 import { objects } from '#server/db/schema/blobs.js'
 import { items } from '#server/db/schema/items.js'
-import { eventually } from '#test/support/phone.js'
+import { eventually } from '#test/support/eventually.js'
 import { clip, looksOf, photo } from '#test/support/pictures.js'
 import { startTestServer } from '#test/support/server.js'
 import { upload } from '#test/support/uploads.js'

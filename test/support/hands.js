@@ -7,7 +7,7 @@ import { DeviceEventEmitter } from 'react-native'
 const PRESSABLE_ROLES = ['button', 'tab', 'switch', 'checkbox', 'radio', 'link']
 const POLLING = { interval: 10 }
 
-export const withoutIsolates = (text) => text.replace(/[\u2066-\u2069]/g, '')
+const withoutIsolates = (text) => text.replace(/[\u2066-\u2069]/g, '')
 
 const asRead = (name) => [
   typeof name === 'string' ? withoutIsolates(name) : name,

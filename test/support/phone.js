@@ -55,5 +55,3 @@ export async function startPhone ({ server, platform = 'android', ...options }) 
 
   return phone
 }
-
-export { eventually } from './eventually.js'
