@@ -5,6 +5,7 @@ import { after, test } from 'node:test'
 import { MINUTE_MS } from '@khizana/common/time.js'
 import { expect } from 'expect'
 
+import { openReader } from '#core/content/sources.js'
 import { eventually } from '#test/support/eventually.js'
 import { phoneAndComputer } from '#test/support/owner-phone.js'
 import { folderWithPhoto, photoUnderOpenLock } from '#test/support/phone-with-photo.js'
@@ -22,6 +23,18 @@ test('a locked file that is saved to the phone leaves no copy in the app', async
 
   expect(phone.controls.picker.saved[0].bytes).toHaveLength(file.sizeBytes)
   expect(phone.controls.files.paths()).toEqual([])
+})
+
+test('a document that was opened once can be saved with no network', async (context) => {
+  const { phone, computer } = await phoneAndComputer({ server, context })
+  const file = await addFile(computer)
+  await openReader(phone.account(), { file })
+  phone.controls.network.set('offline')
+
+  const copy = await phone.account().outbox.prepareFile({ file })
+  await copy.deliver('files')
+
+  expect(phone.controls.picker.saved[0].bytes).toHaveLength(file.sizeBytes)
 })
 
 test('a file sent to another app stays long enough to be read, and then goes', async (context) => {

@@ -21,12 +21,13 @@ export function createCache ({ api, device, live, uid }) {
   let downloadCount = 0
   let unsubscribe = null
 
+  const find = ({ file, part }) => folder.find(partName({ file, part }))
+
   /** Gives the path of that part of the file, downloading it if it is not here yet. */
   async function load ({ file, part, signal, onProgress }) {
-    const name = partName({ file, part })
-    usedAt.set(name, device.clock.now())
+    usedAt.set(partName({ file, part }), device.clock.now())
 
-    const cached = await folder.find(name)
+    const cached = await find({ file, part })
     if (cached) return cached
 
     const download = () => folder.downloadPart({ file, part, signal, onProgress })
@@ -72,5 +73,5 @@ export function createCache ({ api, device, live, uid }) {
     folder.close()
   }
 
-  return { load, start, stop, wipe: folder.wipe }
+  return { find, load, start, stop, wipe: folder.wipe }
 }

@@ -14,7 +14,7 @@ import { galleryName } from './gallery-name.js'
 const TIME_TO_READ_MS = 5 * MINUTE_MS
 const MAX_NAME_BYTES = 255
 
-export function createOutbox ({ api, device, offline, uid }) {
+export function createOutbox ({ api, cache, device, offline, uid }) {
   const { fileSystem } = device
   const dir = `${fileSystem.cacheDir}/outbox-${uid}`
   const report = reportUnexpected(device)
@@ -23,12 +23,11 @@ export function createOutbox ({ api, device, offline, uid }) {
 
   function prepareFile ({ file, signal, onProgress }) {
     return prepare({ name: file.name, mime: file.mime }, async ({ folder, name }) => {
-      const offlinePath = await offline.find({ file, part: 'content' })
-      if (!offlinePath) {
-        return folder.downloadPart({ file, part: 'content', name, withGrants: true, signal, onProgress })
-      }
+      const original = { file, part: 'content' }
+      const localPath = await offline.find(original) ?? await cache.find(original)
+      if (!localPath) return folder.downloadPart({ ...original, name, withGrants: true, signal, onProgress })
 
-      const copy = ({ path }) => fileSystem.copy({ from: offlinePath, to: path })
+      const copy = ({ path }) => fileSystem.copy({ from: localPath, to: path })
       return folder.add({ name, expected: file, signal }, copy)
     })
   }
