@@ -6,6 +6,7 @@
  * @property {string} id
  * @property {number|null} place Where the ledger keeps its entry
  * @property {string|null} column What the tally counts it as
+ * @property {object|null} pendingAsset The asset as last scanned, while it needs work
  * @property {number} seenInScan The number of the last scan that found it
  */
 
@@ -13,7 +14,7 @@ export function createAssetTable () {
   const rowsById = new Map()
 
   function addRow (id) {
-    const row = { id, place: null, column: null, seenInScan: 0 }
+    const row = { id, place: null, column: null, pendingAsset: null, seenInScan: 0 }
     rowsById.set(id, row)
 
     return row

@@ -2,7 +2,7 @@
 // screen never start again from zero.
 
 export function createTally ({ assetTable }) {
-  const pendingById = new Map()
+  const pendingRows = new Set()
   const counts = { stored: 0, deleted: 0, pendingPhotos: 0, pendingVideos: 0 }
 
   function uncount (row) {
@@ -10,7 +10,8 @@ export function createTally ({ assetTable }) {
 
     counts[row.column] -= 1
     row.column = null
-    pendingById.delete(row.id)
+    row.pendingAsset = null
+    pendingRows.delete(row)
   }
 
   /** @param {'stored'|'deleted'|null} outcome Null while the asset needs work */
@@ -21,7 +22,10 @@ export function createTally ({ assetTable }) {
     uncount(row)
     row.column = outcome ?? pendingColumn
     counts[row.column] += 1
-    if (!outcome) pendingById.set(asset.id, asset)
+    if (outcome) return
+
+    row.pendingAsset = asset
+    pendingRows.add(row)
   }
 
   function keepOnly (isKept) {
@@ -32,9 +36,9 @@ export function createTally ({ assetTable }) {
 
   // Progress asks for these often, so a backlog of thousands is not copied to take a few.
   function firstPending (count) {
-    const assets = pendingById.values()
+    const rows = pendingRows.values()
 
-    return Array.from({ length: Math.min(count, pendingById.size) }, () => assets.next().value)
+    return Array.from({ length: Math.min(count, pendingRows.size) }, () => rows.next().value.pendingAsset)
   }
 
   return {
@@ -44,7 +48,7 @@ export function createTally ({ assetTable }) {
     forget: (id) => uncount(assetTable.rowOf(id)),
     forgetAll: () => keepOnly(() => false),
     has: (id) => assetTable.rowOf(id).column !== null,
-    pendingAsset: (id) => pendingById.get(id),
+    pendingAsset: (id) => assetTable.rowOf(id).pendingAsset,
     counts: () => ({ ...counts })
   }
 }
