@@ -127,6 +127,7 @@ export function createDownloadFolder ({ api, device, dir }) {
     download,
     downloadPart,
     removeLeftovers,
+    unfinishedNames: unfinished.names,
     removeUnfinished: unfinished.wipe,
     remove,
     close,

@@ -52,7 +52,7 @@ export function createCopies ({ api, device, uid }, kept) {
 
     await kept.save(missing.map(({ item }) => ({ item, copy: null, waitsForWifi: true })))
 
-    const names = await folder.names()
+    const names = [...wholeNames, ...await folder.unfinishedNames()]
     await folder.remove(names.filter((name) => !kept.get(fileIdOf(name))))
   }
 
