@@ -10,10 +10,6 @@ export const ACROSS_FOLDERS_KEYS = [
 // What is stale once an item has been renamed, moved, deleted or restored.
 export const TREE_KEYS = [['items'], ...ACROSS_FOLDERS_KEYS]
 
-export function markTreeStale (queryClient) {
-  for (const queryKey of TREE_KEYS) queryClient.invalidateQueries({ queryKey })
-}
-
 export function folderQuery ({ api, folderId }) {
   return { queryKey: ['folder', folderId], queryFn: () => api.files.folder(folderId) }
 }

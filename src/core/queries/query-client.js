@@ -29,3 +29,7 @@ export function createQueryClient ({ store }) {
 export function isRefusal (error) {
   return error?.code === 'no_access' || error?.code === 'folder_locked'
 }
+
+export function markStale (queryClient, queryKeys) {
+  for (const queryKey of queryKeys) queryClient.invalidateQueries({ queryKey })
+}

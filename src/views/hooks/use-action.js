@@ -6,6 +6,7 @@ import { useId } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { isPassingFailure } from '#core/api/api-error.js'
+import { markStale } from '#core/queries/query-client.js'
 import { dismissToast, showToast } from '#core/toasts/slice.js'
 import { errorText } from '#strings/errors.js'
 
@@ -18,17 +19,13 @@ export function useAction ({ run, stale = [], done, onDone, inlineError }) {
   const dispatch = useDispatch()
   const failureToastId = useId()
 
-  function markStale () {
-    for (const queryKey of stale) queryClient.invalidateQueries({ queryKey })
-  }
-
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input) => run(input),
     onMutate () {
       dispatch(dismissToast(failureToastId))
     },
     onSuccess (result, input) {
-      markStale()
+      markStale(queryClient, stale)
 
       const text = typeof done === 'function' ? done(result, input) : done
       if (text) dispatch(showToast({ text }))
@@ -37,7 +34,7 @@ export function useAction ({ run, stale = [], done, onDone, inlineError }) {
     },
     onError (failure) {
       // The server may have done it, with only its answer lost.
-      if (isPassingFailure(failure)) markStale()
+      if (isPassingFailure(failure)) markStale(queryClient, stale)
       if (!inlineError) dispatch(showToast({ id: failureToastId, text: errorText(failure) }))
     }
   })

@@ -2,8 +2,9 @@
 
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
-import { markTreeStale } from '#core/files/queries.js'
+import { TREE_KEYS } from '#core/files/queries.js'
 import { runForEach } from '#core/files/run-for-each.js'
+import { markStale } from '#core/queries/query-client.js'
 import { useAccount } from '#views/hooks/use-core.js'
 
 /** `onDone({ done, results })` is told of those that succeeded, if any did. */
@@ -28,7 +29,7 @@ export function useBatch ({ items, run, asksToUnlock, onDone, onClose }) {
     const unlock = asksToUnlock ? askToUnlock : null
     const outcome = await runForEach({ items, run, unlock, onProgress: setCount, signal: controller.signal })
 
-    markTreeStale(queryClient)
+    markStale(queryClient, TREE_KEYS)
     if (outcome.done.length > 0) onDone(outcome)
 
     setFailed(outcome.failed)

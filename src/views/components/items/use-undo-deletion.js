@@ -1,7 +1,8 @@
 // Brings back what was just deleted. It reports in toasts, since its page may have closed by now.
 
-import { markTreeStale } from '#core/files/queries.js'
+import { TREE_KEYS } from '#core/files/queries.js'
 import { runForEach } from '#core/files/run-for-each.js'
+import { markStale } from '#core/queries/query-client.js'
 import { errorText } from '#strings/errors.js'
 import { restoreStrings } from '#strings/item-actions.js'
 import { useAccount } from '#views/hooks/use-core.js'
@@ -15,7 +16,7 @@ export function useUndoDeletion (onUndone) {
     toast(restoreStrings.running)
 
     const { done, failed } = await runForEach({ items, run: api.files.restore })
-    markTreeStale(queryClient)
+    markStale(queryClient, TREE_KEYS)
 
     if (failed.length > 0) return toast(failureText(failed))
 
